@@ -1,0 +1,86 @@
+import { dueAt, type Eta, type NoServiceReason } from './live.ts';
+import { DAY, MINUTE, SECOND, type Instant } from './time.ts';
+
+export const STALE_AFTER = 90 * SECOND;
+
+/** An estimate this far overdue no longer means that the bus is arriving. */
+const OVERDUE_AFTER = 3 * MINUTE;
+
+export type ArrivalReading =
+  | { kind: 'arriving' }
+  | { kind: 'minutes'; minutes: number }
+  | { kind: 'scheduled'; at: Instant; estimated: boolean }
+  | { kind: 'notDeparted' | 'departed' | 'noService' | 'unknown' | NoServiceReason };
+
+export type ArrivalDisplay = ArrivalReading & {
+  lastBus: boolean;
+  /** The estimate's age once it is too old to trust. */
+  staleSeconds: number | null;
+};
+
+export const UNKNOWN_ARRIVAL: ArrivalDisplay = {
+  kind: 'unknown',
+  lastBus: false,
+  staleSeconds: null,
+};
+
+/** What a rider is told about an ETA at `now`. */
+export function displayArrival(eta: Eta | undefined, now: Instant): ArrivalDisplay {
+  if (!eta) return UNKNOWN_ARRIVAL;
+  const age = now - Date.parse(eta.updatedAt);
+  const reading = read(eta, now);
+  return {
+    ...reading,
+    lastBus: eta.status === 'lastBus' || (reading.kind === 'scheduled' && !!eta.scheduled?.last),
+    staleSeconds: age > STALE_AFTER ? Math.floor(age / SECOND) : null,
+  };
+}
+
+/** The time left until `due`, as riders read it. */
+export function readCountdown(due: Instant, now: Instant): ArrivalReading {
+  const left = due - now;
+  if (left < -OVERDUE_AFTER) return { kind: 'unknown' };
+  if (left < MINUTE) return { kind: 'arriving' };
+  return { kind: 'minutes', minutes: Math.floor(left / MINUTE) };
+}
+
+function read(eta: Eta, now: Instant): ArrivalReading {
+  if (eta.status === 'noService') return { kind: eta.reason ?? 'noService' };
+  if (eta.status === 'passed') return { kind: 'departed' };
+  const due = dueAt(eta);
+  if (due !== undefined) {
+    return eta.status === 'notDeparted'
+      ? { kind: 'scheduled', at: due, estimated: true }
+      : readCountdown(due, now);
+  }
+  if (eta.scheduled) {
+    const { at, estimated } = eta.scheduled;
+    return { kind: 'scheduled', at: Date.parse(at), estimated };
+  }
+  return { kind: eta.status === 'notDeparted' ? 'notDeparted' : 'unknown' };
+}
+
+const UNTIMED_ORDER = [
+  'notDeparted',
+  'departed',
+  'unknown',
+  'skipped',
+  'ended',
+  'noService',
+  'dayOff',
+] as const;
+
+/** Sorts the soonest first and routes that aren't running last. */
+export function arrivalRank(eta: Eta | undefined, now: Instant): number {
+  const reading = displayArrival(eta, now);
+  switch (reading.kind) {
+    case 'arriving':
+      return 0;
+    case 'minutes':
+      return reading.minutes * MINUTE;
+    case 'scheduled':
+      return Math.max(MINUTE, reading.at - now);
+    default:
+      return (2 + UNTIMED_ORDER.indexOf(reading.kind)) * DAY;
+  }
+}
