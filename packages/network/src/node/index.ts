@@ -1,0 +1,19 @@
+import Database from 'better-sqlite3';
+import type { Bundle, SqlValue } from '../driver.ts';
+
+export interface BundleFile extends Bundle {
+  close(): void;
+}
+
+export function openBundleFile(path: string): BundleFile {
+  const database = new Database(path, { readonly: true, fileMustExist: true });
+  const statements = new Map<string, Database.Statement>();
+  return {
+    async all<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return statement.all(params) as Row[];
+    },
+    close: () => void database.close(),
+  };
+}
