@@ -1,0 +1,11 @@
+import type { ErrorCode } from '@lailo/contract';
+
+/** A refusal whose code and message are meant for the caller. */
+export class RelayError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

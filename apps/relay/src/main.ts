@@ -1,0 +1,13 @@
+import { readSettings } from './config/settings.ts';
+import { createRelay } from './create-relay.ts';
+
+try {
+  const settings = readSettings(process.env);
+  const relay = await createRelay({ settings, clock: Date });
+  relay.enableShutdownHooks();
+  await relay.listen(settings.PORT, '0.0.0.0');
+  console.log(`The relay is listening on ${await relay.getUrl()}`);
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
