@@ -1,0 +1,102 @@
+import { MINUTE, SECOND } from '@lailo/transit';
+import pRetry, { AbortError } from 'p-retry';
+import { TdxError, faultOfStatus } from './errors.ts';
+import { TDX_BASE_URL, urlOf, type TdxRequest } from './request.ts';
+import { readRows, type TdxQuery } from './rows.ts';
+import { TokenSource, type TdxCredentials } from './token.ts';
+import { Turnstile } from './turnstile.ts';
+import { Wire, jsonOf, type WireAnswer } from './wire.ts';
+
+export interface TdxClientOptions extends TdxCredentials {
+  baseUrl?: string | undefined;
+  callsPerMinute: number;
+  /** Milliseconds for one whole answer. */
+  timeout?: number;
+  /** Milliseconds that a call may wait for its turn. */
+  patience?: number;
+  /** Further tries after a passing fault. The first waits `retryDelay`, and each doubles it. */
+  retries?: number;
+  retryDelay?: number;
+  /** Answers by URL. With it, TDX is asked only for what has changed. */
+  answers?: {
+    get(url: string): WireAnswer | undefined;
+    set(url: string, answer: WireAnswer): unknown;
+  };
+  /** Hears of each answer to a data call. Those of status 200 cost points. */
+  onAnswer?: (answer: WireAnswer) => void;
+}
+
+/** Every failure is a `TdxError`. */
+export class TdxClient {
+  private readonly wire: Wire;
+  private readonly tokens: TokenSource;
+  private readonly turnstile: Turnstile;
+  private throttledInARow = 0;
+
+  constructor(private readonly options: TdxClientOptions) {
+    this.wire = new Wire(options.timeout ?? 2 * MINUTE);
+    this.tokens = new TokenSource(this.wire, options);
+    this.turnstile = new Turnstile(MINUTE / options.callsPerMinute);
+  }
+
+  async rows<Row>(query: TdxQuery<Row>, priority = 0): Promise<Row[]> {
+    return readRows(await this.json(query, priority), query.row);
+  }
+
+  /** The answer as TDX gave it, envelope and all. Calls of higher `priority` go first. */
+  json(request: TdxRequest, priority = 0): Promise<unknown> {
+    const { retries = 4, retryDelay = SECOND } = this.options;
+    const attempt = (): Promise<unknown> =>
+      this.download(request, priority).catch((error: TdxError) => {
+        throw error.passing ? error : new AbortError(error);
+      });
+    return pRetry(attempt, { retries, minTimeout: retryDelay });
+  }
+
+  /** Fails the calls under way. */
+  close(): Promise<void> {
+    this.turnstile.close();
+    return this.wire.close();
+  }
+
+  private async download(request: TdxRequest, priority: number): Promise<unknown> {
+    const { baseUrl = TDX_BASE_URL, answers } = this.options;
+    const url = urlOf(baseUrl, request);
+    const known = answers?.get(url);
+    let answer = await this.call(url, priority, known);
+    // The refused token is discarded by now, so this goes with a new one.
+    if (answer.status === 401) answer = await this.call(url, priority, known);
+
+    const { status } = answer;
+    if (status === 304 && known) return jsonOf(known);
+    if (status !== 200) {
+      throw new TdxError(faultOfStatus(status), `TDX answered ${status} for ${request.path}.`);
+    }
+    const body = await jsonOf(answer);
+    if (answer.headers['last-modified']) answers?.set(url, answer);
+    return body;
+  }
+
+  private async call(url: string, priority: number, known?: WireAnswer): Promise<WireAnswer> {
+    const token = await this.tokens.get();
+    if (!(await this.turnstile.pass(priority, this.options.patience ?? Infinity))) {
+      throw new TdxError('throttled', "More calls are waiting than the TDX plan's rate allows.");
+    }
+    const answer = await this.wire.send(url, {
+      authorization: `Bearer ${token}`,
+      'if-modified-since': known?.headers['last-modified'],
+    });
+    this.options.onAnswer?.(answer);
+    if (answer.status === 401) this.tokens.discard(token);
+    if (faultOfStatus(answer.status) === 'throttled') this.backOff(answer);
+    else this.throttledInARow = 0;
+    return answer;
+  }
+
+  /** The limit is the key's, so every call waits and not only the refused one. */
+  private backOff({ headers }: WireAnswer): void {
+    const asked = Number(headers['retry-after']) * SECOND;
+    const doubling = (this.options.retryDelay ?? SECOND) * 2 ** this.throttledInARow++;
+    this.turnstile.holdFor(Math.min(asked || doubling, MINUTE));
+  }
+}
