@@ -9,14 +9,20 @@ import { ConfigModule, type RelayOptions } from './config/config.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { GeocodeModule } from './geocode/geocode.module.ts';
 import { ErrorFilter } from './http/error.filter.ts';
+import { LeadershipModule } from './leadership/leadership.module.ts';
+import { OperationsModule } from './operations/operations.module.ts';
 import { PlanModule } from './plan/plan.module.ts';
 import { RailModule } from './rail/rail.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
+import { TdxModule } from './tdx/tdx.module.ts';
 
 @Module({
   imports: [
     BundleModule,
     DatabaseModule,
+    LeadershipModule,
+    OperationsModule,
+    TdxModule,
     ArrivalsModule,
     RemindersModule,
     CoachModule,
