@@ -1,0 +1,3 @@
+export * from './alighting-choice.ts';
+export * from './boarding-choice.ts';
+export * from './model.ts';
