@@ -1,0 +1,5 @@
+import type { SampleFiles } from '../part.ts';
+
+export function railFiles(): SampleFiles {
+  return {};
+}
