@@ -44,6 +44,13 @@ export function readCountdown(due: Instant, now: Instant): ArrivalReading {
   return { kind: 'minutes', minutes: Math.floor(left / MINUTE) };
 }
 
+/** Whole minutes until the bus after the next one. */
+export function minutesToFollowing(eta: Eta | undefined, now: Instant): number | undefined {
+  if (!eta?.following) return undefined;
+  const reading = readCountdown(Date.parse(eta.updatedAt) + eta.following.seconds * SECOND, now);
+  return reading.kind === 'minutes' ? reading.minutes : undefined;
+}
+
 function read(eta: Eta, now: Instant): ArrivalReading {
   if (eta.status === 'noService') return { kind: eta.reason ?? 'noService' };
   if (eta.status === 'passed') return { kind: 'departed' };

@@ -1,0 +1,3 @@
+import type { nearby as zhHant } from '../zh-Hant/nearby.ts';
+
+export const nearby: typeof zhHant = {};

@@ -1,0 +1,3 @@
+import type { places as zhHant } from '../zh-Hant/places.ts';
+
+export const places: typeof zhHant = {};

@@ -1,0 +1,3 @@
+import type { plan as zhHant } from '../zh-Hant/plan.ts';
+
+export const plan: typeof zhHant = {};

@@ -1,0 +1,3 @@
+import type { reminders as zhHant } from '../zh-Hant/reminders.ts';
+
+export const reminders: typeof zhHant = {};

@@ -1,0 +1,3 @@
+import type { route as zhHant } from '../zh-Hant/route.ts';
+
+export const route: typeof zhHant = {};

@@ -1,0 +1,3 @@
+import type { surfaces as zhHant } from '../zh-Hant/surfaces.ts';
+
+export const surfaces: typeof zhHant = {};

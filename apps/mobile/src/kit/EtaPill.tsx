@@ -1,0 +1,89 @@
+import { formatClock, type ArrivalDisplay } from '@lailo/transit';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWords } from '../i18n/useWords.ts';
+import { corner, tones, usePalette, type Colour, type Tone } from '../theme/index.ts';
+import { Text } from './Text.tsx';
+
+const WIDTH = 76;
+const MAX_SCALE = 1.5;
+const SOON_MINUTES = 3;
+
+export function useEtaPillWidth(): number {
+  return WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE);
+}
+
+export function toneOfArrival(arrival: ArrivalDisplay): Tone {
+  if (arrival.staleSeconds !== null) return 'plain';
+  if (arrival.kind === 'arriving') return 'urgent';
+  if (arrival.kind === 'minutes') return arrival.minutes <= SOON_MINUTES ? 'soon' : 'brand';
+  return 'plain';
+}
+
+function Reading({ arrival, colour }: { arrival: ArrivalDisplay; colour: Colour }): ReactElement {
+  const { t } = useWords();
+  const text = { colour, centred: true, maxFontSizeMultiplier: MAX_SCALE };
+  switch (arrival.kind) {
+    case 'minutes':
+      return (
+        <Text variant={arrival.minutes < 100 ? 'time' : 'heading'} {...text}>
+          {arrival.minutes}
+          <Text variant="tag" {...text}>{` ${t('arrivals.minuteUnit')}`}</Text>
+        </Text>
+      );
+    case 'scheduled':
+      return (
+        <>
+          <Text variant="control" {...text} style={styles.clock}>
+            {formatClock(arrival.at)}
+          </Text>
+          <Text {...text} style={styles.basis}>
+            {t(arrival.estimated ? 'arrivals.estimated' : 'arrivals.scheduled')}
+          </Text>
+        </>
+      );
+    case 'unknown':
+      return <Text {...text}>—</Text>;
+    case 'arriving':
+      return (
+        <Text variant="control" {...text}>
+          {t('arrivals.arriving')}
+        </Text>
+      );
+    default:
+      return (
+        <Text variant="tag" {...text} style={styles.status}>
+          {t(`arrivals.${arrival.kind}`)}
+        </Text>
+      );
+  }
+}
+
+interface EtaPillProps {
+  arrival: ArrivalDisplay;
+  /** Leaves the pill blank until the first answer, since a dash would say that there is none. */
+  loading?: boolean;
+}
+
+/** Always the same width, so that a column of them lines up. */
+export function EtaPill({ arrival, loading = false }: EtaPillProps): ReactElement {
+  const { ink, fill } = tones[toneOfArrival(arrival)];
+  const look = { width: useEtaPillWidth(), backgroundColor: usePalette()[fill] };
+  return (
+    <View testID="eta" style={[styles.pill, look]}>
+      {!(loading && arrival.kind === 'unknown') && <Reading arrival={arrival} colour={ink} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: corner.round,
+  },
+  clock: { lineHeight: 17 },
+  basis: { fontSize: 11, lineHeight: 13 },
+  status: { lineHeight: 14 },
+});

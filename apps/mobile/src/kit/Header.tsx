@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../i18n/useWords.ts';
+import { gap } from '../theme/index.ts';
+import { IconButton } from './Icon.tsx';
+import { Stack } from './Stack.tsx';
+import { Caption, Text } from './Text.tsx';
+import { widthInDigits } from './text-width.ts';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string | undefined;
+  /** A tab has nothing to go back to. */
+  tab?: boolean;
+  /** Icon buttons. */
+  children?: ReactNode;
+}
+
+function variantToFit(title: string): 'title' | 'time' | 'heading' {
+  const width = widthInDigits(title);
+  if (width <= 12) return 'title';
+  return width <= 22 ? 'time' : 'heading';
+}
+
+export function Header({ title, subtitle, tab = false, children }: HeaderProps): ReactElement {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.header, tab && styles.tab]}>
+      {!tab && (
+        <IconButton
+          glyph={ChevronLeft}
+          size={26}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <Stack grow>
+        <Text
+          role="heading"
+          variant={variantToFit(title)}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {!!subtitle && <Caption numberOfLines={2}>{subtitle}</Caption>}
+      </Stack>
+      {children}
+    </View>
+  );
+}
+
+export function SettingsButton(): ReactElement {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  return (
+    <IconButton
+      glyph={Settings}
+      label={t('common.settings')}
+      onPress={() => navigate('Settings')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 64,
+    paddingHorizontal: gap.xs,
+    paddingVertical: gap.sm,
+  },
+  tab: { paddingLeft: gap.lg },
+});

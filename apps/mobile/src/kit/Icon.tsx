@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette, type Colour } from '../theme/index.ts';
+import { Touchable, type TouchableProps } from './Touchable.tsx';
+
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  size?: number;
+  colour?: Colour;
+  fill?: Colour | undefined;
+}
+
+export function Icon({
+  glyph: Drawing,
+  size = 20,
+  colour = 'text',
+  fill,
+}: IconProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={palette[colour]} fill={fill ? palette[fill] : 'none'} />
+    </View>
+  );
+}
+
+export function IconButton({
+  label,
+  glyph,
+  size = 22,
+  colour = 'text',
+  fill,
+  style,
+  ...props
+}: IconProps & TouchableProps & { label: string }): ReactElement {
+  return (
+    <Touchable aria-label={label} {...props} style={[styles.button, style]}>
+      <Icon glyph={glyph} size={size} colour={colour} fill={fill} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: 'center' } });

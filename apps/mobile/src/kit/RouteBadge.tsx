@@ -1,0 +1,54 @@
+import type { Route } from '@lailo/transit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../i18n/useWords.ts';
+import { colourOfRoute, corner, inkOn, usePalette } from '../theme/index.ts';
+import { Text } from './Text.tsx';
+import { widthInDigits } from './text-width.ts';
+
+/** About how many digits fit at full size. */
+const SHORT_WIDTH = 6;
+
+/** A short name on a colour, or outlined without one. */
+export function Badge({ label, fill }: { label: string; fill?: string | undefined }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.badge, { backgroundColor: fill, borderColor: fill ?? palette.text }]}>
+      <Text
+        variant={widthInDigits(label) > SHORT_WIDTH ? 'tag' : 'body'}
+        bold
+        centred
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.4}
+        style={{ color: fill ? inkOn(fill) : palette.text }}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** City buses are outlined and coaches solid. Metro lines and colour routes wear their colour. */
+export function RouteBadge({
+  route,
+}: {
+  route: Pick<Route, 'name' | 'mode' | 'line'>;
+}): ReactElement {
+  const { say } = useWords();
+  const palette = usePalette();
+  const fill = route.mode === 'coach' ? palette.text : colourOfRoute(route);
+  return <Badge label={route.line?.code ?? say(route.name)} fill={fill} />;
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 54,
+    maxWidth: 84,
+    minHeight: 30,
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: corner.badge,
+    borderWidth: 1,
+  },
+});

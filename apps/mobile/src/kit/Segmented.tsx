@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { corner, gap, themed } from '../theme/index.ts';
+import { Text } from './Text.tsx';
+import { Touchable } from './Touchable.tsx';
+
+interface SegmentedProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Segmented<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: SegmentedProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.well}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, selected && styles.raised]}>
+              <Text
+                variant="control"
+                colour={selected ? 'text' : 'muted'}
+                centred
+                numberOfLines={2}
+                style={!selected && styles.idle}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  well: { flexDirection: 'row', borderRadius: corner.control, backgroundColor: palette.well },
+  target: { flex: 1, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: gap.sm,
+    paddingVertical: gap.xs,
+    borderRadius: corner.control - 3,
+  },
+  raised: { backgroundColor: palette.card, boxShadow: `0 1px 3px ${palette.shadow}` },
+  idle: { fontWeight: '400' },
+}));

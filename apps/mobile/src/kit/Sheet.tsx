@@ -1,0 +1,117 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../i18n/useWords.ts';
+import { column, corner, gap, themed } from '../theme/index.ts';
+import { Text } from './Text.tsx';
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      style={[style, useStyles().backdrop]}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={useWords().t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  /** For content that draws a heading of its own. */
+  hideTitle?: boolean;
+  /** The rider dismissed it. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A modal sheet as tall as its content. It is open for as long as it is rendered. */
+export function Sheet({ title, hideTitle = false, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+  const rendered = useRef(false);
+  const dismiss = (): void => sheet.current?.dismiss();
+  const onBack = useEffectEvent(() => (dismiss(), true));
+
+  useEffect(() => {
+    rendered.current = true;
+    sheet.current?.present();
+    const back =
+      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', onBack) : null;
+    return () => {
+      rendered.current = false;
+      back?.remove();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top + gap.xl}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // A sheet that is sliding away must not close the one that replaced it.
+      onDismiss={() => rendered.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={dismiss}
+          style={[styles.content, { paddingBottom: bottom + gap.lg }]}
+        >
+          {!hideTitle && (
+            <Text role="heading" variant="time">
+              {title}
+            </Text>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  backdrop: { backgroundColor: palette.scrim },
+  background: {
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+    backgroundColor: palette.background,
+    boxShadow: `0 -2px 12px ${palette.shadow}`,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: 10 },
+  grip: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: palette.rule },
+  content: { ...column, gap: gap.md, paddingHorizontal: gap.lg },
+}));

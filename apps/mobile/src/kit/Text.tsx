@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { gap, typeScale, usePalette, type Colour } from '../theme/index.ts';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  colour?: Colour;
+  bold?: boolean;
+  centred?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  colour = 'text',
+  bold,
+  centred,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const color = usePalette()[colour];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        { color },
+        bold && styles.bold,
+        centred && styles.centred,
+        style,
+      ]}
+    />
+  );
+}
+
+export function Caption(props: TextProps): ReactElement {
+  return <Text variant="caption" colour="muted" {...props} />;
+}
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Caption role="heading" aria-level={2} bold style={styles.section}>
+      {children}
+    </Caption>
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  bold: { fontWeight: '700' },
+  centred: { textAlign: 'center' },
+  section: { letterSpacing: 1, textTransform: 'uppercase', paddingHorizontal: gap.xs },
+});

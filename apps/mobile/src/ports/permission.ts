@@ -1,0 +1,2 @@
+/** `denied` can only be changed in the system's settings. */
+export type Permission = 'granted' | 'askable' | 'denied';
