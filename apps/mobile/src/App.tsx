@@ -1,0 +1,45 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DeviceContext } from './hooks/useDevice.ts';
+import type { Device } from './ports/index.ts';
+import { RelayRefusal } from './relay/client.ts';
+import { CrashGuard } from './shell/CrashGuard.tsx';
+import { NavigationRoot } from './shell/NavigationRoot.tsx';
+import { Toasts } from './shell/Toasts.tsx';
+import { useLifecycle } from './shell/useLifecycle.ts';
+import { useStorageStatus } from './storage/stored.ts';
+import { darkPalette, PaletteContext, useChosenPalette } from './theme/index.ts';
+
+function createQueryClient(): QueryClient {
+  const retry = (failures: number, error: Error): boolean =>
+    failures < 1 && !(error instanceof RelayRefusal);
+  return new QueryClient({ defaultOptions: { queries: { retry } } });
+}
+
+export function App({ device }: { device: Device }): ReactElement {
+  const [queries] = useState(createQueryClient);
+  const palette = useChosenPalette();
+  const loaded = useStorageStatus((status) => status.loading === 0);
+  useLifecycle(device);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
+      <SafeAreaProvider>
+        <DeviceContext value={device}>
+          <PaletteContext value={palette}>
+            <QueryClientProvider client={queries}>
+              <StatusBar style={palette === darkPalette ? 'light' : 'dark'} />
+              <CrashGuard onRestart={() => queries.clear()}>
+                {loaded && <NavigationRoot />}
+              </CrashGuard>
+              <Toasts />
+            </QueryClientProvider>
+          </PaletteContext>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

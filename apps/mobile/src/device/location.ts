@@ -1,0 +1,28 @@
+import * as Location from 'expo-location';
+import type { LocationService } from '../ports/location.ts';
+import type { Permission } from '../ports/permission.ts';
+
+const RECENT_FIX_MS = 120_000;
+
+function toPermission({ granted, canAskAgain }: Location.PermissionResponse): Permission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'denied';
+}
+
+export const location: LocationService = {
+  permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+
+  async watch(listener) {
+    const report = ({ coords }: Location.LocationObject): void =>
+      listener({ lat: coords.latitude, lon: coords.longitude });
+
+    const recent = await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS });
+    if (recent) report(recent);
+    const subscription = await Location.watchPositionAsync(
+      { accuracy: Location.Accuracy.High, distanceInterval: 15 },
+      report,
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,55 @@
+import { displayArrival, minutesToFollowing, type Eta, type StopService } from '@lailo/transit';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ComponentType, type ReactElement } from 'react';
+import { useClock } from '../../hooks/useClock.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { EtaPill, RouteBadge, Row, Tag } from '../../kit/index.ts';
+import { speakArrival, wordStaleness } from './wording.ts';
+
+interface ServiceRowProps {
+  service: StopService;
+  eta: Eta | undefined;
+  loading: boolean;
+  /** A control after the row, such as a reminder bell. */
+  Action?: ComponentType<{ service: StopService }>;
+}
+
+/** A route at a stop with its next arrival. It opens the route at that stop. */
+export const ServiceRow = memo(function ServiceRow({
+  service,
+  eta,
+  loading,
+  Action,
+}: ServiceRowProps): ReactElement {
+  const words = useWords();
+  const { t, say } = words;
+  const { navigate } = useNavigation();
+  const arrival = useClock((now) => displayArrival(eta, now));
+  const following = useClock((now) => minutesToFollowing(eta, now));
+
+  const { route, direction, patternId, stopId, visit, boarding, terminates } = service;
+  const title = terminates
+    ? t('arrivals.terminates')
+    : t('common.towards', { place: say(service.headsign) });
+  const restriction = boarding === 'alightOnly' && !terminates && t('common.boarding.alightOnly');
+  const then = following === undefined ? undefined : t('arrivals.then', { minutes: following });
+
+  return (
+    <Row
+      aria-label={words.sentence(
+        say(route.name),
+        title,
+        restriction,
+        speakArrival(words, arrival),
+        then,
+      )}
+      onPress={() => navigate('Route', { routeId: route.id, direction, patternId, stopId, visit })}
+      leading={<RouteBadge route={route} />}
+      title={title}
+      caption={wordStaleness(words, arrival) ?? words.dotted(restriction, then)}
+      tags={arrival.lastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
+      trailing={<EtaPill arrival={arrival} loading={loading} />}
+      action={Action && <Action service={service} />}
+    />
+  );
+});

@@ -1,0 +1,5 @@
+export type CoachParams = undefined;
+
+export function CoachScreen(): null {
+  return null;
+}

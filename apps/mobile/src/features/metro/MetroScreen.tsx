@@ -1,0 +1,3 @@
+export function MetroScreen(): null {
+  return null;
+}

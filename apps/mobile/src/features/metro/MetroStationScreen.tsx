@@ -1,0 +1,3 @@
+export function MetroStationScreen(): null {
+  return null;
+}

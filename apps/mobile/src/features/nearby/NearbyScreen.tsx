@@ -1,0 +1,5 @@
+export type NearbyParams = undefined;
+
+export function NearbyScreen(): null {
+  return null;
+}

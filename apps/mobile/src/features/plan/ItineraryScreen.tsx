@@ -1,0 +1,5 @@
+export type ItineraryParams = undefined;
+
+export function ItineraryScreen(): null {
+  return null;
+}

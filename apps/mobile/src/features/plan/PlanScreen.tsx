@@ -1,0 +1,5 @@
+export type PlanParams = undefined;
+
+export function PlanScreen(): null {
+  return null;
+}

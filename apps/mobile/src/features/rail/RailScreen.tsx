@@ -1,0 +1,3 @@
+export function RailScreen(): null {
+  return null;
+}

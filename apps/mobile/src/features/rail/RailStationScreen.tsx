@@ -1,0 +1,3 @@
+export function RailStationScreen(): null {
+  return null;
+}

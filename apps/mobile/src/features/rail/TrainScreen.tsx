@@ -1,0 +1,5 @@
+export type TrainParams = undefined;
+
+export function TrainScreen(): null {
+  return null;
+}

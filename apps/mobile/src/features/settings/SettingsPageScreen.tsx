@@ -1,0 +1,5 @@
+export type SettingsPageParams = undefined;
+
+export function SettingsPageScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StopScreen(): null {
+  return null;
+}

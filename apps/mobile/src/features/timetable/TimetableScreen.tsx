@@ -1,0 +1,3 @@
+export function TimetableScreen(): null {
+  return null;
+}

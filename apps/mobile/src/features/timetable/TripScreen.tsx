@@ -1,0 +1,5 @@
+export type TripParams = undefined;
+
+export function TripScreen(): null {
+  return null;
+}

@@ -1,0 +1,72 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../i18n/useWords.ts';
+import { Inline, Text, toast, Touchable, type ToastMessage } from '../kit/index.ts';
+import { useStorageStatus } from '../storage/stored.ts';
+import { column, corner, gap, themed } from '../theme/index.ts';
+
+const ABOVE_TABS = 72;
+
+function Toast(props: MessageComponentProps): ReactElement {
+  const styles = useStyles();
+  const { message, action } = props.message as ToastMessage;
+  return (
+    <Inline role="alert" style={styles.toast}>
+      <Text colour="background" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hideMessage();
+            action.onPress();
+          }}
+        >
+          <Text variant="control" colour="brandTint" style={styles.action}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Inline>
+  );
+}
+
+export function Toasts(): ReactElement {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  const failedWrites = useStorageStatus((status) => status.failedWrites);
+
+  useEffect(
+    () =>
+      onlineManager.subscribe((online) =>
+        toast(t(online ? 'common.backOnline' : 'common.wentOffline')),
+      ),
+    [t],
+  );
+  useEffect(() => {
+    if (failedWrites > 0) toast(t('common.saveFailed'));
+  }, [failedWrites, t]);
+
+  return (
+    <View style={[styles.anchor, { bottom: bottom + ABOVE_TABS }]}>
+      <FlashMessage position="bottom" MessageComponent={Toast} />
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  anchor: { position: 'absolute', top: 0, left: gap.lg, right: gap.lg, pointerEvents: 'box-none' },
+  toast: {
+    ...column,
+    paddingHorizontal: gap.lg,
+    borderRadius: corner.control,
+    backgroundColor: palette.text,
+    boxShadow: `0 4px 12px ${palette.shadow}`,
+  },
+  message: { flex: 1, marginVertical: gap.md },
+  action: { textAlign: 'right', textDecorationLine: 'underline' },
+}));

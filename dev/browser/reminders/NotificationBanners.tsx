@@ -1,0 +1,3 @@
+export function NotificationBanners(): null {
+  return null;
+}
