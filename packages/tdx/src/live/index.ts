@@ -1,0 +1,4 @@
+export * from './alerts.ts';
+export * from './estimates.ts';
+export * from './live-feed.ts';
+export * from './vehicles.ts';

@@ -1,0 +1,43 @@
+import { uniqueBy } from '../collections.ts';
+import type { ServiceAlert } from '../live.ts';
+import type { Pattern, Route } from '../network.ts';
+import type { Period } from '../service-days.ts';
+import { DAY, type Instant } from '../time.ts';
+
+/** Tomorrow's detour is worth knowing about today. */
+const NOTICE = DAY;
+
+export interface AlertReport extends Period {
+  alert: ServiceAlert;
+  /** False for a notice that all is normal. */
+  disrupts: boolean;
+  /** Ids without their region's prefix. */
+  scope: Record<'routes' | 'subRoutes' | 'stops' | 'stations' | 'operators', string[]>;
+}
+
+/** The narrowest part of the scope decides: a detour also names its operator. */
+function concerns({ scope }: AlertReport, route: Route, patterns: readonly Pattern[]): boolean {
+  const { routes, subRoutes, stops, stations, operators } = scope;
+  const names = (ids: string[], id: string): boolean => ids.includes(id.replace(/^[A-Z]{3}/, ''));
+  if (routes.length + subRoutes.length > 0) {
+    return names(routes, route.id) || patterns.some((each) => names(subRoutes, each.subRouteId));
+  }
+  if (stops.length + stations.length > 0) {
+    return patterns.some(({ calls }) => calls.some((call) => names(stops, call.stopId)));
+  }
+  return operators.length === 0 || route.operators.some(({ id }) => names(operators, id));
+}
+
+/** Those of its region's alerts that a rider of the route should see at `now`. */
+export function alertsOfRoute(
+  reports: readonly AlertReport[],
+  route: Route,
+  patterns: readonly Pattern[],
+  now: Instant,
+): ServiceAlert[] {
+  const alerts = reports
+    .filter(({ disrupts, from, to }) => disrupts && from - NOTICE <= now && now < to)
+    .filter((report) => concerns(report, route, patterns))
+    .map(({ alert }) => alert);
+  return uniqueBy(alerts, ({ id }) => id);
+}

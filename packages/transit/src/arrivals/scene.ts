@@ -1,0 +1,16 @@
+import type { Eta } from '../live.ts';
+import type { Instant } from '../time.ts';
+import type { CallNews, RouteNews } from './call-news.ts';
+import type { SharedCall } from './layout.ts';
+import type { Outlook } from './outlook.ts';
+
+/** All that is known when one call's ETA is worked out. */
+export interface Scene {
+  shared: SharedCall;
+  news: CallNews;
+  routeNews: RouteNews;
+  outlook: Outlook | undefined;
+  now: Instant;
+}
+
+export type Arrival = Omit<Eta, 'routeId' | 'direction' | 'stopId' | 'visit'>;
