@@ -1,0 +1,122 @@
+import {
+  ESTIMATES,
+  POSITIONS,
+  STOP_EVENTS,
+  liveQuery,
+  wholeIsCheaper,
+  type LiveFeed,
+} from '@lailo/tdx/live';
+import {
+  groupBy,
+  type Clock,
+  type Eta,
+  type Instant,
+  type Region,
+  type Route,
+  type Vehicle,
+} from '@lailo/transit';
+import {
+  readEtas,
+  readVehicles,
+  type EstimateReport,
+  type PositionReport,
+  type Report,
+  type StopEventReport,
+} from '@lailo/transit/arrivals';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { BundleService } from '../bundle/bundle.service.ts';
+import { CLOCK } from '../config/config.module.ts';
+import { PointsMeter } from '../tdx/points-meter.ts';
+import type { Purpose } from '../tdx/ration.ts';
+import type { Fetched } from '../tdx/slot.ts';
+import { TdxService } from '../tdx/tdx.service.ts';
+import { RegionFeed } from './region-feed.ts';
+import { liveRoutes, type RouteFacts } from './route-catalog.ts';
+
+interface RegionFeeds {
+  estimates: RegionFeed<EstimateReport>;
+  positions: RegionFeed<PositionReport>;
+  stopEvents: RegionFeed<StopEventReport>;
+}
+
+/** The live bus feeds of every region, and what they last said about a route. */
+@Injectable()
+export class LiveFeeds implements OnModuleInit {
+  private readonly regions = new Map<Region, RegionFeeds>();
+  private readonly etasRead = new WeakMap<Fetched<EstimateReport[]>, Fetched<Eta[]>>();
+
+  constructor(
+    @Inject(CLOCK) private readonly clock: Clock,
+    private readonly bundle: BundleService,
+    private readonly tdx: TdxService,
+    private readonly meter: PointsMeter,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    const routes = (await liveRoutes(this.bundle)).values();
+    for (const [region, own] of groupBy(routes, (route) => route.region)) {
+      const routeIds = own.map(({ id }) => id);
+      this.regions.set(region, {
+        estimates: this.open(ESTIMATES, region, routeIds),
+        positions: this.open(POSITIONS, region, routeIds),
+        stopEvents: this.open(STOP_EVENTS, region, routeIds),
+      });
+    }
+  }
+
+  refreshEtas(route: Route, purpose: Purpose): Promise<void> {
+    return this.feedsOf(route).estimates.refresh(route.id, purpose);
+  }
+
+  async refreshVehicles(route: Route, purpose: Purpose): Promise<void> {
+    const { positions, stopEvents } = this.feedsOf(route);
+    await Promise.all([
+      positions.refresh(route.id, purpose),
+      stopEvents.refresh(route.id, purpose),
+    ]);
+  }
+
+  etasFetchedAt(route: Route): Instant | undefined {
+    return this.feedsOf(route).estimates.latest(route.id)?.fetchedAt;
+  }
+
+  etas(facts: RouteFacts): Fetched<Eta[]> | undefined {
+    const reports = this.feedsOf(facts.route).estimates.latest(facts.route.id);
+    if (!reports) return undefined;
+    if (!this.etasRead.has(reports)) {
+      const { value, fetchedAt } = reports;
+      this.etasRead.set(reports, { value: readEtas(facts, value, fetchedAt), fetchedAt });
+    }
+    return this.etasRead.get(reports);
+  }
+
+  /** Either of the two vehicle feeds is enough. */
+  vehicles({ route, layout }: RouteFacts): Fetched<Vehicle[]> | undefined {
+    const positions = this.feedsOf(route).positions.latest(route.id);
+    const events = this.feedsOf(route).stopEvents.latest(route.id);
+    if (!positions && !events) return undefined;
+    const fetchedAt = Math.max(positions?.fetchedAt ?? 0, events?.fetchedAt ?? 0);
+    const value = readVehicles(layout, positions?.value ?? [], events?.value ?? [], fetchedAt);
+    return { value, fetchedAt };
+  }
+
+  private feedsOf(route: Route): RegionFeeds {
+    return this.regions.get(route.region)!;
+  }
+
+  private open<Row extends Report>(
+    feed: LiveFeed<Row>,
+    region: Region,
+    routeIds: string[],
+  ): RegionFeed<Row> {
+    return new RegionFeed(
+      {
+        routeIds,
+        load: (wanted, purpose) => this.tdx.rows(liveQuery(feed, region, wanted), purpose),
+        wholeIsCheaper: (wanted) => wholeIsCheaper(feed, wanted, routeIds.length),
+        slowdown: (purpose) => this.meter.slowdown(purpose),
+      },
+      this.clock,
+    );
+  }
+}

@@ -1,0 +1,126 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MAX_FILTER_VALUES } from '@lailo/tdx';
+import { HOUR, SECOND, groupBy, type Clock, type Instant } from '@lailo/transit';
+import type { Report } from '@lailo/transit/arrivals';
+import { isDue, type Fetched, type Slot } from '../tdx/slot.ts';
+import type { Purpose } from '../tdx/ration.ts';
+import { ageOf } from '../timing/age.ts';
+
+/** A little under the app's 20 s, so that each of its refreshes brings news. */
+export const FRESH_FOR = 15 * SECOND;
+/** A route stays watched for this many rounds after it was last asked for. */
+const WATCHED_ROUNDS = 3;
+const USELESS_AFTER = HOUR;
+/** Milliseconds for which a call waits for others to share it. */
+const GATHERING = 15;
+
+export interface RegionSource<Row> {
+  routeIds: readonly string[];
+  /** The rows of some routes, or of them all. */
+  load(routeIds: string[] | undefined, purpose: Purpose): Promise<Row[]>;
+  wholeIsCheaper(wanted: number): boolean;
+  slowdown(purpose: Purpose): number;
+}
+
+interface RouteSlot<Row> extends Slot<Row[]> {
+  routeId: string;
+  askedAt: Partial<Record<Purpose, Instant>>;
+}
+
+interface Batch<Row> {
+  slots: Set<RouteSlot<Row>>;
+  purpose: Purpose;
+  sent: Promise<void>;
+}
+
+/**
+ * One live feed of one region. The first to find its route out of date renews every watched route,
+ * so the calls to TDX follow the number of cities in use and not the number of riders.
+ */
+export class RegionFeed<Row extends Report> {
+  private readonly slots: Map<string, RouteSlot<Row>>;
+  private batch: Batch<Row> | undefined;
+  private roundAt: Instant | undefined;
+
+  constructor(
+    private readonly source: RegionSource<Row>,
+    private readonly clock: Clock,
+  ) {
+    this.slots = new Map(source.routeIds.map((routeId) => [routeId, { routeId, askedAt: {} }]));
+  }
+
+  latest(routeId: string): Fetched<Row[]> | undefined {
+    const fetched = this.slots.get(routeId)?.fetched;
+    const age = Math.abs(this.clock.now() - (fetched?.fetchedAt ?? Infinity));
+    return age < USELESS_AFTER ? fetched : undefined;
+  }
+
+  /** Watches a route. Resolves when its rows are fresh, or TDX has failed to renew them. */
+  async refresh(routeId: string, purpose: Purpose): Promise<void> {
+    const slot = this.slots.get(routeId);
+    if (!slot) return;
+    const now = this.clock.now();
+    slot.askedAt[purpose] = now;
+    if (!isDue(slot, FRESH_FOR, () => this.source.slowdown(purpose), now)) return;
+    if (!slot.loading) await this.join(slot, purpose);
+    await slot.loading;
+  }
+
+  private join(slot: RouteSlot<Row>, purpose: Purpose): Promise<void> {
+    const batch: Batch<Row> = (this.batch ??= {
+      slots: new Set(),
+      purpose,
+      sent: sleep(GATHERING).then(() => this.send(batch)),
+    });
+    batch.slots.add(slot);
+    if (purpose === 'reminders') batch.purpose = purpose;
+    return batch.sent;
+  }
+
+  private send({ slots: asked, purpose }: Batch<Row>): void {
+    this.batch = undefined;
+    const now = this.clock.now();
+    const all = [...this.slots.values()];
+    const watched = all.filter((slot) => asked.has(slot) || this.isWatched(slot, purpose, now));
+    const whole = this.source.wholeIsCheaper(watched.length);
+    const newRound = whole || ageOf(this.roundAt, now) >= FRESH_FOR;
+    if (newRound) this.roundAt = now;
+    if (whole) return this.fill(all, this.source.load(undefined, purpose));
+
+    const wanted = newRound ? watched : [...asked];
+    while (wanted.length > 0) {
+      const slots = wanted.splice(0, MAX_FILTER_VALUES);
+      const routeIds = slots.map(({ routeId }) => routeId);
+      this.fill(slots, this.source.load(routeIds, purpose));
+    }
+  }
+
+  /** When points are short, what is kept for reminders doesn't carry riders' routes along. */
+  private isWatched({ askedAt }: RouteSlot<Row>, purpose: Purpose, now: Instant): boolean {
+    const lately = (at?: Instant): boolean => ageOf(at, now) < WATCHED_ROUNDS * FRESH_FOR;
+    if (lately(askedAt.reminders)) return true;
+    return lately(askedAt.riders) && (purpose === 'riders' || this.source.slowdown('riders') === 1);
+  }
+
+  private fill(slots: RouteSlot<Row>[], answer: Promise<Row[]>): void {
+    const fetchedAt = this.clock.now();
+    // A later call for the same route takes its slot over.
+    const settle = (update: (slot: RouteSlot<Row>) => Slot<Row[]>): void => {
+      for (const slot of slots.filter((each) => each.loading === loading)) {
+        Object.assign(slot, { loading: undefined, failure: undefined }, update(slot));
+      }
+    };
+    const loading: Promise<void> = answer.then(
+      (rows) => {
+        const byRoute = groupBy(rows, (row) => row.routeId);
+        settle(({ routeId, fetched }) => {
+          // A dead source answers with nothing too, so earlier rows are left to age out.
+          const value = rows.length > 0 ? byRoute.get(routeId) : fetched?.value;
+          return { fetched: { value: value ?? [], fetchedAt } };
+        });
+      },
+      (error: unknown) => settle(() => ({ failure: { error, at: this.clock.now() } })),
+    );
+    for (const slot of slots) slot.loading = loading;
+  }
+}
