@@ -15,6 +15,9 @@ export interface RouteLive {
   routeId: string;
   etas: Eta[];
   vehicles: Vehicle[];
+  /** Plates that say that they have left service, as against just vanishing. */
+  offDuty: string[];
+  /** Of `etas`. */
   fetchedAt: Instant;
 }
 
@@ -22,7 +25,7 @@ interface Hold {
   holders: number;
   facts: Promise<RouteFacts | undefined>;
   polling: boolean;
-  announcedAt?: Instant | undefined;
+  announcedAt?: Instant;
 }
 
 /** Keeps routes up to date, ahead of riders' requests, for reminders and countdowns. */
@@ -84,7 +87,7 @@ export class ArrivalsService implements OnModuleInit, OnModuleDestroy {
       const facts = await hold.facts;
       if (!facts) return;
       await this.refresh(facts);
-      const fetchedAt = this.feeds.etasFetchedAt(facts.route);
+      const fetchedAt = this.feeds.lastFetchedAt(facts.route);
       if (fetchedAt === hold.announcedAt) return;
       hold.announcedAt = fetchedAt;
       // A city's routes arrive together. One to a turn of the event loop keeps timers punctual.
@@ -108,7 +111,12 @@ export class ArrivalsService implements OnModuleInit, OnModuleDestroy {
   private read(facts: RouteFacts): RouteLive | undefined {
     const etas = this.feeds.etas(facts);
     if (!etas) return undefined;
-    const vehicles = this.feeds.vehicles(facts)?.value ?? [];
-    return { routeId: facts.route.id, etas: etas.value, vehicles, fetchedAt: etas.fetchedAt };
+    return {
+      routeId: facts.route.id,
+      etas: etas.value,
+      vehicles: this.feeds.vehicles(facts)?.value ?? [],
+      offDuty: this.feeds.offDuty(facts.route),
+      fetchedAt: etas.fetchedAt,
+    };
   }
 }

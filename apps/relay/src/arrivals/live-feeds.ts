@@ -16,12 +16,14 @@ import {
   type Vehicle,
 } from '@lailo/transit';
 import {
+  platesOffDuty,
   readEtas,
   readVehicles,
   type EstimateReport,
   type PositionReport,
   type Report,
   type StopEventReport,
+  type VehicleReport,
 } from '@lailo/transit/arrivals';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { BundleService } from '../bundle/bundle.service.ts';
@@ -76,8 +78,11 @@ export class LiveFeeds implements OnModuleInit {
     ]);
   }
 
-  etasFetchedAt(route: Route): Instant | undefined {
-    return this.feedsOf(route).estimates.latest(route.id)?.fetchedAt;
+  /** When any of the three feeds last answered for the route. */
+  lastFetchedAt(route: Route): Instant {
+    const { estimates, positions, stopEvents } = this.feedsOf(route);
+    const feeds = [estimates, positions, stopEvents];
+    return Math.max(...feeds.map((feed) => feed.latest(route.id)?.fetchedAt ?? 0));
   }
 
   etas(facts: RouteFacts): Fetched<Eta[]> | undefined {
@@ -98,6 +103,14 @@ export class LiveFeeds implements OnModuleInit {
     const fetchedAt = Math.max(positions?.fetchedAt ?? 0, events?.fetchedAt ?? 0);
     const value = readVehicles(layout, positions?.value ?? [], events?.value ?? [], fetchedAt);
     return { value, fetchedAt };
+  }
+
+  offDuty(route: Route): string[] {
+    const { positions, stopEvents } = this.feedsOf(route);
+    const reports = [positions, stopEvents].flatMap(
+      (feed): VehicleReport[] => feed.latest(route.id)?.value ?? [],
+    );
+    return platesOffDuty(reports, this.lastFetchedAt(route));
   }
 
   private feedsOf(route: Route): RegionFeeds {

@@ -7,7 +7,7 @@ import {
   type OnModuleInit,
 } from '@nestjs/common';
 import pg from 'pg';
-import { BehaviorSubject, distinctUntilChanged, type Observable } from 'rxjs';
+import { BehaviorSubject, Subject, distinctUntilChanged, type Observable } from 'rxjs';
 import { SETTINGS } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
 import { RelayError } from '../http/relay-error.ts';
@@ -23,12 +23,16 @@ const TIMEOUT = 5 * SECOND;
 export class LeadershipService implements OnModuleInit, OnApplicationShutdown {
   private readonly logger = new Logger(LeadershipService.name);
   private readonly active = new BehaviorSubject(false);
+  private readonly lockTaken = new Subject<void>();
   private session: { client: pg.Client; locked: boolean } | undefined;
   private contest: Repetition | undefined;
   private reachable = true;
 
   /** The present role at once, then each change. */
   readonly active$: Observable<boolean> = this.active.pipe(distinctUntilChanged());
+
+  /** Also when taken again after a lost connection, during which another may have held it. */
+  readonly lockTaken$: Observable<void> = this.lockTaken.asObservable();
 
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
@@ -56,7 +60,9 @@ export class LeadershipService implements OnModuleInit, OnApplicationShutdown {
 
   private async contend(): Promise<void> {
     try {
+      const held = this.session?.locked;
       this.active.next(await this.holdLock());
+      if (this.isActive && !held) this.lockTaken.next();
       this.reachable = true;
     } catch {
       if (this.reachable) this.logger.warn('PostgreSQL is out of reach. Keeping the present role.');

@@ -34,7 +34,7 @@ const alertSchema = z
     AlertURL: lenient(z.url({ protocol: /^https?$/ })),
     StartTime: lenient(instantSchema),
     EndTime: lenient(instantSchema),
-    Scope: scopeSchema.prefault({}),
+    Scope: z.preprocess((scope) => scope ?? {}, scopeSchema),
   })
   .transform(({ Scope, ...row }): AlertReport => ({
     alert: {

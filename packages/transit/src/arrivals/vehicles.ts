@@ -61,3 +61,9 @@ export function readVehicles(
     )
     .sort((a, b) => a.direction - b.direction || a.nearStopOrder - b.nearStopOrder);
 }
+
+export function platesOffDuty(reports: readonly VehicleReport[], fetchedAt: Instant): string[] {
+  return [...latestByPlate(reports).values()]
+    .filter((report) => !report.onDuty && isCurrent(report, fetchedAt))
+    .map(({ plate }) => plate);
+}
