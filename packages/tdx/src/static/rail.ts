@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { dataset } from './dataset.ts';
+import { locationCity, name, position, text } from './fields.ts';
+
+/** Classed as stations: Taipei's round-island double, a signal box and two depot halts. */
+const TRA_WITHOUT_PASSENGERS = new Set(['1001', '5170', '5998', '5999']);
+const HALT = '5';
+
+export const station = z
+  .object({
+    StationID: text,
+    StationName: name,
+    StationPosition: position,
+    LocationCityCode: locationCity,
+  })
+  .transform((row) => ({
+    id: row.StationID,
+    name: row.StationName,
+    city: row.LocationCityCode,
+    ...row.StationPosition,
+  }));
+
+const traClass = z.object({ StationID: text, StationClass: text.catch(HALT) }).transform((row) => ({
+  grade:
+    /^[0-5]$/.test(row.StationClass) && !TRA_WITHOUT_PASSENGERS.has(row.StationID)
+      ? Number(row.StationClass)
+      : null,
+}));
+
+/** A null `grade` marks a place where no passenger boards. */
+export const RAIL_STATION_DATASETS = {
+  tra: dataset(
+    '/v3/Rail/TRA/Station',
+    station.and(traClass),
+    z.object({ Stations: z.array(z.unknown()) }).transform((body) => body.Stations),
+  ),
+  thsr: dataset(
+    '/v2/Rail/THSR/Station',
+    station.transform((each) => ({ ...each, grade: 0 })),
+  ),
+};

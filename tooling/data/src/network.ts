@@ -1,0 +1,34 @@
+import { METRO_FEEDS } from '@lailo/tdx/static';
+import { REGIONS, type LocalDate } from '@lailo/transit';
+import { readBusFeed } from './bus/feed.ts';
+import { draftBusRoutes } from './bus/routes.ts';
+import type { RouteDraft, SiteDraft } from './drafts.ts';
+import { draftMetroLines } from './metro/lines.ts';
+import { readAtlas, type Atlas } from './places/atlas.ts';
+import type { Snapshot } from './snapshot/snapshot.ts';
+import { groupBusSites } from './stops/bus-sites.ts';
+import { groupMetroSites } from './stops/metro-sites.ts';
+
+export interface NetworkDraft {
+  routes: RouteDraft[];
+  sites: SiteDraft[];
+  atlas: Atlas;
+  /** The newest date that the data carries. */
+  updatedOn: LocalDate | undefined;
+}
+
+export function draftNetwork(snapshot: Snapshot): NetworkDraft {
+  const dates: LocalDate[] = [];
+  const buses = REGIONS.flatMap((region) => {
+    const feed = readBusFeed(snapshot, region);
+    dates.push(...feed.updatedOn);
+    return draftBusRoutes(feed, snapshot.notes);
+  });
+  const lines = METRO_FEEDS.flatMap((feed) => draftMetroLines(snapshot, feed));
+  return {
+    routes: [...buses, ...lines],
+    sites: [...groupBusSites(buses), ...groupMetroSites(lines)],
+    atlas: readAtlas(snapshot),
+    updatedOn: dates.sort().at(-1),
+  };
+}

@@ -1,0 +1,43 @@
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import type { Dataset } from '@lailo/tdx/static';
+import { z } from 'zod';
+import { fileOf } from './layout.ts';
+
+/** Reads a snapshot folder. Any file may be missing; a damaged one is an error that names it. */
+export class Snapshot {
+  /** What was left out or is missing, for the coverage report. */
+  readonly notes: string[] = [];
+
+  constructor(readonly folder: string) {}
+
+  read<Content>(file: string, parse: (text: string) => Content): Content | null {
+    const path = join(this.folder, file);
+    if (!existsSync(path)) return null;
+    try {
+      const bytes = readFileSync(path);
+      const utf8 = new TextDecoder('utf-8', { fatal: true });
+      return parse(utf8.decode(file.endsWith('.gz') ? gunzipSync(bytes) : bytes));
+    } catch (cause) {
+      const reason = cause instanceof z.ZodError ? firstIssue(cause) : (cause as Error).message;
+      throw new Error(`${path} is damaged: ${reason}`, { cause });
+    }
+  }
+
+  rows<Row>(dataset: Dataset<Row>): Row[] {
+    const file = fileOf(dataset);
+    const records = this.read(file, (text) => dataset.read(JSON.parse(text)));
+    if (records?.skipped) this.notes.push(`${file}: unreadable records: ${records.skipped}`);
+    return records?.rows ?? [];
+  }
+
+  filesIn(folder: string): string[] {
+    const path = join(this.folder, folder);
+    return existsSync(path) ? readdirSync(path).map((name) => `${folder}/${name}`) : [];
+  }
+}
+
+function firstIssue({ issues: [issue] }: z.ZodError): string {
+  return `${issue?.message} at ${issue?.path.join('.')}`;
+}

@@ -1,0 +1,18 @@
+import { writeHolidays, writeOperators, writePlaces, writeVersion } from './reference.ts';
+import { writeRoutes } from './routes.ts';
+import { writeSchedules } from './schedules.ts';
+import { writeStations } from './stations.ts';
+import type { Step } from './step.ts';
+import { writeStops } from './stops.ts';
+
+/** In order: a step may read what those before it wrote. */
+export const STEPS: readonly Step[] = [
+  writeVersion,
+  writeHolidays,
+  writePlaces,
+  writeOperators,
+  writeStops,
+  writeStations,
+  writeRoutes,
+  writeSchedules,
+];

@@ -1,0 +1,50 @@
+import { packDeltas, packShape } from '@lailo/network';
+import { BOARDINGS } from '@lailo/transit';
+import { inserter, interner, nameColumns, type Step } from './step.ts';
+
+export const writeRoutes: Step = ({ network, database }) => {
+  const insertRoute = inserter(database, 'routes');
+  const insertPattern = inserter(database, 'patterns');
+  const insertStopPattern = inserter(database, 'stop_patterns');
+  const shapeKeyOf = interner(database, 'shapes', 'points');
+  const stopKeyOf = database
+    .prepare<string, number>('SELECT stop_key FROM poles WHERE id = ?')
+    .pluck();
+
+  for (const route of network.routes) {
+    const routeKey = insertRoute({
+      id: route.id,
+      region: route.region,
+      mode: route.mode,
+      road: route.road,
+      ...nameColumns(route.name),
+      ...nameColumns(route.origin, 'origin'),
+      ...nameColumns(route.destination, 'destination'),
+      operator_ids: route.operators.map((operator) => operator.id).join(),
+      line_code: route.line?.code ?? null,
+      line_colour: route.line?.colour ?? null,
+    });
+    for (const { calls, course, ...pattern } of route.patterns) {
+      const stopKeys = calls.map((call) => stopKeyOf.get(call.pole.id)!);
+      const patternKey = insertPattern({
+        id: pattern.id,
+        route_key: routeKey,
+        direction: pattern.direction,
+        sub_route_id: pattern.subRouteId,
+        ...nameColumns(pattern.name),
+        ...nameColumns(pattern.headsign, 'headsign'),
+        ...nameColumns(pattern.description, 'description'),
+        operator_ids: pattern.operatorIds.join(),
+        shape_key: course.shape && shapeKeyOf(packShape(course.shape)),
+        stop_keys: packDeltas(stopKeys),
+        boardings: packDeltas(calls.map((call) => BOARDINGS.indexOf(call.boarding))),
+        sequences: packDeltas(calls.map((call) => call.sequence)),
+        run_seconds: packDeltas(pattern.runSeconds),
+        pole_ids: calls.map((call) => call.pole.id).join(),
+      });
+      for (const stopKey of new Set(stopKeys)) {
+        insertStopPattern({ stop_key: stopKey, pattern_key: patternKey });
+      }
+    }
+  }
+};
