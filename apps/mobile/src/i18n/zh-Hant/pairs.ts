@@ -1,1 +1,16 @@
-export const pairs = {};
+export const pairs = {
+  today: '今天',
+  from: '出發',
+  to: '抵達',
+  choose: '請選擇',
+  swap: '對調出發與抵達',
+  star: '加入最愛',
+  unstar: '從最愛移除',
+  starred: '已加入最愛',
+  unstarred: '已從最愛移除',
+  between: '{{from}} 到 {{to}}',
+  departed_one: '已開出 {{count}} 班',
+  departed_other: '已開出 {{count}} 班',
+  hideDeparted: '收起已開出的班次',
+  nextDay: '隔日',
+};
