@@ -25,7 +25,8 @@ export const NOTICE_TEXT = {
   ALIGHT_STOPS: { zh: '再 {count} 站到「{stop}」', en: '{count} stops to {stop}' },
   ALIGHT_NEXT: { zh: '下一站就是「{stop}」', en: '{stop} is the next stop' },
   ALIGHT_MINUTES: { zh: '約 {count} 分鐘後到「{stop}」', en: 'About {count} min to {stop}' },
-  ALIGHT_NOW: { zh: '「{stop}」到囉', en: 'You have reached {stop}' },
+  ALIGHT_NOW: { zh: '即將抵達「{stop}」', en: 'Arriving at {stop}' },
+  ALIGHT_PASSED: { zh: '已經過了「{stop}」', en: 'The bus has passed {stop}' },
   ALIGHT_LIVE: { zh: '搭乘 {route} 的你，請準備下車。', en: 'Get ready to get off {route}.' },
   ALIGHT_SCHEDULED: {
     zh: '搭乘 {route} 的你，請準備下車。目前沒有即時動態，時間依時刻表。',

@@ -49,6 +49,7 @@ function headline(
   }
   if (minutes && (leadMin || stops === null)) return ['ALIGHT_MINUTES', minutes];
   if (!stops) return ['ALIGHT_NOW'];
+  if (stops < 0) return ['ALIGHT_PASSED'];
   return stops === 1 ? ['ALIGHT_NEXT'] : ['ALIGHT_STOPS', stops];
 }
 

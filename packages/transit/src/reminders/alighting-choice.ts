@@ -1,19 +1,10 @@
 import type { Vehicle } from '../live.ts';
 import type { Call, Pattern } from '../network.ts';
 import { ALIGHTING_STOPS } from './model.ts';
+import { callIn, hasLeft, type CallRef } from './place.ts';
 
 /** Two stops ahead is "much earlier" than ten minutes from here on. */
 const EARLY_SECONDS = 15 * 60;
-
-/** A call as any pattern of its direction would know it. A `Call` is one. */
-export interface CallRef {
-  stop: { id: string };
-  visit: number;
-}
-
-export function callIn(pattern: Pattern, { stop, visit }: CallRef): Call | undefined {
-  return pattern.calls.find((call) => call.stop.id === stop.id && call.visit === visit);
-}
 
 export interface RideCandidate {
   vehicle: Vehicle;
@@ -39,8 +30,11 @@ export function rideCandidates(
       const from = pattern && callIn(pattern, boarding)?.order;
       const to = pattern && destination ? callIn(pattern, destination)?.order : Infinity;
       if (!from || !to || to <= Math.max(from, vehicle.nearStopOrder)) return [];
-      const stopsAway = from - vehicle.nearStopOrder;
-      return { vehicle, stopsAway, upstream: stopsAway > 0 || (stopsAway === 0 && vehicle.atStop) };
+      return {
+        vehicle,
+        stopsAway: from - vehicle.nearStopOrder,
+        upstream: !hasLeft(vehicle, from),
+      };
     })
     .sort(
       (a, b) =>

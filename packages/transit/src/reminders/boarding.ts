@@ -1,0 +1,74 @@
+import type { Eta } from '../live.ts';
+import { MINUTE, type Instant } from '../time.ts';
+import type { Armed } from './armed.ts';
+import { SLIP, awaitedBus } from './awaited-bus.ts';
+import { comingBuses, timetabledBus, type Coming } from './coming-buses.ts';
+import type { EndReason } from './model.ts';
+import { approachTo, etaAt, type Approach } from './place.ts';
+import type { Plan } from './plan.ts';
+import { vehicleOf, type Sighting } from './sighting.ts';
+
+/** The vehicle feed can be this many stops behind the estimates. */
+const FEED_LAG_STOPS = 2;
+
+interface Evidence {
+  eta: Eta | undefined;
+  /** The bus that would be awaited from now on. */
+  bus: Coming | undefined;
+  /** Where the one awaited so far is. */
+  approach: Approach | undefined;
+}
+
+function hasPassed(armed: Armed, { eta, bus, approach }: Evidence, now: Instant): boolean {
+  const stillAwaited = !!bus?.plate && bus.plate === armed.plate;
+  // An estimate can name a bus that is beyond the stop on its previous lap.
+  if (approach?.hasLeft) return armed.stops !== null || !stillAwaited;
+  if (stillAwaited || armed.dueAt === null || (approach?.stops ?? 0) > FEED_LAG_STOPS) return false;
+
+  const movedOn = !bus || bus.dueAt > Math.max(armed.dueAt, now) + SLIP;
+  if (armed.basis === 'scheduled') {
+    return movedOn && armed.dueAt <= now && bus?.source === 'timetable';
+  }
+  return eta?.status === 'passed' || (movedOn && armed.dueAt <= now + SLIP);
+}
+
+/** The stop's estimate moves on to a later bus when the awaited one drops out of the feed. */
+function standsIn(bus: Coming, armed: Armed, approach: Approach | undefined): boolean {
+  if (bus.source === 'timetable') return true;
+  return !!armed.plate && !approach && bus.plate !== armed.plate && bus.dueAt > armed.dueAt! + SLIP;
+}
+
+export function observeBoarding(
+  plan: Plan,
+  armed: Armed,
+  sighting: Sighting,
+  now: Instant,
+): Armed | EndReason {
+  const { target, leadMin = 0 } = plan;
+  const eta = etaAt(target, sighting.etas);
+  if (eta?.reason === 'skipped') return 'skipped';
+
+  const tracked = comingBuses(target, eta, sighting.vehicles, now);
+  const { bus, letGo } = awaitedBus(plan, armed, tracked, timetabledBus(eta));
+  const approach = approachTo(target, vehicleOf(sighting, armed.plate));
+  if (hasPassed(armed, { eta, bus, approach }, now)) return 'passed';
+  if (armed.basis !== 'scheduled' && (!bus || standsIn(bus, armed, approach))) {
+    return { ...armed, letGo, basis: 'lost' };
+  }
+  if (!bus) return { ...armed, letGo };
+
+  // While the awaited bus is missing from the vehicle feed, a match would be the one behind it.
+  const plate = bus.source === 'matched' && !approach ? (armed.plate ?? bus.plate) : bus.plate;
+  const awaited = plate === armed.plate ? approach : approachTo(target, vehicleOf(sighting, plate));
+  return {
+    ...armed,
+    letGo,
+    plate,
+    dueAt: bus.dueAt,
+    fireAt: bus.dueAt - leadMin * MINUTE,
+    heardAt: now,
+    stops: awaited && !awaited.hasLeft ? awaited.stops : null,
+    basis: bus.source === 'timetable' ? 'scheduled' : 'live',
+    lastBus: bus.lastBus || !!plan.trip?.last,
+  };
+}
