@@ -23,7 +23,8 @@ function hasPassed(armed: Armed, { eta, bus, approach }: Evidence, now: Instant)
   const stillAwaited = !!bus?.plate && bus.plate === armed.plate;
   // An estimate can name a bus that is beyond the stop on its previous lap.
   if (approach?.hasLeft) return armed.stops !== null || !stillAwaited;
-  if (stillAwaited || armed.dueAt === null || (approach?.stops ?? 0) > FEED_LAG_STOPS) return false;
+  if (!eta || stillAwaited || armed.dueAt === null) return false;
+  if ((approach?.stops ?? 0) > FEED_LAG_STOPS) return false;
 
   const movedOn = !bus || bus.dueAt > Math.max(armed.dueAt, now) + SLIP;
   if (armed.basis === 'scheduled') {
