@@ -1,0 +1,64 @@
+import { dateOf, type Region } from '@lailo/transit';
+import type { Feed, FeedContext, FeedRequest } from '../feed.ts';
+import { arrivalRows } from './arrival-rows.ts';
+import { dailyTimetableRows } from './daily-timetable.ts';
+import type { Scene } from './model.ts';
+import { Network } from './network.ts';
+import { perRegion } from './per-region.ts';
+import type { ScheduleRecord } from './records.ts';
+import { busPath, cityFor, regionsWith } from './regions.ts';
+import { Roads } from './roads.ts';
+import { Traffic } from './traffic.ts';
+import { positionRows, stopEventRows } from './vehicle-rows.ts';
+
+type Resource = (region: Region, request: FeedRequest) => object[];
+
+/** Served from the snapshot. A region that it has no file for gets an empty list. */
+const RECORDED = [
+  'Route',
+  'StopOfRoute',
+  'DisplayStopOfRoute',
+  'Stop',
+  'Station',
+  'Shape',
+  'Schedule',
+  'Operator',
+  'RouteFare',
+  'Alert',
+];
+const TAINAN_ALERTS = '/v3/Bus/Alert/City/Tainan';
+
+export function createBusFeed({ snapshot, clock }: FeedContext): Feed {
+  const network = new Network(snapshot);
+  const traffic = new Traffic(network, clock);
+  const roads = new Roads(network);
+  const schedulesIn = perRegion((region) => network.records<ScheduleRecord>('Schedule', region));
+
+  const paths: Feed['paths'] = {
+    [TAINAN_ALERTS]: () => snapshot.read(TAINAN_ALERTS) ?? { Items: [] },
+  };
+  function serve(name: string, rows: Resource): void {
+    paths[`/v2/Bus/${name}/City/:city`] = (request) =>
+      rows(cityFor(name, request.params.city), request);
+    if (regionsWith(name).includes('InterCity')) {
+      paths[busPath(name, 'InterCity')] = (request) => rows('InterCity', request);
+    }
+  }
+  function serveLive(name: string, rows: (scene: Scene) => object[]): void {
+    serve(name, (region, { wanted }) =>
+      network.routesIn(region, wanted('RouteUID')).flatMap((route) => rows(traffic.sceneOf(route))),
+    );
+  }
+
+  for (const name of RECORDED) serve(name, (region) => network.records(name, region));
+  serveLive('EstimatedTimeOfArrival', arrivalRows);
+  serveLive('RealTimeByFrequency', (scene) => positionRows(scene, roads));
+  serveLive('RealTimeNearStop', stopEventRows);
+  serve('DailyTimeTable', (region, { wanted }) => {
+    const ids = wanted('RouteUID');
+    const schedules = schedulesIn(region).filter(({ RouteUID }) => ids?.has(RouteUID) ?? true);
+    return dailyTimetableRows(schedules, dateOf(clock.now()));
+  });
+
+  return { paths, controls: traffic.controls, reset: () => traffic.reset() };
+}

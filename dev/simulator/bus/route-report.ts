@@ -1,0 +1,25 @@
+import { isOnRoad, progressOf } from './driving.ts';
+import type { Scene } from './model.ts';
+import type { RouteReport } from './orders.ts';
+
+export function reportRoute({ route, runs, at }: Scene): RouteReport {
+  return {
+    name: route.patterns[0]?.keys.RouteName.Zh_tw ?? route.id,
+    patterns: route.patterns.map((pattern) => ({
+      subRouteId: pattern.keys.SubRouteUID,
+      direction: pattern.direction,
+      stops: pattern.calls.map(({ keys, lat, lon }) => ({
+        stopId: keys.StopUID,
+        name: keys.StopName.Zh_tw ?? keys.StopUID,
+        lat,
+        lon,
+      })),
+      buses: runs
+        .filter((run) => run.pattern === pattern && isOnRoad(run, at))
+        .map((run) => {
+          const { index, atStop } = progressOf(run, at);
+          return { plate: run.plate, order: index + 1, atStop };
+        }),
+    })),
+  };
+}

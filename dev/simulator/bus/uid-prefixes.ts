@@ -1,0 +1,27 @@
+import type { Region } from '@lailo/transit';
+
+export const UID_PREFIXES: Record<Region, string> = {
+  Taipei: 'TPE',
+  NewTaipei: 'NWT',
+  Keelung: 'KEE',
+  Taoyuan: 'TAO',
+  Hsinchu: 'HSZ',
+  HsinchuCounty: 'HSQ',
+  MiaoliCounty: 'MIA',
+  Taichung: 'TXG',
+  ChanghuaCounty: 'CHA',
+  NantouCounty: 'NAN',
+  YunlinCounty: 'YUN',
+  Chiayi: 'CYI',
+  ChiayiCounty: 'CYQ',
+  Tainan: 'TNN',
+  Kaohsiung: 'KHH',
+  PingtungCounty: 'PIF',
+  YilanCounty: 'ILA',
+  HualienCounty: 'HUA',
+  TaitungCounty: 'TTT',
+  PenghuCounty: 'PEN',
+  KinmenCounty: 'KIN',
+  LienchiangCounty: 'LIE',
+  InterCity: 'THB',
+};

@@ -1,0 +1,25 @@
+import { readSettings } from '@lailo/relay/config/settings.ts';
+import { createRelay } from '@lailo/relay/create-relay.ts';
+import type { Clock } from '@lailo/transit';
+import { LOOPBACK } from '../simulator/loopback.ts';
+
+export type Relay = Awaited<ReturnType<typeof createRelay>>;
+export type Environment = Record<string, string | undefined>;
+
+/** The real relay on loopback, with the CORS that a browser needs and a phone does not. */
+export async function startRelay(environment: Environment, clock: Clock): Promise<Relay> {
+  const settings = readSettings(environment);
+  const relay = await createRelay({ settings, clock });
+  relay.enableCors({
+    methods: ['GET', 'HEAD', 'PUT', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Date', 'Age', 'ETag', 'Retry-After'],
+    maxAge: 600,
+  });
+  try {
+    await relay.listen(settings.PORT, LOOPBACK);
+  } catch (error) {
+    await relay.close();
+    throw error;
+  }
+  return relay;
+}
