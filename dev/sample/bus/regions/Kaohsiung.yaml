@@ -1,0 +1,4 @@
+operators: {}
+
+routes:
+places: |

@@ -1,0 +1,56 @@
+import { formatMinutes } from '@lailo/transit';
+import { HEADWAY_DAYS, bandsOf, hoursOf, serviceDay } from '../services.ts';
+import { STOP_SECONDS, type Working } from './workings.ts';
+
+const PEAKS_START = ['07:00', '17:00'];
+
+export function travelTimeRecord({ keys: { Direction, ...keys }, calls }: Working): object {
+  return {
+    ...keys,
+    TravelTimes: calls.slice(1).map((to, index) => ({
+      Sequence: index + 1,
+      FromStationID: calls[index]?.id,
+      FromStationName: calls[index]?.name,
+      ToStationID: to.id,
+      ToStationName: to.name,
+      RunTime: to.runSeconds,
+      StopTime: index === 0 ? 0 : STOP_SECONDS,
+    })),
+  };
+}
+
+export function frequencyRecords({ keys: { Direction, ...keys }, line }: Working): object[] {
+  const { first, last } = hoursOf(line.headways);
+  return HEADWAY_DAYS.map((days) => ({
+    ...keys,
+    ServiceDay: {
+      ServiceTag: days === 'weekdays' ? '平日' : '假日',
+      ...serviceDay(days, Boolean),
+      NationalHolidays: days === 'weekends',
+    },
+    OperationTime: { StartTime: formatMinutes(first), EndTime: formatMinutes(last) },
+    Headways: bandsOf(line.headways, days).map((band) => ({
+      PeakFlag: days === 'weekdays' && PEAKS_START.includes(band.StartTime) ? '1' : '0',
+      ...band,
+    })),
+  }));
+}
+
+/** Trains start the day from several stations at once, so none waits long for its first. */
+const FIRST_TRAINS_APART = 8;
+
+export function firstLastRecords({ line, calls, terminus }: Working): Record<string, unknown>[] {
+  const { first, last } = hoursOf(line.headways);
+  return calls.slice(0, -1).map(({ id, name, minutes }) => ({
+    LineNo: line.id,
+    LineID: line.id,
+    StationID: id,
+    StationName: name,
+    TripHeadSign: `往${terminus.name.Zh_tw}`,
+    DestinationStaionID: terminus.id,
+    DestinationStationName: terminus.name,
+    FirstTrainTime: formatMinutes(first + (minutes % FIRST_TRAINS_APART)),
+    LastTrainTime: formatMinutes(last + minutes),
+    ServiceDay: { ...serviceDay('daily', Boolean), NationalHolidays: true },
+  }));
+}
