@@ -14,6 +14,7 @@ export async function startRelayProcess(environment: Environment): Promise<Relay
   const child = execaNode('dev/stack/entries/relay.ts', {
     ...TYPESCRIPT,
     env: { ...process.env, ...environment },
+    ipc: true,
     stdout: 'inherit',
     stderr: 'inherit',
     reject: false,

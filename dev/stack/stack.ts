@@ -61,7 +61,9 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
       ...simulator.environment,
       ...GENEROUS_LIMITS,
       BUNDLE_PATH: network.bundlePath,
-      ...Object.fromEntries(Object.entries(settings).map(([name, value]) => [name, value?.toString()])),
+      ...Object.fromEntries(
+        Object.entries(settings).map(([name, value]) => [name, value?.toString()]),
+      ),
       DATABASE_URL: databaseUrl,
       SIMULATOR_URL: simulatorUrl,
       PORT: '0',

@@ -44,5 +44,7 @@ export function boundaryFiles(): SampleFiles {
       towns.geometries.push(area(seats, { ...county, ...town }));
     }
   }
-  return { 'geo/boundaries.topo.json.gz': { type: 'Topology', arcs, objects: { counties, towns } } };
+  return {
+    'geo/boundaries.topo.json.gz': { type: 'Topology', arcs, objects: { counties, towns } },
+  };
 }

@@ -12,7 +12,10 @@ function lineKeys({ id, name }: MetroLine): object {
 }
 
 function routeKeys({ keys, origin: { name: from }, terminus: { name: to } }: Working): object {
-  return { ...keys, RouteName: { Zh_tw: `${from.Zh_tw}－${to.Zh_tw}`, En: `${from.En} - ${to.En}` } };
+  return {
+    ...keys,
+    RouteName: { Zh_tw: `${from.Zh_tw}－${to.Zh_tw}`, En: `${from.En} - ${to.En}` },
+  };
 }
 
 function inOrder(stations: MetroStation[]): object[] {

@@ -32,7 +32,8 @@ function patternOf(record: StopOfRouteRecord, index: number): Pattern {
 
 function patternFor(schedule: ScheduleRecord, patterns: Pattern[]): Pattern | undefined {
   const candidates = patterns.filter(
-    ({ keys }) => keys.SubRouteUID === schedule.SubRouteUID && keys.Direction === schedule.Direction,
+    ({ keys }) =>
+      keys.SubRouteUID === schedule.SubRouteUID && keys.Direction === schedule.Direction,
   );
   return candidates.find(({ operatorId }) => operatorId === schedule.OperatorID) ?? candidates[0];
 }
@@ -77,7 +78,9 @@ export function buildRoute(
       for (const pattern of alike) pattern.series = returnSeries(pattern, patterns);
     }
     if (isIdle()) {
-      alike.forEach((pattern, turn) => (pattern.series = defaultSeries(pattern, turn, alike.length)));
+      alike.forEach(
+        (pattern, turn) => (pattern.series = defaultSeries(pattern, turn, alike.length)),
+      );
     }
   }
   return { id, region, patterns };

@@ -77,7 +77,8 @@ export class Roads {
   constructor(private readonly network: Network) {}
 
   positionOf(region: Region, pattern: Pattern, { index, share }: Progress): Position {
-    const hops = this.hops.get(pattern) ?? cutIntoHops(pattern.calls, this.shapeOf(region, pattern));
+    const hops =
+      this.hops.get(pattern) ?? cutIntoHops(pattern.calls, this.shapeOf(region, pattern));
     this.hops.set(pattern, hops);
     return positionAlong(hops[index] ?? [], share);
   }

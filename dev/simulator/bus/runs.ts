@@ -45,7 +45,8 @@ export function scheduledRuns(route: Route, at: Instant): Run[] {
       for (const day of days.filter((candidate) => runsOn(series.service, candidate))) {
         for (let minute = series.first; minute <= series.last; minute += series.every) {
           const due = day.start + minute * MINUTE;
-          if (due >= from && due < today.to) runs.push(runOf(pattern, series, day, Math.round(minute)));
+          if (due >= from && due < today.to)
+            runs.push(runOf(pattern, series, day, Math.round(minute)));
         }
       }
     }

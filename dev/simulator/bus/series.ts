@@ -43,7 +43,9 @@ function tripSeries(trip: TripRecord, pattern: Pattern): Series[] {
   const bySequence = new Map(
     trip.StopTimes.map((time) => [time.StopSequence, time.DepartureTime ?? time.ArrivalTime]),
   );
-  const times = pattern.calls.map(({ keys }) => parseClock(bySequence.get(keys.StopSequence) ?? ''));
+  const times = pattern.calls.map(({ keys }) =>
+    parseClock(bySequence.get(keys.StopSequence) ?? ''),
+  );
   const departure = times.find((time) => time !== undefined);
   if (departure === undefined) return [];
 

@@ -48,14 +48,20 @@ function commonFields({ run, duty }: Report, { route, at }: Scene): object {
 
 /** The Highway Bureau stamps a row when the bus sent it; cities stamp the whole batch. */
 function stamped(scene: Scene, sentAt: Instant): Scene {
-  return sourceOf(scene.route.region).dialect === 'highwayBureau' ? { ...scene, at: sentAt } : scene;
+  return sourceOf(scene.route.region).dialect === 'highwayBureau'
+    ? { ...scene, at: sentAt }
+    : scene;
 }
 
 /** `RealTimeByFrequency` (A1). */
 export function positionRows(scene: Scene, roads: Roads): object[] {
   return reportsOf(scene).map((report) => {
     const { run, index, atStop, at } = report;
-    const { lat, lon, azimuth, hopMetres } = roads.positionOf(scene.route.region, run.pattern, report);
+    const { lat, lon, azimuth, hopMetres } = roads.positionOf(
+      scene.route.region,
+      run.pattern,
+      report,
+    );
     const hopHours = (arrivalAt(run, index + 1) - departureAt(run, index)) / HOUR;
     return {
       ...commonFields(report, stamped(scene, at)),

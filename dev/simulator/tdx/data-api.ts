@@ -29,7 +29,9 @@ function bodyOf(source: Source, request: FastifyRequest, account: Account): stri
   });
   if (!answer) return undefined;
   const outage = account.outage?.kind;
-  const body = JSON.stringify(applyQuery(answer, outage === 'empty' ? { ...query, $top: 0 } : query));
+  const body = JSON.stringify(
+    applyQuery(answer, outage === 'empty' ? { ...query, $top: 0 } : query),
+  );
   return outage === 'malformed' ? body.slice(0, body.length / 2) : body;
 }
 

@@ -5,6 +5,7 @@ operators:
     url: http://www.capital-bus.com.tw
   35:
     name: 葛瑪蘭客運 | Kamalan Bus Co., Ltd.
+    url: https://www.kamalan.com.tw
   45:
     name: 國光客運 | Kuo-Kuang Bus Co., Ltd.
     phone: 0800-010-138
@@ -15,6 +16,7 @@ operators:
     url: http://www.airbus.com.tw
   34:
     name: 統聯客運 | United Highway Bus Co., Ltd.
+    url: https://www.ubus.com.tw
   13:
     name: 新竹客運 | Hsinchu Bus Co., Ltd.
   41:
@@ -29,6 +31,8 @@ operators:
 routes:
   - id: 1571
     name: 1571
+    from: 宜蘭 | Yilan
+    to: 臺北 | Taipei
     operators: [39]
     road: freeway
     fare: 140
@@ -54,7 +58,7 @@ routes:
         name: 1571A
         headsign: 宜蘭市→國道5號高速公路→臺北市信義區[假日路線] | Yilan City→National Freeway No. 5→Xinyi Dist. Taipei City(Holiday Line)
         minutes: 65
-        trips: { daily: 06:15-20:15/60 }
+        trips: { weekends: 06:15-20:15/60 }
         stops: |
           宜蘭轉運站↑ 24.737,121.782 24.861,121.788 25.031,121.634 25.002,121.593
           捷運台北101/世貿站(信義)↓ 市府轉運站↓
@@ -63,16 +67,21 @@ routes:
         name: 1571A
         headsign: 臺北市信義區→國道5號高速公路→宜蘭市[假日路線] | Xinyi Dist. Taipei City→National Freeway No. 5→Yilan City(Holiday Line)
         minutes: 55
-        trips: { daily: 07:15-21:15/60 }
+        trips: { weekends: 07:15-21:15/60 }
         stops: |
           市府轉運站↑ 25.061,121.62 24.992,121.654 24.861,121.787 壯圍↓ 24.7592,121.7778
           24.7387,121.7814 24.7439,121.7619 宜蘭轉運站↓
 
   - id: 1916
     name: 1916
+    from: 宜蘭 | Yilan
+    to: 板橋 | Banqiao
     operators: [35]
     road: freeway
     fare: 150
+    alert:
+      title: 雪山隧道夜間養護，班次可能延誤
+      description: 每日 22:00 起隧道封閉一線車道，行車時間約增加 15 分鐘。
     patterns:
       - id: 191601
         direction: 0
@@ -116,13 +125,15 @@ routes:
 
   - id: 1878
     name: 1878
+    from: 臺北 | Taipei
+    to: 宜蘭 | Yilan
     operators: [45]
     road: freeway
     fare: 135
     patterns:
       - id: 187801
         direction: 0
-        headsign: 圓山轉運站→臺北交流道→國道1號→南港轉運站→南港交流道→國道3號→國道5號→宜蘭交流道→宜蘭縣宜蘭市 | Yuanshan Bus Station─Taipei lnterchange─National Freeway NO1─Nangang Bus Station─Nangang lnterchange─National Freeway NO3─National Freeway NO5─Yilan lnterchange─Yilan County
+        headsign: 圓山→南港→宜蘭 | Yuanshan→Nangang→Yilan
         minutes: 80
         trips: { daily: 05:40-21:40/60 }
         stops: |
@@ -132,7 +143,7 @@ routes:
           宜蘭轉運站↓
       - id: 187802
         direction: 1
-        headsign: 宜蘭縣宜蘭市→宜蘭交流道→國道5號→國道3號→南港交流道→南港轉運站→國道1號→臺北交流道→圓山轉運站 | Yilan County,Yilan City ─Yilan lnterchange─National Freeway NO5─National Freeway NO3─Nangang lnterchange─Nangang Bus Station─National Freeway NO1─Taipei lnterchange─Yuanshan Bus Station
+        headsign: 宜蘭→南港→圓山 | Yilan→Nangang→Yuanshan
         minutes: 85
         trips: { daily: 06:40-22:40/60 }
         stops: |
@@ -143,7 +154,7 @@ routes:
       - id: 1878B1
         direction: 0
         name: 1878B
-        headsign: 南港轉運站→南港交流道→國道3號→國道5號→宜蘭交流道→宜蘭縣宜蘭市 | Nangang Bus Station─Nangang lnterchange─National Freeway NO3─National Freeway NO5─Yilan lnterchange─Yilan County[Nangang Bus Station Via Yilan Bus Station]
+        headsign: 南港→宜蘭 | Nangang→Yilan
         minutes: 55
         trips: { weekdays: 06:10 07:10 08:10 17:10 }
         stops: |
@@ -152,7 +163,7 @@ routes:
       - id: 1878B2
         direction: 1
         name: 1878B
-        headsign: 宜蘭縣宜蘭市→宜蘭交流道→國道5號→國道3號→南港交流道→南港轉運站 | Yilan County,Yilan City ─Yilan lnterchange─National Freeway NO5─National Freeway NO3─Nangang lnterchange─Nangang Bus Station
+        headsign: 宜蘭→南港 | Yilan→Nangang
         minutes: 60
         trips: { weekdays: 09:10 17:10 18:10 19:10 }
         stops: |
@@ -161,6 +172,8 @@ routes:
 
   - id: 1813
     name: 1813
+    from: 臺北 | Taipei
+    to: 基隆 | Keelung
     operators: [45]
     road: freeway
     fare: 57
@@ -196,6 +209,8 @@ routes:
 
   - id: 1819
     name: 1819
+    from: 臺北 | Taipei
+    to: 桃園機場 | Taoyuan Airport
     operators: [45]
     road: freeway
     fare: 135
@@ -222,6 +237,8 @@ routes:
 
   - id: 1960
     name: 1960
+    from: 臺北 | Taipei
+    to: 桃園機場 | Taoyuan Airport
     operators: [49]
     road: freeway
     fare: 160
@@ -250,6 +267,8 @@ routes:
 
   - id: 1619
     name: 1619
+    from: 臺北 | Taipei
+    to: 臺中 | Taichung
     operators: [34]
     road: freeway
     fare: 320
@@ -300,6 +319,8 @@ routes:
 
   - id: 9003
     name: 9003
+    from: 臺北 | Taipei
+    to: 新竹 | Hsinchu
     operators: [13, 41]
     road: freeway
     fare: 160
@@ -325,6 +346,8 @@ routes:
 
   - id: 1880
     name: 1880
+    from: 礁溪 | Jiaoxi
+    to: 基隆 | Keelung
     operators: [45, 39]
     road: freeway
     trips: { daily: 07:00-19:00/120 }
@@ -346,6 +369,8 @@ routes:
 
   - id: 9189
     name: 9189
+    from: 高鐵左營站 | THSR Zuoying Station
+    to: 墾丁 | Kenting
     operators: [28, 29]
     road: highway
     fare: 400

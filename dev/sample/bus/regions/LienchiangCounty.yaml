@@ -17,6 +17,7 @@ routes:
   - id: 21041
     name: 北竿路線公車 | Beigan
     operators: [209]
+    trips: { daily: 06:00-22:00/30 }
     patterns:
       - id: 21041
         direction: 0

@@ -89,6 +89,9 @@ routes:
     to: 民生社區 | Mingsheng Community
     operators: [800]
     headways: regular
+    alert:
+      title: 忠孝東路施工，行車時間較長
+      description: 忠孝東路二段封閉外側車道，尖峰時段約延誤 10 分鐘，各站照常停靠。
     patterns:
       - id: 109610
         direction: 0
