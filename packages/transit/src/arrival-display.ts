@@ -1,5 +1,5 @@
 import { dueAt, type Eta, type NoServiceReason } from './live.ts';
-import { DAY, MINUTE, SECOND, type Instant } from './time.ts';
+import { MINUTE, SECOND, type Instant } from './time.ts';
 
 export const STALE_AFTER = 90 * SECOND;
 
@@ -65,29 +65,4 @@ function read(eta: Eta, now: Instant): ArrivalReading {
     return { kind: 'scheduled', at: Date.parse(at), estimated };
   }
   return { kind: eta.status === 'notDeparted' ? 'notDeparted' : 'unknown' };
-}
-
-const UNTIMED_ORDER = [
-  'notDeparted',
-  'departed',
-  'unknown',
-  'skipped',
-  'ended',
-  'noService',
-  'dayOff',
-] as const;
-
-/** Sorts the soonest first and routes that aren't running last. */
-export function arrivalRank(eta: Eta | undefined, now: Instant): number {
-  const reading = displayArrival(eta, now);
-  switch (reading.kind) {
-    case 'arriving':
-      return 0;
-    case 'minutes':
-      return reading.minutes * MINUTE;
-    case 'scheduled':
-      return Math.max(MINUTE, reading.at - now);
-    default:
-      return (2 + UNTIMED_ORDER.indexOf(reading.kind)) * DAY;
-  }
 }

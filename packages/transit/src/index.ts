@@ -1,4 +1,5 @@
 export * from './arrival-display.ts';
+export * from './arrival-order.ts';
 export * from './cities.ts';
 export * from './collections.ts';
 export * from './geo.ts';

@@ -1,5 +1,5 @@
 import type { LatLon } from './geo.ts';
-import type { Direction } from './network.ts';
+import type { Direction, StopService } from './network.ts';
 import { SECOND, type Instant } from './time.ts';
 
 export const ETA_STATUSES = ['normal', 'notDeparted', 'passed', 'noService', 'lastBus'] as const;
@@ -61,6 +61,9 @@ export function dueAt(eta: Pick<Eta, 'seconds' | 'updatedAt'>): Instant | undefi
 }
 
 /** Names the call that an `Eta` or a `StopService` belongs to. */
-export function callKey(call: Pick<Eta, 'routeId' | 'direction' | 'stopId' | 'visit'>): string {
-  return `${call.routeId} ${call.direction} ${call.stopId} ${call.visit ?? 1}`;
+export function callKey(
+  call: Pick<Eta, 'routeId' | 'direction' | 'stopId' | 'visit'> | StopService,
+): string {
+  const routeId = 'routeId' in call ? call.routeId : call.route.id;
+  return `${routeId} ${call.direction} ${call.stopId} ${call.visit ?? 1}`;
 }

@@ -1,5 +1,5 @@
-import { groupBy } from './collections.ts';
-import type { Direction, Pattern } from './network.ts';
+import { groupBy, minBy } from './collections.ts';
+import type { Direction, Pattern, Stop } from './network.ts';
 
 /** Patterns that a rider can't tell apart, such as two operators' copies of a joint route. */
 export interface Variant {
@@ -17,4 +17,24 @@ export function variantsOf(patterns: readonly Pattern[], direction: Direction): 
     pattern: alike[0],
     patternIds: alike.map((pattern) => pattern.id),
   }));
+}
+
+const MOST_TELLING_STOPS = 2;
+
+/** The stops on the way that best set a variant apart from the others, in its own order. */
+export function tellingStops(variant: Variant, variants: readonly Variant[]): Stop[] {
+  const onTheWay = variant.pattern.calls.slice(1, -1).map((call) => call.stop);
+  let rivals = variants
+    .filter(({ pattern }) => pattern.id !== variant.pattern.id)
+    .map(({ pattern }) => new Set(pattern.calls.map((call) => call.stop.siteId)));
+  const sharing = (stop: Stop): typeof rivals => rivals.filter((sites) => sites.has(stop.siteId));
+
+  const telling: Stop[] = [];
+  while (telling.length < MOST_TELLING_STOPS) {
+    const rarest = minBy(onTheWay, (stop) => sharing(stop).length);
+    if (!rarest || sharing(rarest).length === rivals.length) break;
+    telling.push(rarest);
+    rivals = sharing(rarest);
+  }
+  return telling.sort((a, b) => onTheWay.indexOf(a) - onTheWay.indexOf(b));
 }

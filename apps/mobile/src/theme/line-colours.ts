@@ -18,13 +18,20 @@ export function colourOfRoute({ line, name }: Pick<Route, 'line' | 'name'>): str
 
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
-/** White or black, whichever keeps a 4.5:1 contrast on a `#RRGGBB` fill. */
-export function inkOn(fill: string): string {
-  const luminance = LUMINANCE_WEIGHTS.reduce((sum, weight, index) => {
-    const channel = parseInt(fill.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return (
-      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
-    );
+function luminance(colour: string): number {
+  return LUMINANCE_WEIGHTS.reduce((sum, weight, index) => {
+    const level = parseInt(colour.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+    return sum + weight * (level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4);
   }, 0);
-  return 1.05 / (luminance + 0.05) >= 4.5 ? '#FFFFFF' : '#000000';
+}
+
+/** WCAG's contrast ratio of two `#RRGGBB` colours. */
+export function contrast(a: string, b: string): number {
+  const ratio = (luminance(a) + 0.05) / (luminance(b) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+/** White where that can be read on `fill`, else black. */
+export function inkOn(fill: string): string {
+  return contrast('#FFFFFF', fill) >= 4.5 ? '#FFFFFF' : '#000000';
 }

@@ -45,6 +45,7 @@ export const common: typeof zhHant = {
   towards: 'To {{place}}',
   district: '{{town}}, {{city}}',
   dot: ' · ',
+  listComma: ', ',
   comma: ', ',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',

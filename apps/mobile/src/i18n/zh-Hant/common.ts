@@ -37,6 +37,7 @@ export const common = {
   towards: '往 {{place}}',
   district: '{{city}}{{town}}',
   dot: '・',
+  listComma: '、',
   comma: '，',
   minutes: '{{minutes}} 分',
   hours: '{{hours}} 小時',

@@ -1,1 +1,19 @@
-export const route = {};
+export const route = {
+  title: '路線',
+  gone: '找不到這條路線，可能已經停駛或改號。',
+  noStops: '業者尚未公布這條路線的停靠站。',
+  showMap: '顯示地圖',
+  showList: '顯示站序',
+  map: '路線地圖',
+  timetable: '時刻表',
+  every: '{{minutes}} 分一班',
+  variants: '選擇行駛路線',
+  variantCount: '{{total}} 種走法',
+  via: '經{{stops}}',
+  stopCount: '{{total}} 站',
+  nextIs: '來車為 {{variant}}',
+  busApproaching: '車號 {{plate}} 正駛向本站',
+  alerts: '營運公告',
+  readAlerts: '詳情',
+  openNotice: '查看完整公告',
+};
