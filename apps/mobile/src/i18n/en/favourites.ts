@@ -1,3 +1,29 @@
 import type { favourites as zhHant } from '../zh-Hant/favourites.ts';
 
-export const favourites: typeof zhHant = {};
+export const favourites: typeof zhHant = {
+  stopsAndRoutes: 'Stops and routes',
+  empty: 'Star a stop or a route, and its next buses will be waiting here.',
+  findOne: 'Find a route or stop',
+  seeNearby: 'See stops nearby',
+  star: 'Add to favourites',
+  unstar: 'Remove from favourites',
+  starred: 'Added to favourites',
+  starredAt: 'Added to favourites, with times at {{stop}}',
+  removed: 'Removed {{name}}',
+  pin: 'Pin to widget',
+  unpin: 'Unpin from widget',
+  pinned: 'Pinned to the widget',
+  unpinned: 'Unpinned. It’s still a favourite.',
+  tooManyFavourites: 'You can keep {{limit}} favourites. Remove one to add another.',
+  tooManyPins: 'The widget holds {{limit}} stops. Unpin one first.',
+  arrange: 'Move or edit {{name}}',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  chooseRoutes: 'Choose routes',
+  moreRoutes_one: '{{count}} more route',
+  moreRoutes_other: '{{count}} more routes',
+  routesShown: 'Routes to show',
+  allRoutes: 'All routes',
+  stopGone: 'This stop has closed or moved.',
+  routeGone: 'No longer served by {{routes}}.',
+};

@@ -1,0 +1,3 @@
+export * from './editing.ts';
+export * from './model.ts';
+export * from './relinking.ts';

@@ -1,0 +1,70 @@
+import { minBy } from '../collections.ts';
+import { distanceMetres, HEADINGS } from '../geo.ts';
+import type { Stop, StopService } from '../network.ts';
+import { foldText, type Name } from '../text.ts';
+import {
+  markRoute,
+  starredRoute,
+  starredStop,
+  type Favourite,
+  type RouteMark,
+  type StopMark,
+} from './model.ts';
+
+/** How far a stop that keeps its name or its id may have moved. */
+export const MOVED_METRES = 200;
+/** A stop with a new name and a new id is the same one only if it stands on the same spot. */
+const RENAMED_METRES = 20;
+/** An eighth of a turn weighs as much as this distance. */
+const METRES_PER_TURN = 15;
+
+const sameName = (a: Name, b: Name): boolean => foldText(a.zh) === foldText(b.zh);
+
+/** In eighths of a turn, from 0 to 4. */
+function turnsBetween(a: StopMark, b: StopMark): number {
+  if (!a.heading || !b.heading) return a.heading === b.heading ? 0 : 1;
+  const steps = Math.abs(HEADINGS.indexOf(a.heading) - HEADINGS.indexOf(b.heading));
+  return Math.min(steps, HEADINGS.length - steps);
+}
+
+/** Whether the stop that now has a mark's id is still the one that was marked. Ids get reused. */
+export function isStillMarked(mark: StopMark, stop: Stop): boolean {
+  return distanceMetres(mark, stop) <= MOVED_METRES && turnsBetween(mark, stop) <= 2;
+}
+
+/** A marked stop among those around it, and never the one across the road. */
+export function recogniseStop(mark: StopMark, around: readonly Stop[]): Stop | undefined {
+  const sameSide = around.filter((stop) => isStillMarked(mark, stop));
+  const named = sameSide.filter((stop) => sameName(mark.name, stop.name));
+  const renamed = sameSide.filter(
+    (stop) => distanceMetres(mark, stop) <= RENAMED_METRES && turnsBetween(mark, stop) <= 1,
+  );
+  return minBy(
+    named.length > 0 ? named : renamed,
+    (stop) => distanceMetres(mark, stop) + turnsBetween(mark, stop) * METRES_PER_TURN,
+  );
+}
+
+function recogniseRoute(mark: RouteMark, services: readonly StopService[]): RouteMark {
+  const named = services.filter(({ route }) => sameName(route.name, mark.name));
+  const found = minBy(
+    named.length > 0 ? named : services.filter(({ route }) => route.id === mark.id),
+    ({ route, direction }) =>
+      2 * Number(route.id !== mark.id) + Number(direction !== mark.direction),
+  );
+  return found ? markRoute(found.route, found.direction) : mark;
+}
+
+/**
+ * A favourite in the ids of the bundle that `stop` and its `services` come from. The rider changed
+ * nothing, so `updatedAt` stays.
+ */
+export function relinkFavourite(
+  favourite: Favourite,
+  stop: Stop,
+  services: readonly StopService[],
+): Favourite {
+  const routes = favourite.routes.map((mark) => recogniseRoute(mark, services));
+  const route = favourite.kind === 'route' && routes[0];
+  return { ...favourite, ...(route ? starredRoute(route, stop) : starredStop(stop, routes)) };
+}
