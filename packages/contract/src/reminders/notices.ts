@@ -1,6 +1,6 @@
 import type { Name } from '@lailo/transit';
 import type { Basis, EndReason, Fired, Outcome } from '@lailo/transit/reminders';
-import { NOTICE_TEXT, type NoticeKey } from './notice-text.ts';
+import type { NoticeKey } from './notice-text.ts';
 import type { ReminderRequest } from './requests.ts';
 
 export interface Notice {

@@ -11,7 +11,7 @@ import { vehicleOf, type Sighting } from './sighting.ts';
 /** The vehicle feed can be this many stops behind the estimates. */
 const FEED_LAG_STOPS = 2;
 
-interface Evidence {
+interface Evidence extends Pick<Sighting, 'etas'> {
   eta: Eta | undefined;
   /** The bus that would be awaited from now on. */
   bus: Coming | undefined;
@@ -19,7 +19,7 @@ interface Evidence {
   approach: Approach | undefined;
 }
 
-function hasPassed(armed: Armed, { eta, bus, approach }: Evidence, now: Instant): boolean {
+function hasPassed(armed: Armed, { etas, eta, bus, approach }: Evidence, now: Instant): boolean {
   const stillAwaited = !!bus?.plate && bus.plate === armed.plate;
   // An estimate can name a bus that is beyond the stop on its previous lap.
   if (approach?.hasLeft) return armed.stops !== null || !stillAwaited;
@@ -30,7 +30,10 @@ function hasPassed(armed: Armed, { eta, bus, approach }: Evidence, now: Instant)
   if (armed.basis === 'scheduled') {
     return movedOn && armed.dueAt <= now && bus?.source === 'timetable';
   }
-  return eta?.status === 'passed' || (movedOn && armed.dueAt <= now + SLIP);
+  if (movedOn && armed.dueAt <= now + SLIP) return true;
+  // "Departed" speaks of an earlier bus if the awaited one dropped out of every feed far away.
+  const wasFar = !approach && (armed.stops ?? 0) > FEED_LAG_STOPS;
+  return eta.status === 'passed' && (!wasFar || etas.some(({ plate }) => plate === armed.plate));
 }
 
 /** The stop's estimate moves on to a later bus when the awaited one drops out of the feed. */
@@ -52,7 +55,7 @@ export function observeBoarding(
   const tracked = comingBuses(target, eta, sighting.vehicles, now);
   const { bus, letGo } = awaitedBus(plan, armed, tracked, timetabledBus(eta));
   const approach = approachTo(target, vehicleOf(sighting, armed.plate));
-  if (hasPassed(armed, { eta, bus, approach }, now)) return 'passed';
+  if (hasPassed(armed, { etas: sighting.etas, eta, bus, approach }, now)) return 'passed';
   if (armed.basis !== 'scheduled' && (!bus || standsIn(bus, armed, approach))) {
     return { ...armed, letGo, basis: 'lost' };
   }

@@ -1,0 +1,18 @@
+import type { CountdownContent, CountdownStatus, ReminderStatus } from '@lailo/contract/reminders';
+import type { Instant } from '@lailo/transit';
+import type { Armed, Plan } from '@lailo/transit/reminders';
+import type { WatchRow } from './storage/reminders.tables.ts';
+
+/** A reminder or a countdown, as the active relay holds it. */
+export interface Watch extends WatchRow {
+  plan: Plan;
+  /** What PostgreSQL last heard of `armed`. */
+  stored: Armed;
+  /** What a countdown last showed. */
+  shown?: { content: CountdownContent; at: Instant };
+}
+
+/** Names a watch. Two installs that pick the same id have different keys. */
+export type Handle = Pick<WatchRow, 'key' | 'owner' | 'kind' | 'id'>;
+
+export type Status = ReminderStatus | CountdownStatus;
