@@ -1,0 +1,59 @@
+import { MAX_FILTER_VALUES } from '@lailo/tdx';
+import { dailyTimetables } from '@lailo/tdx/coach';
+import { dateOf, groupBy, HOUR, type Clock } from '@lailo/transit';
+import { correctionsOf, type Correction, type DailyListing } from '@lailo/transit/coach';
+import { Inject, Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
+import { RouteCatalog } from '../arrivals/route-catalog.ts';
+import { CLOCK } from '../config/config.module.ts';
+import type { CachedFeed } from '../tdx/cached-feed.ts';
+import { TdxService } from '../tdx/tdx.service.ts';
+
+/** TDX itself looks for changes every four hours. */
+const FRESH_FOR = 2 * HOUR;
+const KEPT_ROUTES = 600;
+
+/** Kept by route, and fetched for many routes in one call. */
+@Injectable()
+export class DailyTimetableService {
+  private readonly days: CachedFeed<string, Correction[]>;
+  private readonly listings = new DataLoader((ids: readonly string[]) => this.fetch(ids), {
+    cache: false,
+    maxBatchSize: MAX_FILTER_VALUES,
+  });
+
+  constructor(
+    @Inject(CLOCK) private readonly clock: Clock,
+    private readonly tdx: TdxService,
+    private readonly catalog: RouteCatalog,
+  ) {
+    this.days = tdx.feed({ ttl: FRESH_FOR, max: KEPT_ROUTES, load: this.load.bind(this) });
+  }
+
+  /** Ids that aren't coach routes are left out. */
+  async today(routeIds: readonly string[]): Promise<Correction[]> {
+    const date = dateOf(this.clock.now());
+    const known = await Promise.all([...new Set(routeIds)].map((id) => this.catalog.get(id)));
+    const days = await Promise.all(
+      known.flatMap((facts) =>
+        facts?.route.mode === 'coach' ? this.days.get(`${date},${facts.route.id}`) : [],
+      ),
+    );
+    return days.flatMap(({ value }) => value);
+  }
+
+  private async load(key: string, previous: Correction[] = []): Promise<Correction[]> {
+    const [date, routeId = ''] = key.split(',');
+    const listings = await this.listings.load(routeId);
+    const patterns = (await this.catalog.get(routeId))?.patterns ?? [];
+    const corrections = listings
+      .filter((listing) => listing.date === date)
+      .flatMap((listing) => correctionsOf(listing, patterns));
+    return corrections.length > 0 ? corrections : previous;
+  }
+
+  private async fetch(routeIds: readonly string[]): Promise<DailyListing[][]> {
+    const byRoute = groupBy(await this.tdx.rows(dailyTimetables(routeIds)), (row) => row.routeId);
+    return routeIds.map((id) => byRoute.get(id) ?? []);
+  }
+}

@@ -1,0 +1,52 @@
+import { boundsAround, type Town } from '@lailo/transit';
+import {
+  closenessTo,
+  PLACE_KINDS,
+  PLACE_METRES,
+  townOf,
+  type CoachPair,
+  type CoachPlace,
+} from '@lailo/transit/coach';
+import type { Bundle } from '../driver.ts';
+import { allTowns } from '../reference.ts';
+import { coachStops, type CoachStop } from './coach-stops.ts';
+
+/** A place's stops, each with whether it is merely next door. */
+export type PlaceStops = Map<CoachStop, { nextDoor: boolean }>;
+
+const WITHIN = { nextDoor: false };
+
+function stopsOf(place: CoachPlace, stops: CoachStop[], towns: Town[]): PlaceStops {
+  if (place.kind === 'city' || place.kind === 'town') {
+    const townId = townOf(place, towns)?.id;
+    const within = stops.filter(({ stop }) =>
+      place.kind === 'city' ? stop.city === place.city : stop.townId === townId,
+    );
+    return new Map(within.map((each) => [each, WITHIN]));
+  }
+  const { south, north } = boundsAround(place, PLACE_METRES);
+  const found: PlaceStops = new Map();
+  for (const each of stops.filter(({ stop }) => stop.lat >= south && stop.lat <= north)) {
+    const closeness = closenessTo(place, each.stop);
+    if (closeness) found.set(each, { nextDoor: closeness === 'nextDoor' });
+  }
+  return found;
+}
+
+/** The stops at each end. One in both, as when a town lies in the county, goes to the narrower. */
+export async function stopsOfPair(
+  bundle: Bundle,
+  pair: CoachPair,
+): Promise<Record<keyof CoachPair, PlaceStops>> {
+  const [stops, towns] = await Promise.all([coachStops(bundle), allTowns(bundle)]);
+  const ends = { from: stopsOf(pair.from, stops, towns), to: stopsOf(pair.to, stops, towns) };
+  const claim = (end: keyof CoachPair, stop: CoachStop): number =>
+    ends[end].get(stop)?.nextDoor ? -1 : PLACE_KINDS.indexOf(pair[end].kind);
+
+  for (const stop of [...ends.from.keys()].filter((each) => ends.to.has(each))) {
+    const lead = claim('from', stop) - claim('to', stop);
+    if (lead <= 0) ends.from.delete(stop);
+    if (lead >= 0) ends.to.delete(stop);
+  }
+  return ends;
+}

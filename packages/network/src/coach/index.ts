@@ -1,0 +1,2 @@
+export * from './corridor.ts';
+export * from './places.ts';

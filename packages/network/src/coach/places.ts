@@ -1,0 +1,77 @@
+import { distanceMetres, groupBy, type Name } from '@lailo/transit';
+import {
+  createPlaceSearch,
+  isTerminal,
+  PLACE_KINDS,
+  PLACE_METRES,
+  placeNameKey,
+  withoutQualifier,
+  type CoachPlace,
+  type ListedPlace,
+} from '@lailo/transit/coach';
+import { oncePerBundle } from '../driver.ts';
+import { allCities, allTowns } from '../reference.ts';
+import { coachStops, type CoachStop } from './coach-stops.ts';
+
+type Members = [CoachStop, ...CoachStop[]];
+
+function listPlace(kind: CoachPlace['kind'], name: Name, members: Members): ListedPlace {
+  const { city, townId, lat, lon } = members[0].stop;
+  return {
+    place: { kind, city, name, lat, lon },
+    townId: kind === 'city' || kind === 'town' ? null : townId,
+    routes: new Set(members.flatMap(({ routeKeys }) => [...routeKeys])).size,
+  };
+}
+
+/** Splits stops of one name into those that stand together, each around its busiest. */
+function listNamesakes(namesakes: CoachStop[]): ListedPlace[] {
+  const [busiest, ...others] = namesakes.sort((a, b) => b.routeKeys.size - a.routeKeys.size);
+  if (!busiest) return [];
+  const { zh, en } = busiest.stop.name;
+  const name = { zh: withoutQualifier(zh), en: withoutQualifier(en) };
+  const isNear = ({ stop }: CoachStop): boolean =>
+    distanceMetres(busiest.stop, stop) <= PLACE_METRES;
+  return [
+    listPlace(isTerminal(name) ? 'terminal' : 'stop', name, [busiest, ...others.filter(isNear)]),
+    ...listNamesakes(others.filter((other) => !isNear(other))),
+  ];
+}
+
+/** The cities and counties that coaches call at, north to south. */
+export const coachCities = oncePerBundle(async (bundle): Promise<ListedPlace[]> => {
+  const [stops, cities] = await Promise.all([coachStops(bundle), allCities(bundle)]);
+  const byCity = groupBy(stops, ({ stop }) => stop.city);
+  return cities.flatMap(({ code, name }) => {
+    const members = byCity.get(code);
+    return members ? listPlace('city', name, members) : [];
+  });
+});
+
+export interface CoachPlaces {
+  /** Cities, then towns, terminals and stops, each with the busiest first. */
+  all: ListedPlace[];
+  search(text: string): ListedPlace[];
+}
+
+/** Everywhere that a coach journey can start or end. */
+export const coachPlaces = oncePerBundle(async (bundle): Promise<CoachPlaces> => {
+  const [stops, towns] = await Promise.all([coachStops(bundle), allTowns(bundle)]);
+  const byTown = groupBy(stops, ({ stop }) => stop.townId);
+  const servedTowns = towns.flatMap(({ id, name }) => {
+    const members = byTown.get(id);
+    return members ? listPlace('town', name, members) : [];
+  });
+  const byName = groupBy(stops, ({ stop }) => placeNameKey(stop.name));
+  const byKind = groupBy(
+    [...servedTowns, ...[...byName.values()].flatMap(listNamesakes)].sort(
+      (a, b) => b.routes - a.routes,
+    ),
+    ({ place }) => place.kind,
+  );
+  const all = [
+    ...(await coachCities(bundle)),
+    ...PLACE_KINDS.flatMap((kind) => byKind.get(kind) ?? []),
+  ];
+  return { all, search: createPlaceSearch(all) };
+});

@@ -1,0 +1,2 @@
+export * from './daily-timetable.ts';
+export * from './fares.ts';

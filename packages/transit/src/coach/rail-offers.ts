@@ -1,0 +1,47 @@
+import { minBy } from '../collections.ts';
+import { distanceMetres } from '../geo.ts';
+import type { RailKind, Station, Town } from '../network.ts';
+import { foldText } from '../text.ts';
+import { placeNameKey, townOf, type CoachPair, type CoachPlace } from './places.ts';
+
+const WALK_METRES = 1000;
+const RAIL_KINDS: RailKind[] = ['tra', 'thsr'];
+
+export interface RailOffer {
+  kind: RailKind;
+  from: Station;
+  to: Station;
+}
+
+/** For a city or town, the station named after it or else its largest. For a stop, the nearest. */
+function stationFor(
+  place: CoachPlace,
+  stations: Station[],
+  towns: readonly Town[],
+): Station | undefined {
+  if (place.kind === 'terminal' || place.kind === 'stop') {
+    const near = stations.filter((station) => distanceMetres(place, station) <= WALK_METRES);
+    return minBy(near, (station) => distanceMetres(place, station));
+  }
+  const townId = townOf(place, towns)?.id;
+  const within = stations.filter((station) =>
+    place.kind === 'city' ? station.city === place.city : station.townId === townId,
+  );
+  return (
+    within.find((station) => placeNameKey(place.name).startsWith(foldText(station.name.zh))) ??
+    minBy(within, (station) => station.grade)
+  );
+}
+
+/** The railways that have a station at both ends of the journey. */
+export function railOffers(
+  pair: CoachPair,
+  stations: readonly Station[],
+  towns: readonly Town[],
+): RailOffer[] {
+  return RAIL_KINDS.flatMap((kind) => {
+    const own = stations.filter((station) => station.kind === kind);
+    const [from, to] = [stationFor(pair.from, own, towns), stationFor(pair.to, own, towns)];
+    return from && to && from !== to ? [{ kind, from, to }] : [];
+  });
+}
