@@ -18,10 +18,17 @@ export interface MapDot extends LatLon {
   label?: string;
 }
 
+/** A view on the map, drawn over those before it. Touches pass through to the dot under it. */
 export interface MapMarker extends LatLon {
   id: string;
   view: ReactElement;
   anchor?: 'centre' | 'bottom';
+}
+
+/** A tinted circle with a dashed edge. */
+export interface MapArea {
+  centre: LatLon;
+  metres: number;
 }
 
 export interface MapProps {
@@ -30,8 +37,11 @@ export interface MapProps {
   camera: MapCamera;
   /** Points of the map that other views cover. */
   inset?: { top?: number; bottom?: number };
+  area?: MapArea | undefined;
   lines?: readonly MapLine[];
   dots?: readonly MapDot[];
+  /** Hides the dots' labels until the map is this close. */
+  labelsFromZoom?: number;
   markers?: readonly MapMarker[];
   onDotPress?(id: string): void;
   /** The rider moved the map and let go. */
