@@ -75,8 +75,15 @@ CREATE TABLE service_hours (
 CREATE INDEX service_hours_by_pattern ON service_hours (pattern_key);
 
 CREATE TABLE stations (
-  kind TEXT NOT NULL, id TEXT NOT NULL, name_zh TEXT NOT NULL, name_en TEXT NOT NULL,
+  key INTEGER PRIMARY KEY, kind TEXT NOT NULL, id TEXT NOT NULL,
+  name_zh TEXT NOT NULL, name_en TEXT NOT NULL,
   lat REAL NOT NULL, lon REAL NOT NULL, city TEXT NOT NULL, town_id INTEGER,
-  grade INTEGER NOT NULL, PRIMARY KEY (kind, id)
-) WITHOUT ROWID;
+  grade INTEGER NOT NULL, UNIQUE (kind, id)
+);
+
+-- The last three columns are packed by search/term-list.ts.
+CREATE TABLE search_terms (
+  kind TEXT NOT NULL, area TEXT NOT NULL,
+  names TEXT NOT NULL, codes TEXT NOT NULL, keywords TEXT NOT NULL
+);
 `;

@@ -1,14 +1,30 @@
 import { distanceMetres, type LatLon, type Station } from '@lailo/transit';
-import { oncePerBundle, type Bundle } from './driver.ts';
+import { JSON_LIST, oncePerBundle, type Bundle, type SqlValue } from './driver.ts';
 import { withName, type NamedRow } from './reference.ts';
 
-/** Every rail and metro station: a few hundred. */
-export const allStations = oncePerBundle(async (bundle): Promise<Station[]> => {
-  const rows = await bundle.all<NamedRow & Omit<Station, 'name'>>(
-    'SELECT kind, id, name_zh, name_en, lat, lon, city, town_id AS townId, grade FROM stations',
+type StationRow = NamedRow & Omit<Station, 'name'> & { key: number };
+
+async function stationsWhere(
+  bundle: Bundle,
+  condition: string,
+  params: SqlValue[] = [],
+): Promise<Map<number, Station>> {
+  const rows = await bundle.all<StationRow>(
+    `SELECT key, kind, id, name_zh, name_en, lat, lon, city, town_id AS townId, grade
+     FROM stations WHERE ${condition} ORDER BY kind, id`,
+    params,
   );
-  return rows.map(withName);
-});
+  return new Map(rows.map(({ key, ...row }) => [key, withName(row)]));
+}
+
+export function stationsByKey(bundle: Bundle, keys: number[]): Promise<Map<number, Station>> {
+  return stationsWhere(bundle, `key IN ${JSON_LIST}`, [JSON.stringify(keys)]);
+}
+
+/** Every rail and metro station: a few hundred. */
+export const allStations = oncePerBundle(async (bundle): Promise<Station[]> => [
+  ...(await stationsWhere(bundle, 'TRUE')).values(),
+]);
 
 export interface StationAtDistance {
   station: Station;

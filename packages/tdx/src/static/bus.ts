@@ -1,13 +1,13 @@
 import type { Region } from '@lailo/transit';
 import type { z } from 'zod';
+import { busPath } from '../request.ts';
+import type { TdxQuery } from '../rows.ts';
 import { busOperator, busRoute } from './bus-routes.ts';
 import { busSchedule } from './bus-schedules.ts';
 import { busShape, stopHeading, stopSequence } from './bus-stops.ts';
-import { dataset, type Dataset } from './dataset.ts';
 
-function perRegion<Row>(resource: string, record: z.ZodType<Row>) {
-  return (region: Region): Dataset<Row> =>
-    dataset(`/v2/Bus/${resource}/${region === 'InterCity' ? region : `City/${region}`}`, record);
+function perRegion<Row>(resource: string, row: z.ZodType<Row>) {
+  return (region: Region): TdxQuery<Row> => ({ path: busPath(resource, region), row });
 }
 
 export const BUS_DATASETS = {

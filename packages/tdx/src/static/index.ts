@@ -2,7 +2,6 @@ export type { BusRoute } from './bus-routes.ts';
 export type { BusSchedule, BusTrip } from './bus-schedules.ts';
 export type { BusShape, StopSequence } from './bus-stops.ts';
 export { BUS_DATASETS } from './bus.ts';
-export type { Dataset } from './dataset.ts';
 export {
   METRO_DATASETS,
   METRO_FEEDS,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dataset, type Dataset } from './dataset.ts';
+import type { TdxQuery } from '../rows.ts';
 import { clock, direction, lines, listOf, maybe, name, text } from './fields.ts';
 import { station } from './rail.ts';
 import { endAfter, headway, serviceDay } from './service.ts';
@@ -97,9 +97,9 @@ export type MetroDeparture = z.output<typeof stationTimetable>[number];
 
 export function perFeed<Row>(
   resource: string,
-  record: z.ZodType<Row>,
-): (feed: MetroFeed) => Dataset<Row> {
-  return (feed) => dataset(`/v2/Rail/Metro/${resource}/${feed}`, record);
+  row: z.ZodType<Row>,
+): (feed: MetroFeed) => TdxQuery<Row> {
+  return (feed) => ({ path: `/v2/Rail/Metro/${resource}/${feed}`, row });
 }
 
 export const METRO_DATASETS = {

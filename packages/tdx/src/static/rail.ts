@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { dataset } from './dataset.ts';
 import { locationCity, name, position, text } from './fields.ts';
 
 /** Classed as stations: Taipei's round-island double, a signal box and two depot halts. */
@@ -29,13 +28,9 @@ const traClass = z.object({ StationID: text, StationClass: text.catch(HALT) }).t
 
 /** A null `grade` marks a place where no passenger boards. */
 export const RAIL_STATION_DATASETS = {
-  tra: dataset(
-    '/v3/Rail/TRA/Station',
-    station.and(traClass),
-    z.object({ Stations: z.array(z.unknown()) }).transform((body) => body.Stations),
-  ),
-  thsr: dataset(
-    '/v2/Rail/THSR/Station',
-    station.transform((each) => ({ ...each, grade: 0 })),
-  ),
+  tra: { path: '/v3/Rail/TRA/Station', row: station.and(traClass) },
+  thsr: {
+    path: '/v2/Rail/THSR/Station',
+    row: station.transform((each) => ({ ...each, grade: 0 })),
+  },
 };

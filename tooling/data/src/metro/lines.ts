@@ -1,4 +1,5 @@
 import { METRO_DATASETS, type MetroFeed } from '@lailo/tdx/static';
+import type { Direction, Name } from '@lailo/transit';
 import type { PatternDraft, Pole, RouteDraft } from '../drafts.ts';
 import { simplifyLine } from '../geometry/course.ts';
 import { patternIds } from '../pattern-ids.ts';
@@ -7,6 +8,14 @@ import { METRO_SYSTEMS, UNKNOWN_LINE_COLOUR, UNSTATED_LINE_FACTS } from './syste
 import { metroRunSeconds, tripsOf } from './timing.ts';
 import { traceTrack } from './track.ts';
 import { workingsOf } from './workings.ts';
+
+/** Both ways round a circle end at the same station, so the way is named too. */
+function headsignOf(poles: readonly Pole[], direction: Direction): Name {
+  const { id, name } = poles.at(-1)!;
+  if (id !== poles[0]!.id) return name;
+  const [zh, en] = direction === 0 ? ['順行', 'clockwise'] : ['逆行', 'anticlockwise'];
+  return { zh: `${name.zh}(${zh})`, en: `${name.en} (${en})` };
+}
 
 /** Each line of a metro or light railway as a route, its longest working being the main one. */
 export function draftMetroLines(snapshot: Snapshot, feed: MetroFeed): RouteDraft[] {
@@ -49,7 +58,7 @@ export function draftMetroLines(snapshot: Snapshot, feed: MetroFeed): RouteDraft
           subRouteId,
           direction: working.direction,
           name,
-          headsign: poles.at(-1)!.name,
+          headsign: headsignOf(poles, working.direction),
           description: null,
           operatorIds: [operator.id],
           calls: poles.map((pole, index) => ({ pole, sequence: index + 1, boarding: 'both' })),

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import type { Dataset } from '@lailo/tdx/static';
+import { readRows, type TdxQuery } from '@lailo/tdx';
 import { z } from 'zod';
 import { fileOf } from './layout.ts';
 
@@ -25,11 +25,16 @@ export class Snapshot {
     }
   }
 
-  rows<Row>(dataset: Dataset<Row>): Row[] {
+  rows<Row>(dataset: TdxQuery<Row>): Row[] {
     const file = fileOf(dataset);
-    const records = this.read(file, (text) => dataset.read(JSON.parse(text)));
-    if (records?.skipped) this.notes.push(`${file}: unreadable records: ${records.skipped}`);
-    return records?.rows ?? [];
+    const parse = (json: string): Row[] => {
+      const records = readRows(JSON.parse(json), z.unknown());
+      const rows = readRows(records, dataset.row);
+      const skipped = records.length - rows.length;
+      if (skipped > 0) this.notes.push(`${file}: unreadable records: ${skipped}`);
+      return rows;
+    };
+    return this.read(file, parse) ?? [];
   }
 
   filesIn(folder: string): string[] {

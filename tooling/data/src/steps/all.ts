@@ -1,6 +1,7 @@
 import { writeHolidays, writeOperators, writePlaces, writeVersion } from './reference.ts';
 import { writeRoutes } from './routes.ts';
 import { writeSchedules } from './schedules.ts';
+import { writeSearchTerms } from './search.ts';
 import { writeStations } from './stations.ts';
 import type { Step } from './step.ts';
 import { writeStops } from './stops.ts';
@@ -15,4 +16,5 @@ export const STEPS: readonly Step[] = [
   writeStations,
   writeRoutes,
   writeSchedules,
+  writeSearchTerms,
 ];

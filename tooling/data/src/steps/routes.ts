@@ -1,15 +1,13 @@
 import { packDeltas, packShape } from '@lailo/network';
 import { BOARDINGS } from '@lailo/transit';
-import { inserter, interner, nameColumns, type Step } from './step.ts';
+import { inserter, interner, lookUp, nameColumns, type Step } from './step.ts';
 
 export const writeRoutes: Step = ({ network, database }) => {
   const insertRoute = inserter(database, 'routes');
   const insertPattern = inserter(database, 'patterns');
   const insertStopPattern = inserter(database, 'stop_patterns');
   const shapeKeyOf = interner(database, 'shapes', 'points');
-  const stopKeyOf = database
-    .prepare<string, number>('SELECT stop_key FROM poles WHERE id = ?')
-    .pluck();
+  const stopKeyOf = lookUp<number>(database, 'SELECT stop_key FROM poles WHERE id = ?');
 
   for (const route of network.routes) {
     const routeKey = insertRoute({
@@ -25,7 +23,7 @@ export const writeRoutes: Step = ({ network, database }) => {
       line_colour: route.line?.colour ?? null,
     });
     for (const { calls, course, ...pattern } of route.patterns) {
-      const stopKeys = calls.map((call) => stopKeyOf.get(call.pole.id)!);
+      const stopKeys = calls.map((call) => stopKeyOf(call.pole.id));
       const patternKey = insertPattern({
         id: pattern.id,
         route_key: routeKey,

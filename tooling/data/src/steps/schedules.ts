@@ -1,18 +1,16 @@
 import { packDeltas, packOffsets } from '@lailo/network';
 import { groupBy, uniqueBy, type Service } from '@lailo/transit';
-import { inserter, interner, type Step } from './step.ts';
+import { inserter, interner, lookUp, type Step } from './step.ts';
 
 export const writeSchedules: Step = ({ network, database }) => {
   const insertTrips = inserter(database, 'trips');
   const insertBand = inserter(database, 'headway_bands');
   const insertHours = inserter(database, 'service_hours');
   const serviceKeyOf = interner(database, 'services', 'days');
-  const patternKeyOf = database
-    .prepare<string, number>('SELECT key FROM patterns WHERE id = ?')
-    .pluck();
+  const patternKeyOf = lookUp<number>(database, 'SELECT key FROM patterns WHERE id = ?');
 
   for (const { id, trips, bands, hours } of network.routes.flatMap((route) => route.patterns)) {
-    const patternKey = patternKeyOf.get(id)!;
+    const patternKey = patternKeyOf(id);
     const keysOf = (service: Service): Record<string, number> => ({
       pattern_key: patternKey,
       service_key: serviceKeyOf(JSON.stringify(service)),

@@ -45,6 +45,12 @@ export function interner(
   };
 }
 
+/** Runs a query for one value that an earlier step is known to have written. */
+export function lookUp<Value>(database: Database, sql: string): (id: string) => Value {
+  const statement = database.prepare<string, Value>(sql).pluck();
+  return (id) => statement.get(id)!;
+}
+
 export function nameColumns(name: Name | null, prefix = 'name'): Row {
   return { [`${prefix}_zh`]: name?.zh ?? null, [`${prefix}_en`]: name?.en ?? null };
 }

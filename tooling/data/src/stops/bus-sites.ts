@@ -10,10 +10,11 @@ function servedPoles(routes: readonly RouteDraft[]): Iterable<ServedPole> {
   const poles = new Map<string, ServedPole>();
   for (const { calls, course } of routes.flatMap((route) => route.patterns)) {
     calls.forEach(({ pole }, index) => {
-      const served = poles.get(pole.id) ?? { ...pole, bearings: [] };
+      const served = poles.get(pole.id) ?? { ...pole, bearings: [], termini: 0 };
       poles.set(pole.id, served);
       const stated = pole.heading && HEADINGS.indexOf(pole.heading) * 45;
       served.bearings.push(stated ?? course.bearings[index]!);
+      if (index === 0 || index === calls.length - 1) served.termini++;
     });
   }
   return poles.values();

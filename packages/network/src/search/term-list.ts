@@ -1,0 +1,46 @@
+import { foldForSearch } from './fold.ts';
+
+/*
+ * A term list is one string with a line for each entry, best first: its key, then its terms between
+ * tabs. Searching it is `indexOf`, which is native code even on Hermes and needs no index built at
+ * start. Keys are spelled in capitals, A for 0 to J for 9, so that no folded text matches them.
+ */
+
+const DIGITS = 'ABCDEFGHIJ';
+
+export interface TermEntry {
+  key: number;
+  terms: readonly string[];
+}
+
+export function packTerms(entries: readonly TermEntry[]): string {
+  const lines = entries.map(({ key, terms }) => {
+    const folded = [...new Set(terms.map(foldForSearch))].filter(Boolean);
+    const spelledKey = String(key).replace(/\d/g, (digit) => DIGITS.charAt(Number(digit)));
+    return folded.length > 0 ? `${spelledKey}\t${folded.join('\t')}\t\n` : '';
+  });
+  return lines.join('');
+}
+
+export type Match = 'whole' | 'start' | 'part';
+
+/** Adds the keys of the entries with a matching term to `found`, until it holds `limit`. */
+export function collectKeys(
+  list: string,
+  folded: string,
+  match: Match,
+  found: Set<number>,
+  limit: number,
+): void {
+  const needle = (match === 'part' ? '' : '\t') + folded + (match === 'whole' ? '\t' : '');
+  for (let from = 0; found.size < limit;) {
+    const at = list.indexOf(needle, from);
+    if (at < 0) return;
+    let key = 0;
+    for (let index = list.lastIndexOf('\n', at) + 1; list[index] !== '\t'; index++) {
+      key = key * 10 + DIGITS.indexOf(list.charAt(index));
+    }
+    found.add(key);
+    from = list.indexOf('\n', at);
+  }
+}

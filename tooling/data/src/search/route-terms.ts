@@ -1,0 +1,61 @@
+import { spokenCityName } from '@lailo/network/search';
+import type { CityCode, Name } from '@lailo/transit';
+import type { Pole, RouteDraft } from '../drafts.ts';
+import { shortName } from '../names.ts';
+import { CITIES } from '../places/cities.ts';
+import type { Terms } from './entry.ts';
+
+const COLOURS = [
+  { code: 'R', zh: '紅', en: 'Red' },
+  { code: 'BL', zh: '藍', en: 'Blue' },
+  { code: 'G', zh: '綠', en: 'Green' },
+  { code: 'BR', zh: '棕', en: 'Brown' },
+  { code: 'O', zh: '橘', en: 'Orange' },
+  { code: 'Y', zh: '黃', en: 'Yellow' },
+];
+
+const inBoth = ({ zh, en }: Name): string[] => [zh, en];
+
+/** 臺北宜蘭, 臺北到宜蘭 and "Taipei to Yilan". */
+function journeyNames(from: CityCode, to: CityCode): string[] {
+  const ends = [from, to].map((city) => spokenCityName(CITIES[city].name));
+  const zh = ends.map((name) => name.zh);
+  const en = ends.map((name) => name.en);
+  return from === to ? [] : [zh.join(''), zh.join('到'), en.join(' '), en.join(' to ')];
+}
+
+function coachKeywords(route: RouteDraft, cityOf: (pole: Pole) => CityCode): string[] {
+  const ends = route.patterns.map(({ calls }) => [calls[0]!.pole, calls.at(-1)!.pole] as const);
+  const terminals = [route.origin, route.destination, ...ends.flat().map((pole) => pole.name)];
+  return [
+    ...terminals.map(shortName).flatMap(inBoth),
+    ...ends.flatMap(([from, to]) => journeyNames(cityOf(from), cityOf(to))),
+    ...route.operators.flatMap(({ name }) => [
+      name.en,
+      name.zh + route.name.zh,
+      name.zh.replace(/客運$/, '') + route.name.zh,
+    ]),
+  ];
+}
+
+export function routeTerms(route: RouteDraft, cityOf: (pole: Pole) => CityCode): Terms {
+  const { name, line } = route;
+  const names = [name, shortName(name)].flatMap(inBoth);
+  if (line) {
+    const colour = COLOURS.find(({ code }) => code === line.code);
+    return {
+      names: colour ? [...names, `${colour.zh}線`, `${colour.en} Line`] : names,
+      codes: [line.code],
+      keywords: route.operators.flatMap((operator) => [
+        operator.name.zh + name.zh,
+        operator.name.en,
+      ]),
+    };
+  }
+  const colour = COLOURS.find(({ zh }) => name.zh.startsWith(zh));
+  return {
+    names: colour ? [...names, name.zh.replace(colour.zh, colour.en)] : names,
+    codes: name.zh.match(/\d+/) ?? [],
+    keywords: route.mode === 'coach' ? coachKeywords(route, cityOf) : [],
+  };
+}
