@@ -1,11 +1,10 @@
-import { dateOf, type Region } from '@lailo/transit';
+import type { Region } from '@lailo/transit';
 import type { Feed, FeedContext, FeedRequest } from '../feed.ts';
 import { arrivalRows } from './arrival-rows.ts';
-import { dailyTimetableRows } from './daily-timetable.ts';
+import { DailyTimetable } from './daily-timetable.ts';
 import type { Scene } from './model.ts';
 import { Network } from './network.ts';
-import { perRegion } from './per-region.ts';
-import type { ScheduleRecord } from './records.ts';
+import { retimeOrderSchema } from './orders.ts';
 import { busPath, cityFor, regionsWith } from './regions.ts';
 import { Roads } from './roads.ts';
 import { Traffic } from './traffic.ts';
@@ -32,7 +31,7 @@ export function createBusFeed({ snapshot, clock }: FeedContext): Feed {
   const network = new Network(snapshot);
   const traffic = new Traffic(network, clock);
   const roads = new Roads(network);
-  const schedulesIn = perRegion((region) => network.records<ScheduleRecord>('Schedule', region));
+  const timetable = new DailyTimetable(network, clock);
 
   const paths: Feed['paths'] = {
     [TAINAN_ALERTS]: () => snapshot.read(TAINAN_ALERTS) ?? { Items: [] },
@@ -54,11 +53,17 @@ export function createBusFeed({ snapshot, clock }: FeedContext): Feed {
   serveLive('EstimatedTimeOfArrival', arrivalRows);
   serveLive('RealTimeByFrequency', (scene) => positionRows(scene, roads));
   serveLive('RealTimeNearStop', stopEventRows);
-  serve('DailyTimeTable', (region, { wanted }) => {
-    const ids = wanted('RouteUID');
-    const schedules = schedulesIn(region).filter(({ RouteUID }) => ids?.has(RouteUID) ?? true);
-    return dailyTimetableRows(schedules, dateOf(clock.now()));
-  });
+  serve('DailyTimeTable', (region, { wanted }) => timetable.rows(region, wanted('RouteUID')));
 
-  return { paths, controls: traffic.controls, reset: () => traffic.reset() };
+  return {
+    paths,
+    controls: {
+      ...traffic.controls,
+      'bus/retime': (body) => timetable.retime(retimeOrderSchema.parse(body)),
+    },
+    reset() {
+      traffic.reset();
+      timetable.reset();
+    },
+  };
 }

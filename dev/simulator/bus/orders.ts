@@ -1,6 +1,7 @@
-import type { Direction, LatLon } from '@lailo/transit';
+import { REGIONS, type Direction, type LatLon } from '@lailo/transit';
 import { z } from 'zod';
 
+export const regionSchema = z.object({ region: z.enum(REGIONS) });
 export const routeSchema = z.object({ routeId: z.string() });
 export const platedBusSchema = routeSchema.extend({ plate: z.string() });
 export const vanishSchema = platedBusSchema.partial({ plate: true });
@@ -26,6 +27,15 @@ export const statusOrderSchema = busAtStopSchema.omit({ plate: true }).extend({
   status: z.enum(['normal', 'lastBus', 'notDeparted', 'skipped', 'ended', 'dayOff']),
 });
 
+export const retimeOrderSchema = routeSchema.extend({
+  subRouteId: z.string().optional(),
+  /** `HH:mm` at the first stop, by the standing schedule. */
+  departure: z.string(),
+  /** How much later it runs. Null drops the trip. */
+  minutes: z.int().min(-720).max(720).nullable(),
+});
+
+export type RetimeOrder = z.infer<typeof retimeOrderSchema>;
 export type PlatedBus = z.infer<typeof platedBusSchema>;
 export type BusAtStop = z.infer<typeof busAtStopSchema>;
 export type EtaOrder = z.infer<typeof etaOrderSchema>;
@@ -35,8 +45,12 @@ export interface SteeredBus {
   plate: string;
 }
 
-export interface RouteReport {
+export interface RouteListing {
+  id: string;
   name: string;
+}
+
+export interface RouteReport extends RouteListing {
   patterns: {
     subRouteId: string;
     direction: Direction;

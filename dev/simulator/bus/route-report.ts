@@ -1,10 +1,14 @@
 import { isOnRoad, progressOf } from './driving.ts';
-import type { Scene } from './model.ts';
-import type { RouteReport } from './orders.ts';
+import type { Route, Scene } from './model.ts';
+import type { RouteListing, RouteReport } from './orders.ts';
+
+export function listRoute({ id, patterns }: Route): RouteListing {
+  return { id, name: patterns[0]?.keys.RouteName.Zh_tw ?? id };
+}
 
 export function reportRoute({ route, runs, at }: Scene): RouteReport {
   return {
-    name: route.patterns[0]?.keys.RouteName.Zh_tw ?? route.id,
+    ...listRoute(route),
     patterns: route.patterns.map((pattern) => ({
       subRouteId: pattern.keys.SubRouteUID,
       direction: pattern.direction,

@@ -6,7 +6,7 @@ import type { Route, Scene } from './model.ts';
 import type { Network } from './network.ts';
 import * as orders from './orders.ts';
 import { sourceOf } from './regions.ts';
-import { reportRoute } from './route-report.ts';
+import { listRoute, reportRoute } from './route-report.ts';
 import { scheduledRuns } from './runs.ts';
 import { SteeredRoute } from './steered-route.ts';
 
@@ -15,6 +15,11 @@ export class Traffic {
   private readonly steered = new Map<Route, SteeredRoute>();
 
   readonly controls: NonNullable<Feed['controls']> = {
+    'bus/routes': (body) =>
+      this.network
+        .routesIn(orders.regionSchema.parse(body).region)
+        .map(listRoute)
+        .sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true })),
     'bus/route': (body) =>
       reportRoute(this.sceneOf(this.network.route(orders.routeSchema.parse(body).routeId))),
     'bus/eta': this.control(orders.etaOrderSchema, (route, order, now) => route.place(order, now)),

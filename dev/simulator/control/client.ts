@@ -1,8 +1,10 @@
-import type { Instant } from '@lailo/transit';
+import type { Instant, Region } from '@lailo/transit';
 import type {
   BusAtStop,
   EtaOrder,
   PlatedBus,
+  RetimeOrder,
+  RouteListing,
   RouteReport,
   StatusOrder,
   SteeredBus,
@@ -29,6 +31,10 @@ export class Control {
 
   async advanceClock(milliseconds: number): Promise<ClockReading> {
     return this.setClock((await this.readClock()).now + milliseconds);
+  }
+
+  routes(region: Region): Promise<RouteListing[]> {
+    return this.send('bus/routes', { region });
   }
 
   /** A route's patterns with their stops, and the buses now on each. */
@@ -63,6 +69,11 @@ export class Control {
   /** The bus stops where it is and reports that its duty has ended. */
   async goOffDuty(bus: PlatedBus): Promise<void> {
     await this.send('bus/off-duty', bus);
+  }
+
+  /** Moves or drops one trip in today's `DailyTimeTable` alone. */
+  async retime(order: RetimeOrder): Promise<void> {
+    await this.send('bus/retime', order);
   }
 
   outage(): Promise<Partial<Outage>> {

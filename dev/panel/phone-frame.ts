@@ -1,0 +1,25 @@
+import { LINK_SCHEME, formatLink, type Link } from '@lailo/contract';
+import { usePhone, type Phone } from '../browser/phone.ts';
+
+export const PHONE_FRAME = 'lailo-phone';
+const WIDE_WINDOW = 900;
+
+/** True for the page around the frame, which shows the panel and runs no app itself. */
+export const showsPanel = window.innerWidth >= WIDE_WINDOW && window.name !== PHONE_FRAME;
+
+export function phoneWindow(): Window | null | undefined {
+  return document.querySelector<HTMLIFrameElement>(`[name=${PHONE_FRAME}]`)?.contentWindow;
+}
+
+export function steerPhone(changes: Partial<Phone>): void {
+  // A frame that is still loading finds the change in the session's storage.
+  usePhone.setState(changes);
+  phoneWindow()?.steerPhone?.(changes);
+}
+
+export function openInPhone(link: Link): void {
+  phoneWindow()?.location.assign(formatLink(link).replace(`${LINK_SCHEME}:/`, ''));
+}
+
+// The app changes the phone too, when it asks for a permission.
+if (showsPanel) window.addEventListener('storage', () => void usePhone.persist.rehydrate());
