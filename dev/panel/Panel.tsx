@@ -5,7 +5,7 @@ import { BusCard } from './BusCard.tsx';
 import { ClockCard } from './ClockCard.tsx';
 import { Masthead } from './Masthead.tsx';
 import './page.css';
-import { PHONE_FRAME } from './phone-frame.ts';
+import { PHONE_FRAME, phoneAddress } from './phone-frame.ts';
 import { PhoneCard } from './PhoneCard.tsx';
 import { useIsSimulated } from './simulation.ts';
 import { SourceCard } from './SourceCard.tsx';
@@ -20,7 +20,7 @@ export function Panel(): ReactNode {
   return (
     <div className="dev-page" style={Object.fromEntries(colours)}>
       <main className="dev-phone">
-        <iframe name={PHONE_FRAME} title="來囉 Lailo" src={window.location.href} />
+        <iframe name={PHONE_FRAME} title="來囉 Lailo" src={phoneAddress()} />
       </main>
       <aside className="dev-guide" aria-label="About this page">
         <Masthead />

@@ -7,6 +7,13 @@ const WIDE_WINDOW = 900;
 /** True for the page around the frame, which shows the panel and runs no app itself. */
 export const showsPanel = window.innerWidth >= WIDE_WINDOW && window.name !== PHONE_FRAME;
 
+/** The page's own address, marked because browsers refuse to frame a page in itself. */
+export function phoneAddress(): string {
+  const address = new URL(window.location.href);
+  address.searchParams.set('framed', 'true');
+  return address.href;
+}
+
 export function phoneWindow(): Window | null | undefined {
   return document.querySelector<HTMLIFrameElement>(`[name=${PHONE_FRAME}]`)?.contentWindow;
 }
