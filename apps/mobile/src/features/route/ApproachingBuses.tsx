@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Inline,
+  Leader,
+  Plate,
+  ROUTE_LINE_WIDTH,
+  useEtaPillWidth,
+  VehicleMarker,
+} from '../../kit/index.ts';
+import { gap } from '../../theme/index.ts';
+
+const PLATES_THAT_FIT = 2;
+
+/** Lies over the edge between two stops, so that a moving bus never moves a row. */
+export function ApproachingBuses({ plates }: { plates: string[] }): ReactElement {
+  const left = gap.md + useEtaPillWidth() + gap.sm;
+  const shown = plates.length > PLATES_THAT_FIT ? [plates[0]!, `+${plates.length - 1}`] : plates;
+  return (
+    <Inline aria-hidden testID="bus" space="xs" style={[styles.overlay, { left }]}>
+      <VehicleMarker />
+      <Leader />
+      {shown.map((plate) => (
+        <Plate key={plate} plate={plate} />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    top: -ROUTE_LINE_WIDTH / 2,
+    right: gap.md,
+    pointerEvents: 'none',
+  },
+});

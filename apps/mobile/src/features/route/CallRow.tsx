@@ -1,0 +1,92 @@
+import { displayArrival, type Call } from '@lailo/transit';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClock } from '../../hooks/useClock.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import {
+  Badge,
+  Caption,
+  EtaPill,
+  RouteLine,
+  Stack,
+  Tag,
+  Text,
+  Touchable,
+} from '../../kit/index.ts';
+import { gap, themed } from '../../theme/index.ts';
+import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
+import { ReminderTag } from '../reminders/ReminderTag.tsx';
+import { ApproachingBuses } from './ApproachingBuses.tsx';
+import type { DiagramRow } from './useRouteDiagram.ts';
+
+/** `TRTC-BL12` is signed as BL12. */
+const stationCode = (call: Call): string => call.stopId.slice(call.stopId.lastIndexOf('-') + 1);
+
+export const CallRow = memo(function CallRow(
+  row: DiagramRow & { onPress(call: Call): void },
+): ReactElement {
+  const { route, pattern, call, colour, selected } = row;
+  const styles = useStyles();
+  const words = useWords();
+  const { t, say } = words;
+  const arrival = useClock((now) => displayArrival(row.eta, now));
+
+  const isMetro = route.mode === 'metro';
+  const [first, last] = [call.order === 1, call.order === pattern.calls.length];
+  const plates = row.approaching.split(' ').filter(Boolean);
+  const notes = [
+    call.boarding !== 'both' && t(`common.boarding.${call.boarding}`),
+    row.otherVariant && t('route.nextIs', { variant: say(row.otherVariant) }),
+  ];
+  const caption = words.dotted(...notes, wordStaleness(words, arrival));
+  const label = words.sentence(
+    say(call.stop.name),
+    isMetro ? stationCode(call) : speakArrival(words, arrival),
+    ...notes,
+    ...plates.map((plate) => t('route.busApproaching', { plate })),
+  );
+
+  return (
+    <Touchable aria-label={label} onPress={() => row.onPress(call)} style={styles.row}>
+      {selected && <View testID="rider-stop" style={styles.highlight} />}
+      {isMetro ? (
+        <Badge label={stationCode(call)} fill={colour} />
+      ) : (
+        <EtaPill arrival={arrival} loading={row.loading} />
+      )}
+      <RouteLine
+        above={first ? undefined : colour}
+        below={last ? undefined : colour}
+        selected={selected}
+      />
+      <Stack grow style={styles.words}>
+        <Text bold={selected} style={styles.name}>
+          {say(call.stop.name)}
+        </Text>
+        {!!caption && <Caption>{caption}</Caption>}
+      </Stack>
+      {arrival.lastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
+      <ReminderTag
+        routeId={route.id}
+        direction={pattern.direction}
+        stop={call.stop}
+        visit={call.visit}
+      />
+      {plates.length > 0 && <ApproachingBuses plates={plates} />}
+    </Touchable>
+  );
+});
+
+const useStyles = themed((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
+    minHeight: 58,
+    paddingHorizontal: gap.md,
+  },
+  // See-through, since a bus on the row's edge can lie under it.
+  highlight: { ...StyleSheet.absoluteFill, backgroundColor: palette.soon, opacity: 0.1 },
+  words: { paddingVertical: 9 },
+  name: { lineHeight: 20 },
+}));

@@ -1,0 +1,97 @@
+import type { Call, Direction, Pattern, Route, Variant } from '@lailo/transit';
+import type { Wanted } from '@lailo/transit/route-diagram';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../../i18n/useWords.ts';
+import { Header, IconButton, LiveBanner, Screen, ScreenControls } from '../../kit/index.ts';
+import { corner, gap, themed } from '../../theme/index.ts';
+import { UpdatedAgo } from '../arrivals/UpdatedAgo.tsx';
+import { FavouriteRouteButton } from '../favourites/FavouriteButtons.tsx';
+import { openReminderSheet } from '../reminders/open-sheet.ts';
+import { RouteAlerts } from './RouteAlerts.tsx';
+import { RouteMap } from './RouteMap.tsx';
+import { StopList } from './StopList.tsx';
+import { useRouteDiagram } from './useRouteDiagram.ts';
+import { useRouteSummary } from './useRouteSummary.ts';
+import { WayPicker } from './WayPicker.tsx';
+
+interface RouteDetailProps {
+  route: Route;
+  patterns: Pattern[];
+  variant: Variant;
+  wanted: Wanted;
+  onChoose(direction: Direction, patternId?: string): void;
+}
+
+export function RouteDetail({
+  route,
+  patterns,
+  variant,
+  wanted,
+  onChoose,
+}: RouteDetailProps): ReactElement {
+  const styles = useStyles();
+  const { t, say } = useWords();
+  const { navigate } = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const [onMap, setOnMap] = useState(false);
+  const diagram = useRouteDiagram(route, patterns, variant, wanted);
+  const { id: patternId, direction } = variant.pattern;
+  const Body = onMap ? RouteMap : StopList;
+
+  const openCall = useCallback(
+    ({ stop, stopId, visit }: Call) => {
+      if (route.mode === 'metro') navigate('MetroStation', { stationId: stop.id });
+      else openReminderSheet({ routeId: route.id, direction, patternId, stopId, visit });
+    },
+    [direction, navigate, patternId, route],
+  );
+
+  return (
+    <Screen>
+      <Header title={say(route.name)} subtitle={useRouteSummary(route, patterns, direction)}>
+        <IconButton
+          glyph={onMap ? List : MapIcon}
+          label={t(onMap ? 'route.showList' : 'route.showMap')}
+          onPress={() => setOnMap(!onMap)}
+        />
+        <IconButton
+          glyph={CalendarClock}
+          label={t('route.timetable')}
+          onPress={() =>
+            navigate('Timetable', { routeId: route.id, patternId, order: diagram.riderCall?.order })
+          }
+        />
+        <FavouriteRouteButton route={route} direction={direction} stop={diagram.openingCall.stop} />
+      </Header>
+      <ScreenControls>
+        <WayPicker patterns={patterns} variant={variant} onChoose={onChoose} />
+        {diagram.live && <LiveBanner live={diagram.live} />}
+        {diagram.live && <RouteAlerts routeId={route.id} />}
+      </ScreenControls>
+      <View style={styles.frame}>
+        <Body key={patternId} diagram={diagram} onCallPress={openCall} />
+      </View>
+      <View style={{ paddingBottom: bottom }}>
+        <UpdatedAgo etas={diagram.live?.data} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  frame: {
+    flex: 1,
+    marginHorizontal: gap.lg,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.rule,
+    backgroundColor: palette.card,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,75 @@
+import { uniqueBy, variantsOf, type Direction, type Pattern, type Variant } from '@lailo/transit';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Split from 'lucide-react-native/icons/split';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useWords } from '../../i18n/useWords.ts';
+import { Caption, Icon, Leader, Segmented, Text, Touchable } from '../../kit/index.ts';
+import { gap } from '../../theme/index.ts';
+import { VariantSheet, wordEnds } from './VariantSheet.tsx';
+
+interface WayPickerProps {
+  patterns: Pattern[];
+  variant: Variant;
+  onChoose(direction: Direction, patternId?: string): void;
+}
+
+/** Chooses the direction by its destination and, where there are several, the variant. */
+export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): ReactElement {
+  const words = useWords();
+  const { t, say } = words;
+  const [choosing, setChoosing] = useState(false);
+  const { direction } = variant.pattern;
+  const variants = useMemo(() => variantsOf(patterns, direction), [direction, patterns]);
+  const directions = uniqueBy([variant.pattern, ...patterns], (pattern) => pattern.direction)
+    .sort((a, b) => a.direction - b.direction)
+    .map((pattern) => ({
+      value: pattern.direction,
+      label: t('common.towards', { place: say(pattern.headsign) }),
+    }));
+
+  return (
+    <>
+      <Segmented
+        options={directions}
+        value={direction}
+        onChange={(way) => way !== direction && onChoose(way)}
+      />
+      {variants.length > 1 && (
+        <Touchable onPress={() => setChoosing(true)} style={styles.variant}>
+          <Icon glyph={Split} size={16} colour="brand" />
+          <Text variant="control" numberOfLines={1}>
+            {wordEnds(words, variant.pattern)}
+          </Text>
+          <Leader />
+          <Caption bold colour="brand" style={styles.count}>
+            {t('route.variantCount', { total: variants.length })}
+          </Caption>
+          <Icon glyph={ChevronDown} size={16} colour="brand" />
+        </Touchable>
+      )}
+      {choosing && (
+        <VariantSheet
+          variants={variants}
+          chosen={variant}
+          onClose={() => setChoosing(false)}
+          onChoose={({ pattern }) => {
+            setChoosing(false);
+            onChoose(direction, pattern.id);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  variant: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
+    marginVertical: -gap.sm,
+    paddingHorizontal: gap.xs,
+  },
+  count: { flexShrink: 0 },
+});

@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import { Control } from '@lailo/dev/simulator/control/client.ts';
+import { TYPESCRIPT } from '@lailo/dev/stack/paths.ts';
+import { test as base, expect } from '@playwright/test';
+import { execaNode } from 'execa';
+import { App } from './app.ts';
+
+export { expect };
+
+/** Whether the journeys run on the whole country instead of the sample. */
+export const national = !!process.env.SNAPSHOT_DIR;
+
+/** Each test gets the real relay on PostgreSQL and a simulator of its own. */
+export const test = base.extend({
+  now: ['2027-01-07T08:00:00+08:00', { option: true }],
+
+  askStackHost: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
+    async ({}, use) => {
+      const host = execaNode(join(import.meta.dirname, 'stack-host.ts'), {
+        ...TYPESCRIPT,
+        stdio: 'inherit',
+      });
+      async function ask(command, argument) {
+        const [{ result }] = await Promise.all([
+          host.getOneMessage(),
+          host.sendMessage({ command, argument }),
+        ]);
+        return result;
+      }
+      // The first start may build the bundle, which shouldn't count against a test's time.
+      await ask('start');
+      await ask('stop');
+      await use(ask);
+      host.disconnect();
+      await host;
+    },
+    { scope: 'worker', timeout: 900_000 },
+  ],
+
+  async stack({ askStackHost, now }, use) {
+    const addresses = await askStackHost('start', Date.parse(now));
+    await use({ ...addresses, stopRelay: () => askStackHost('stopRelay') });
+    await askStackHost('stop');
+  },
+
+  control: ({ stack }, use) => use(new Control(stack.simulatorUrl)),
+
+  async app({ page, stack, control }, use) {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await use(new App(page, stack.simulatorUrl, control));
+    expect(errors, 'uncaught errors in the page').toEqual([]);
+  },
+});
