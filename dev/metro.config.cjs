@@ -7,7 +7,7 @@ const WORKER = 'maplibre-gl-worker.mjs';
 cpSync(require.resolve(`maplibre-gl/dist/${WORKER}`), join(__dirname, 'public', WORKER));
 
 const config = getDefaultConfig(__dirname);
-// expo-sqlite runs in the browser as WebAssembly.
+// SQLite runs in the browser as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

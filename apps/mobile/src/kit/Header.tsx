@@ -4,7 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
-import { gap } from '../theme/index.ts';
+import { gap, TOUCH_SIZE } from '../theme/index.ts';
 import { IconButton } from './Icon.tsx';
 import { Stack } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
@@ -29,27 +29,33 @@ export function Header({ title, subtitle, tab = false, children }: HeaderProps):
   const { t } = useWords();
   const navigation = useNavigation();
   return (
-    <View style={[styles.header, tab && styles.tab]}>
-      {!tab && (
-        <IconButton
-          glyph={ChevronLeft}
-          size={26}
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
+    <View style={styles.header}>
+      <View style={[styles.line, tab && styles.inset]}>
+        {!tab && (
+          <IconButton
+            glyph={ChevronLeft}
+            size={26}
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Stack grow>
+          <Text
+            role="heading"
+            variant={variantToFit(title)}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        </Stack>
+        {children}
+      </View>
+      {!!subtitle && (
+        <Caption numberOfLines={2} style={[styles.subtitle, tab && styles.inset]}>
+          {subtitle}
+        </Caption>
       )}
-      <Stack grow>
-        <Text
-          role="heading"
-          variant={variantToFit(title)}
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Text>
-        {!!subtitle && <Caption numberOfLines={2}>{subtitle}</Caption>}
-      </Stack>
-      {children}
     </View>
   );
 }
@@ -67,12 +73,14 @@ export function SettingsButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 64,
-    paddingHorizontal: gap.xs,
-    paddingVertical: gap.sm,
+  header: { paddingHorizontal: gap.xs, paddingTop: gap.xs, paddingBottom: gap.sm },
+  line: { flexDirection: 'row', alignItems: 'center', minHeight: 48 },
+  // It runs under the buttons, and lets their touches through.
+  subtitle: {
+    marginTop: -gap.xs,
+    paddingLeft: TOUCH_SIZE,
+    paddingRight: gap.md,
+    pointerEvents: 'none',
   },
-  tab: { paddingLeft: gap.lg },
+  inset: { paddingLeft: gap.md },
 });
