@@ -11,7 +11,7 @@ export interface WebApp {
 }
 
 /** Expo's greeting, which names addresses of its own. */
-const CHATTER = /^\s*$|^(Starting|Waiting on|Web is waiting|Logs for|Networking has|Skipping dep)/;
+const CHATTER = /^\s*$|^(Starting|Waiting on|Web is waiting|Logs for|Networking has|Skipping)/;
 
 function* withoutChatter(line: unknown): Generator<unknown> {
   if (!CHATTER.test(String(line))) yield line;

@@ -49,7 +49,8 @@ export function patternsOf(route: RouteEntry, file: RegionFile, poles: Poles): S
     const shape = entry.stops.map((word) => readStep(word, file));
     const visits = shape.filter((step): step is Visit => 'name' in step);
     const stops = visits.map((visit, index): StopRecord => {
-      const step = shape.indexOf(visit);
+      const closesLoop = visit === visits.at(-1) && visit.key === visits[0]?.key;
+      const step = closesLoop ? 0 : shape.indexOf(visit);
       const bearing = bearingDegrees(shape[step - 1] ?? visit, shape[step + 1] ?? visit);
       const { stationId, ...pole } = poles.beside(visit, bearing);
       const id = visit.stopId ?? (hasOwnStopIds ? idFor(route.id + stationId) : stationId);

@@ -12,7 +12,7 @@ const FROZEN_SECONDS = 59;
 
 function estimateOrForecast({ coming: [bus], next }: Outlook, at: Instant): number | undefined {
   if (bus) return bus.seconds;
-  const leavesSoon = next && next.startsAt > at && next.startsAt <= at + FORECAST_LEAD;
+  const leavesSoon = next && next.trackedFrom > at && next.trackedFrom <= at + FORECAST_LEAD;
   return leavesSoon ? Math.round((next.arrivesAt - at) / SECOND) : undefined;
 }
 

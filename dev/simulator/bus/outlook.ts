@@ -22,7 +22,7 @@ export interface Outlook {
   /** Tracked buses, nearest first. Empty unless the status is normal. */
   coming: Approach[];
   /** The next trip, tracked or not. */
-  next: { startsAt: Instant; arrivesAt: Instant } | undefined;
+  next: { trackedFrom: Instant; arrivesAt: Instant } | undefined;
 }
 
 function patternOutlooks(scene: Scene, pattern: Pattern, today: Run[]): Outlook[] {
@@ -54,7 +54,7 @@ function patternOutlooks(scene: Scene, pattern: Pattern, today: Run[]): Outlook[
       index,
       status,
       coming: status === 'normal' ? coming.slice(0, LISTED_BUSES) : [],
-      next: runs ? { startsAt: trip.start, arrivesAt: arrivalAt(trip, index) } : undefined,
+      next: runs ? { trackedFrom: trip.trackedFrom, arrivesAt: arrivalAt(trip, index) } : undefined,
     };
   });
 }
