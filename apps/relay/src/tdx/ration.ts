@@ -4,8 +4,8 @@ import { DAY, dateOf, instantAt, type Instant, type LocalDate } from '@lailo/tra
 export const PURPOSES = ['riders', 'reminders'] as const;
 export type Purpose = (typeof PURPOSES)[number];
 
-/** How much of a day's ration each may use. The rest covers calls that are under way. */
-const SHARE: Record<Purpose, number> = { riders: 0.8, reminders: 0.98 };
+/** Riders draw on the first part of a day's ration, so that the next is left to reminders. */
+const PART = { riders: { from: 0, to: 0.8 }, reminders: { from: 0.8, to: 1 } };
 
 /** Brakes hard enough that heavy demand settles at a steady pace, and doesn't starve the evening. */
 const BRAKING_POWER = 3;
@@ -40,8 +40,11 @@ export function slowdown(
   const today = dateOf(now);
   const spentToday = spending.get(today) ?? 0;
   const leftAtMidnight = monthlyPoints - spentInMonth(spending, today) + spentToday;
-  const ration = (SHARE[purpose] * leftAtMidnight) / daysLeftInMonth(today);
-  if (spentToday >= ration) return Infinity;
+  if (leftAtMidnight <= 0) return Infinity;
+  const used = spentToday / (leftAtMidnight / daysLeftInMonth(today));
+  const { from, to } = PART[purpose];
+  if (used >= to) return Infinity;
+  const partLeft = (to - used) / (to - from);
   const dayLeft = 1 - (now - instantAt(today)) / DAY;
-  return Math.max(1, (dayLeft / (1 - spentToday / ration)) ** BRAKING_POWER);
+  return Math.max(1, (dayLeft / partLeft) ** BRAKING_POWER);
 }

@@ -9,16 +9,19 @@ export function countingFrom(start: Instant, { due, plate, patternId }: Expected
   return { seconds: Math.round((due - start) / SECOND), plate, patternId };
 }
 
+function isLast(bus: ExpectedBus, { shared, news, routeNews, outlook }: Scene): boolean {
+  // The flag is for one sub-route, and another may have a bus yet to set out.
+  if (bus.last && news.reports.every(({ state }) => state !== 'notDeparted')) return true;
+  return fitsFinal(outlook, bus.due) && !hasBusBehind(shared, routeNews, bus.due);
+}
+
 /** The soonest bus on the road and the one after it. Undefined if none is heading here. */
-export function trackedArrival({ shared, news, routeNews, outlook }: Scene): Arrival | undefined {
-  const [bus, following] = news.buses.filter(({ tracked }) => tracked);
+export function trackedArrival(scene: Scene): Arrival | undefined {
+  const [bus, following] = scene.news.buses.filter(({ tracked }) => tracked);
   if (!bus) return undefined;
-  const last =
-    !following &&
-    (bus.last || (fitsFinal(outlook, bus.due) && !hasBusBehind(shared, routeNews, bus.due)));
   return {
     ...countingFrom(bus.reportedAt, bus),
-    status: last ? 'lastBus' : 'normal',
+    status: !following && isLast(bus, scene) ? 'lastBus' : 'normal',
     updatedAt: toTaipeiIso(bus.reportedAt),
     following: following && countingFrom(bus.reportedAt, following),
   };
