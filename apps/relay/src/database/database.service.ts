@@ -22,6 +22,8 @@ export class DatabaseService implements OnApplicationShutdown {
     this.pool = new pg.Pool({
       connectionString: settings.DATABASE_URL,
       connectionTimeoutMillis: 5000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     });
     // Without these listeners a dropped connection would end the process.
     this.pool.on('error', () => this.logger.warn('Lost an idle connection to PostgreSQL'));
@@ -31,7 +33,12 @@ export class DatabaseService implements OnApplicationShutdown {
 
   /** Relays that start together take turns. */
   async migrate(): Promise<void> {
-    const client = await this.pool.connect();
+    const client = await this.pool.connect().catch((cause: NodeJS.ErrnoException) => {
+      throw new Error(
+        `DATABASE_URL: PostgreSQL does not answer (${cause.message || cause.code}).`,
+        { cause },
+      );
+    });
     try {
       await client.query("SELECT pg_advisory_lock(hashtext('lailo.migrations'))");
       await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });

@@ -9,6 +9,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { ZodValidationException } from 'nestjs-zod';
 import type { ZodError } from 'zod';
+import { isDatabaseOutage } from '../database/outage.ts';
 import { RelayError } from './relay-error.ts';
 
 const CODE_OF_STATUS: Record<number, ErrorCode> = {
@@ -24,9 +25,15 @@ function toRefusal(error: Error & { statusCode?: number }): RelayError | undefin
     const cause = [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
     return new RelayError('invalid_request', cause);
   }
+  if (isDatabaseOutage(error))
+    return new RelayError('unavailable', 'The database is out of reach.');
   const status = error instanceof HttpException ? error.getStatus() : error.statusCode;
   if (status === undefined || status >= 500) return undefined;
   return new RelayError(CODE_OF_STATUS[status] ?? 'invalid_request', error.message);
+}
+
+export function refuse(reply: FastifyReply, { code, message }: RelayError): void {
+  reply.status(ERROR_STATUS[code]).header('cache-control', 'no-store').send({ code, message });
 }
 
 @Catch()
@@ -40,8 +47,7 @@ export class ErrorFilter implements ExceptionFilter {
       const frames = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
       this.logger.error(error.name, frames?.join('\n'));
     }
-    const { code, message } = refusal ?? new RelayError('internal', 'Something went wrong.');
     const reply = host.switchToHttp().getResponse<FastifyReply>();
-    reply.status(ERROR_STATUS[code]).header('cache-control', 'no-store').send({ code, message });
+    refuse(reply, refusal ?? new RelayError('internal', 'Something went wrong.'));
   }
 }

@@ -1,18 +1,28 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE, SECOND } from '@lailo/transit';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyReply } from 'fastify';
+import helmet from 'helmet';
 import type { RelayOptions } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
 import { Metrics } from '../operations/metrics.ts';
+import { refuse } from './error.filter.ts';
+import { RelayError } from './relay-error.ts';
 
 const BODY_LIMIT_BYTES = 4096;
+const COUNTED_CALLERS = 100_000;
+
+/** Those that mean something for JSON. The rest would double the size of a typical answer. */
+const SECURITY_HEADERS = [helmet.strictTransportSecurity(), helmet.xContentTypeOptions()];
 
 export function createServer({ TRUST_PROXY }: Settings): FastifyAdapter {
   return new FastifyAdapter({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 15 * SECOND,
     trustProxy: TRUST_PROXY ?? false,
+    return503OnClosing: false,
+    frameworkErrors: (_error: Error, _request: unknown, reply: FastifyReply) =>
+      refuse(reply, new RelayError('invalid_request', 'The URL is malformed.')),
   });
 }
 
@@ -24,16 +34,29 @@ export async function addHooks(
   const server = relay.getHttpAdapter().getInstance();
   const { requests } = relay.get(Metrics);
 
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onRequest', (request, reply, done) => {
     // The app sets its clock by this.
     reply.raw.setHeader('date', new Date(clock.now()).toUTCString());
+    for (const setHeader of SECURITY_HEADERS) setHeader(request.raw, reply.raw, () => undefined);
     done();
   });
   server.addHook('onResponse', (request, reply, done) => {
     const endpoint = request.routeOptions.url ?? 'unknown';
     requests.observe({ endpoint, status: reply.statusCode }, reply.elapsedTime / SECOND);
+    // A connection that was busy when the relay began to stop would otherwise hold it up.
+    if (!server.server.listening) server.server.closeIdleConnections();
     done();
   });
-  await relay.register(helmet);
-  await relay.register(rateLimit, { max: settings.RATE_LIMIT_PER_MINUTE, timeWindow: MINUTE });
+  await relay.register(rateLimit, {
+    max: settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE,
+    cache: COUNTED_CALLERS,
+    allowList: (request) => request.url === '/health',
+    // One caller's count has no place in an answer that caches share.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
 }

@@ -2,7 +2,7 @@ import { bundleInfo } from '@lailo/network';
 import { Controller, Get, Header, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
-import { Registry, register as processMetrics } from 'prom-client';
+import { Registry } from 'prom-client';
 import { BundleService } from '../bundle/bundle.service.ts';
 import { LeadershipService } from '../leadership/leadership.service.ts';
 import { PointsMeter } from '../tdx/points-meter.ts';
@@ -50,6 +50,6 @@ export class OperationsController {
   @Header('content-type', Registry.PROMETHEUS_CONTENT_TYPE)
   @ApiOperation({ summary: 'Figures for Prometheus' })
   scrape(): Promise<string> {
-    return Registry.merge([processMetrics, this.metrics.registry]).metrics();
+    return this.metrics.registry.metrics();
   }
 }

@@ -3,7 +3,7 @@ import { DAY, HOUR } from '../time.ts';
 import { alertsOfRoute } from './alerts.ts';
 import { NOW } from './testing/line.ts';
 
-const route = { id: 'THB8129', operators: [{ id: 'THB113' }] };
+const route = { id: 'THB8129', operators: [{ id: 'InterCity-113' }] };
 const patterns = [{ subRouteId: 'THB8129A1', calls: [{ stopId: 'THB247197' }] }];
 const NO_SCOPE = { routes: [], subRoutes: [], stops: [], stations: [], operators: [] };
 

@@ -7,6 +7,9 @@ import { DAY, type Instant } from '../time.ts';
 /** Tomorrow's detour is worth knowing about today. */
 const NOTICE = DAY;
 
+/** As in `TPE16111`, or in an operator's `Taipei-100`. */
+const REGION_PREFIX = /^([A-Z]{3}|[A-Za-z]+-)/;
+
 export interface AlertReport extends Period {
   alert: ServiceAlert;
   /** False for a notice that all is normal. */
@@ -18,7 +21,7 @@ export interface AlertReport extends Period {
 /** The narrowest part of the scope decides: a detour also names its operator. */
 function concerns({ scope }: AlertReport, route: Route, patterns: readonly Pattern[]): boolean {
   const { routes, subRoutes, stops, stations, operators } = scope;
-  const names = (ids: string[], id: string): boolean => ids.includes(id.replace(/^[A-Z]{3}/, ''));
+  const names = (ids: string[], id: string): boolean => ids.includes(id.replace(REGION_PREFIX, ''));
   if (routes.length + subRoutes.length > 0) {
     return names(routes, route.id) || patterns.some((each) => names(subRoutes, each.subRouteId));
   }

@@ -1,0 +1,42 @@
+import { ERROR_STATUS } from '@lailo/contract';
+import { allRoutes, allStations, patternsOfRoute } from '@lailo/network';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { BundleService } from '../bundle/bundle.service.ts';
+import { requestsFor } from '../testing/generated-requests.ts';
+import { TAIPEI_307, sharedStack } from '../testing/stack.ts';
+
+const stack = sharedStack();
+
+/** Real ids, by the field names that take them, carry requests past validation. */
+async function realIds(bundle) {
+  const coach = (await allRoutes(bundle)).find(({ mode }) => mode === 'coach');
+  const [{ calls }] = await patternsOfRoute(bundle, TAIPEI_307);
+  const stations = (await allStations(bundle)).filter(({ kind }) => kind === 'thsr');
+  return [
+    [/route/i, [TAIPEI_307, coach.id]],
+    [/stop/i, calls.map(({ stopId }) => stopId)],
+    [/from|to$|station/i, ['1000', ...stations.map(({ id }) => id)]],
+  ];
+}
+
+it('answers generated input to every documented endpoint without an internal error', async () => {
+  const document = await stack.json('/docs');
+  const known = await realIds(stack.relay.get(BundleService));
+  expect(Object.keys(document.paths)).toEqual(expect.arrayContaining(['/eta', '/vehicles']));
+
+  for (const [template, operations] of Object.entries(document.paths)) {
+    for (const [method, operation] of Object.entries(operations)) {
+      const requests = requestsFor({ template, method, operation, document, known });
+      const isAnswered = fc.asyncProperty(requests, async ({ path, ...init }) => {
+        const response = await stack.get(path, init);
+        // Cancelled, since an event stream never ends.
+        if (response.ok) return void (await response.body?.cancel());
+        const { code } = await response.json();
+        expect(code).not.toBe('internal');
+        expect(response.status).toBe(ERROR_STATUS[code]);
+      });
+      await fc.assert(isAnswered, { seed: 307, numRuns: 100, endOnFailure: true });
+    }
+  }
+});

@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+
+const oddText = fc.oneof(
+  fc.string({ unit: 'binary' }),
+  fc.constantFrom('', ' ', '\0', "King's", '100%', '３０７', '臺北', '1e999', 'a,b', 'constructor'),
+  fc.constant('x'.repeat(1500)),
+);
+const mostly = (usual, odd) => fc.oneof({ weight: 9, arbitrary: usual }, odd);
+const instants = mostly(
+  fc.date({ min: new Date('2027-01-06'), max: new Date('2027-01-09'), noInvalidDate: true }),
+  fc.date({ noInvalidDate: true }),
+).map((date) => date.toISOString());
+
+const FORMATS = {
+  uuid: fc.uuid({ version: 4 }),
+  'date-time': instants,
+  date: instants.map((text) => text.slice(0, 10)),
+};
+
+function fitting(schema, name, context) {
+  const { $ref, type, properties = {}, minimum = -1e6, maximum = 1e6 } = schema;
+  const choices = schema.oneOf ?? schema.anyOf;
+  if ($ref)
+    return fitting(context.document.components.schemas[$ref.split('/').pop()], name, context);
+  if (choices) return fc.oneof(...choices.map((choice) => fitting(choice, name, context)));
+  if (schema.enum || 'const' in schema) return fc.constantFrom(...(schema.enum ?? [schema.const]));
+  if (type === 'boolean') return fc.boolean();
+  if (type === 'integer') return fc.integer({ min: minimum, max: maximum });
+  if (type === 'number') return fc.double({ min: minimum, max: maximum });
+  if (type === 'array') return fc.array(valuesFor(schema.items, name, context), { maxLength: 3 });
+  if (type === 'object') return recordOf(Object.entries(properties), schema.required, context);
+  const [, ids] = context.known.find(([field]) => field.test(name)) ?? [];
+  return FORMATS[schema.format] ?? (ids ? fc.constantFrom(...ids) : oddText);
+}
+
+function valuesFor(schema = {}, name, context) {
+  return mostly(fitting(schema, name, context), fc.oneof(oddText, fc.jsonValue({ maxDepth: 1 })));
+}
+
+function recordOf(fields, requiredKeys = [], context) {
+  const model = fields.map(([name, schema]) => [name, valuesFor(schema, name, context)]);
+  return fc.record(Object.fromEntries(model), { requiredKeys });
+}
+
+const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
+
+/** Requests to one OpenAPI operation that mostly fit it, with odd values here and there. */
+export function requestsFor({ template, method, operation, ...context }) {
+  const inQuery = (operation.parameters ?? []).filter((parameter) => parameter.in === 'query');
+  const bodySchema = operation.requestBody?.content['application/json'].schema;
+  const parts = fc.record({
+    id: mostly(FORMATS.uuid, oddText),
+    query: recordOf(
+      inQuery.map(({ name, schema }) => [name, schema]),
+      inQuery.filter(({ required }) => required).map(({ name }) => name),
+      context,
+    ),
+    body: ['put', 'post'].includes(method) ? valuesFor(bodySchema, '', context) : fc.constant(),
+    secret: mostly(fc.stringMatching(/^[0-9a-f]{64}$/), fc.string()),
+  });
+  return parts.map(({ id, query, body, secret }) => {
+    const search = new URLSearchParams(Object.entries(query).map(([key, v]) => [key, asText(v)]));
+    return {
+      path: `${template.replace(/\{\w+\}/g, encodeURIComponent(id))}?${search}`,
+      method: method.toUpperCase(),
+      headers: {
+        authorization: `Bearer ${secret}`,
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    };
+  });
+}
