@@ -11,6 +11,7 @@ import { RelayError } from './relay-error.ts';
 
 const BODY_LIMIT_BYTES = 4096;
 const COUNTED_CALLERS = 100_000;
+const GRACE_ON_STOPPING = 5 * SECOND;
 
 /** Those that mean something for JSON. The rest would double the size of a typical answer. */
 const SECURITY_HEADERS = [helmet.strictTransportSecurity(), helmet.xContentTypeOptions()];
@@ -43,8 +44,11 @@ export async function addHooks(
   server.addHook('onResponse', (request, reply, done) => {
     const endpoint = request.routeOptions.url ?? 'unknown';
     requests.observe({ endpoint, status: reply.statusCode }, reply.elapsedTime / SECOND);
-    // A connection that was busy when the relay began to stop would otherwise hold it up.
-    if (!server.server.listening) server.server.closeIdleConnections();
+    done();
+  });
+  server.addHook('preClose', (done) => {
+    // Fastify closes only the connections that are idle now, and the rest may stay for a minute.
+    setTimeout(() => server.server.closeAllConnections(), GRACE_ON_STOPPING).unref();
     done();
   });
   await relay.register(rateLimit, {
