@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { RecentReads } from '../arrivals/recent-reads.ts';
+import { RailFeeds } from './rail-feeds.ts';
+import { RailController } from './rail.controller.ts';
+import { RailService } from './rail.service.ts';
+import { Timetables } from './timetables.ts';
 
-@Module({})
+@Module({
+  controllers: [RailController],
+  providers: [RailService, Timetables, RailFeeds, RecentReads],
+})
 export class RailModule {}

@@ -1,0 +1,103 @@
+import {
+  noticesQuery,
+  PLATFORM_REPORTS,
+  seatsQuery,
+  THSR_FARES,
+  traFaresQuery,
+  trainReportsQuery,
+} from '@lailo/tdx/rail';
+import { dateOf, DAY, groupBy, MINUTE, SECOND, type Clock, type RailKind } from '@lailo/transit';
+import {
+  RAIL_LIVE_FOR,
+  type PlatformReport,
+  type RailLive,
+  type RailNotice,
+  type RailPair,
+  type SeatsByLeg,
+  type Tariff,
+  type TrainReport,
+} from '@lailo/transit/rail';
+import { Inject, Injectable } from '@nestjs/common';
+import { CLOCK } from '../config/config.module.ts';
+import type { CachedFeed, Fetched } from '../tdx/cached-feed.ts';
+import { TdxService } from '../tdx/tdx.service.ts';
+import { ageOf } from '../timing/age.ts';
+import { ifAvailable } from './if-available.ts';
+
+/** What adds to a timetable. Riders share each feed, and one that fails is left out. */
+@Injectable()
+export class RailFeeds {
+  private readonly reports: CachedFeed<'tra', Map<string, TrainReport>>;
+  private readonly platforms: CachedFeed<'tra', Map<string, PlatformReport[]>>;
+  private readonly seats: CachedFeed<string, Map<string, SeatsByLeg>>;
+  private readonly alerts: CachedFeed<RailKind, RailNotice[]>;
+  private readonly traFares: CachedFeed<string, Tariff[]>;
+  private readonly thsrFares: CachedFeed<'thsr', Tariff[]>;
+
+  constructor(
+    tdx: TdxService,
+    @Inject(CLOCK) private readonly clock: Clock,
+  ) {
+    this.reports = tdx.feed({
+      ttl: 30 * SECOND,
+      max: 1,
+      async load() {
+        const reports = await tdx.rows(trainReportsQuery(clock.now()));
+        // A train can be listed twice, and its newer report wins.
+        reports.sort((a, b) => a.at - b.at);
+        return new Map(reports.map((report) => [report.trainNo, report]));
+      },
+    });
+    this.platforms = tdx.feed({
+      ttl: MINUTE,
+      max: 1,
+      load: async (): Promise<Map<string, PlatformReport[]>> =>
+        groupBy(await tdx.rows(PLATFORM_REPORTS), ({ trainNo }) => trainNo),
+    });
+    this.seats = tdx.feed({
+      ttl: 2 * MINUTE,
+      max: 1,
+      load: async (date) => new Map(await tdx.rows(seatsQuery(date))),
+    });
+    this.alerts = tdx.feed({
+      ttl: 2 * MINUTE,
+      max: 2,
+      load: (kind) => tdx.rows(noticesQuery(kind)),
+    });
+    this.traFares = tdx.feed({
+      ttl: DAY,
+      max: 10_000,
+      load: (pair) => tdx.rows(traFaresQuery(...(pair.split(',') as [string, string]))),
+    });
+    this.thsrFares = tdx.feed({ ttl: DAY, max: 1, load: () => tdx.rows(THSR_FARES) });
+  }
+
+  async live(kind: RailKind): Promise<RailLive> {
+    if (kind === 'thsr') {
+      const seats = await this.ifRecent(this.seats.get(dateOf(this.clock.now())));
+      return { at: seats?.fetchedAt, seats: seats?.value };
+    }
+    const [reports, platforms] = await Promise.all([
+      this.ifRecent(this.reports.get(kind)),
+      this.ifRecent(this.platforms.get(kind)),
+    ]);
+    return { at: reports?.fetchedAt, reports: reports?.value, platforms: platforms?.value };
+  }
+
+  async notices(kind: RailKind): Promise<RailNotice[]> {
+    return (await ifAvailable(this.alerts.get(kind)))?.value ?? [];
+  }
+
+  async tariffs({ kind, from, to }: RailPair): Promise<Tariff[]> {
+    const loading = kind === 'tra' ? this.traFares.get(`${from},${to}`) : this.thsrFares.get(kind);
+    const tariffs = (await ifAvailable(loading))?.value ?? [];
+    return tariffs.filter((tariff) => tariff.from === from && tariff.to === to);
+  }
+
+  private async ifRecent<Value>(
+    loading: Promise<Fetched<Value>>,
+  ): Promise<Fetched<Value> | undefined> {
+    const fetched = await ifAvailable(loading);
+    return ageOf(fetched?.fetchedAt, this.clock.now()) <= RAIL_LIVE_FOR ? fetched : undefined;
+  }
+}

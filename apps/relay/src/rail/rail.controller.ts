@@ -1,0 +1,60 @@
+import {
+  pairTimetableSchema,
+  railPairSchema,
+  stationBoardSchema,
+  stationQuerySchema,
+  trainDetailSchema,
+  trainQuerySchema,
+} from '@lailo/contract/rail';
+import type { Clock } from '@lailo/transit';
+import { Controller, Get, Inject, Query, Res } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import type { FastifyReply } from 'fastify';
+import { createZodDto } from 'nestjs-zod';
+import { RecentReads } from '../arrivals/recent-reads.ts';
+import { CLOCK } from '../config/config.module.ts';
+import { RailService } from './rail.service.ts';
+
+class PairQuery extends createZodDto(railPairSchema) {}
+class TrainQuery extends createZodDto(trainQuerySchema) {}
+class StationQuery extends createZodDto(stationQuerySchema) {}
+class PairTimetable extends createZodDto(pairTimetableSchema) {}
+class TrainDetail extends createZodDto(trainDetailSchema) {}
+class StationBoard extends createZodDto(stationBoardSchema) {}
+
+@Controller('rail')
+export class RailController {
+  constructor(
+    private readonly rail: RailService,
+    private readonly recent: RecentReads,
+    @Inject(CLOCK) private readonly clock: Clock,
+  ) {}
+
+  @Get()
+  @ApiOperation({ summary: "Today's trains between two stations, direct and with one change" })
+  @ApiOkResponse({ type: PairTimetable })
+  pair(@Query() query: PairQuery, @Res() reply: FastifyReply): Promise<void> {
+    return this.answer(reply, () => this.rail.pair(query));
+  }
+
+  @Get('train')
+  @ApiOperation({ summary: "A train's calls and position, and the fares for a part of its run" })
+  @ApiOkResponse({ type: TrainDetail })
+  train(@Query() query: TrainQuery, @Res() reply: FastifyReply): Promise<void> {
+    return this.answer(reply, () => this.rail.train(query));
+  }
+
+  @Get('station')
+  @ApiOperation({ summary: "A station's next departures each way" })
+  @ApiOkResponse({ type: StationBoard })
+  station(@Query() query: StationQuery, @Res() reply: FastifyReply): Promise<void> {
+    return this.answer(reply, () => this.rail.station(query));
+  }
+
+  private answer(reply: FastifyReply, lookUp: () => Promise<unknown>): Promise<void> {
+    return this.recent.answer(reply, async () => ({
+      fetchedAt: this.clock.now(),
+      value: await lookUp(),
+    }));
+  }
+}

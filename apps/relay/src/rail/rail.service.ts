@@ -1,0 +1,79 @@
+import type { StationQuery, TrainQuery } from '@lailo/contract/rail';
+import { railStations } from '@lailo/network/rail';
+import { toTraStationId } from '@lailo/tdx/rail';
+import type { Clock, RailKind } from '@lailo/transit';
+import {
+  pairTimetable,
+  rideBetween,
+  stationBoard,
+  trainDetail,
+  type PairTimetable,
+  type RailPair,
+  type Railway,
+  type StationBoard,
+  type TrainDetail,
+} from '@lailo/transit/rail';
+import { Inject, Injectable } from '@nestjs/common';
+import { BundleService } from '../bundle/bundle.service.ts';
+import { CLOCK } from '../config/config.module.ts';
+import { RelayError } from '../http/relay-error.ts';
+import { RailFeeds } from './rail-feeds.ts';
+import { Timetables } from './timetables.ts';
+
+@Injectable()
+export class RailService {
+  constructor(
+    private readonly bundle: BundleService,
+    private readonly timetables: Timetables,
+    private readonly feeds: RailFeeds,
+    @Inject(CLOCK) private readonly clock: Clock,
+  ) {}
+
+  async pair(query: RailPair): Promise<PairTimetable> {
+    const pair = await this.knownPair(query);
+    const [railway, tariffs] = await Promise.all([
+      this.railway(pair.kind),
+      this.feeds.tariffs(pair),
+    ]);
+    return pairTimetable(railway, pair, tariffs);
+  }
+
+  async station({ kind, stationId }: StationQuery): Promise<StationBoard> {
+    const id = await this.knownStation(kind, stationId);
+    return stationBoard(await this.railway(kind), id);
+  }
+
+  async train({ kind, trainNo, date, from, to }: TrainQuery): Promise<TrainDetail> {
+    const railway = await this.railway(kind);
+    const train = railway.timetable.find(trainNo, date);
+    if (!train) throw new RelayError('unknown_id', 'That train is not in today’s timetable.');
+    if (!from || !to) return trainDetail(railway, train, undefined, []);
+
+    const ride = rideBetween(train, from, to);
+    const tariffs = ride ? await this.feeds.tariffs({ kind, from, to }) : [];
+    return trainDetail(railway, train, ride, tariffs);
+  }
+
+  private async railway(kind: RailKind): Promise<Railway> {
+    const now = this.clock.now();
+    const [{ value: timetable, fetchedAt }, live, notices] = await Promise.all([
+      this.timetables.get(kind, now),
+      this.feeds.live(kind),
+      this.feeds.notices(kind),
+    ]);
+    return { now, timetable, fetchedAt, live, notices };
+  }
+
+  private async knownPair({ kind, ...ends }: RailPair): Promise<RailPair> {
+    const from = await this.knownStation(kind, ends.from);
+    const to = await this.knownStation(kind, ends.to);
+    if (from === to) throw new RelayError('same_place', 'from and to are the same station.');
+    return { kind, from, to };
+  }
+
+  private async knownStation(kind: RailKind, given: string): Promise<string> {
+    const id = kind === 'tra' ? toTraStationId(given) : given;
+    if ((await railStations(this.bundle))[kind].has(id)) return id;
+    throw new RelayError('unknown_id', `${kind.toUpperCase()} has no station ${given}.`);
+  }
+}

@@ -1,0 +1,83 @@
+import {
+  CABINS,
+  FACILITIES,
+  PASSENGERS,
+  RAIL_KINDS,
+  RAIL_LINES,
+  SEAT_STATUSES,
+  TRAIN_TYPES,
+  type PairTimetable,
+  type StationBoard,
+  type TrainDetail,
+} from '@lailo/transit/rail';
+import { z } from 'zod';
+import { serviceAlertSchema } from '../arrivals.ts';
+import { timestampSchema } from '../fields.ts';
+
+const clock = z.iso.time({ precision: -1 });
+const line = z.enum(RAIL_LINES).optional();
+const seatStatus = z.enum(SEAT_STATUSES).optional();
+const seats = z.object({ standard: seatStatus, business: seatStatus }).optional();
+const fare = z.object({ cabin: z.enum(CABINS), passenger: z.enum(PASSENGERS), price: z.number() });
+
+const summary = z.object({
+  kind: z.enum(RAIL_KINDS),
+  trainNo: z.string(),
+  date: z.iso.date(),
+  // A newer relay may know a type that this app doesn't.
+  type: z.enum(TRAIN_TYPES).catch('other'),
+  chartered: z.boolean(),
+  terminus: z.string(),
+  facilities: z.array(z.enum(FACILITIES)),
+});
+
+const departure = summary.extend({
+  departsAt: timestampSchema,
+  cancelled: z.boolean(),
+  platform: z.string().optional(),
+  live: z.object({ delay: z.number(), left: z.boolean() }).optional(),
+});
+
+const ride = departure.extend({
+  originStation: z.string(),
+  destStation: z.string(),
+  dep: clock,
+  arr: clock,
+  arrivesAt: timestampSchema,
+  line,
+  fare: z.number().optional(),
+  seats,
+});
+
+const answer = z.object({
+  date: z.iso.date(),
+  fetchedAt: timestampSchema,
+  liveAt: timestampSchema.optional(),
+  alerts: z.array(serviceAlertSchema),
+});
+
+export const pairTimetableSchema = answer.extend({
+  trains: z.array(ride),
+  connections: z.array(z.object({ first: ride, second: ride })),
+}) satisfies z.ZodType<PairTimetable>;
+
+export const stationBoardSchema = answer.extend({
+  north: z.array(departure),
+  south: z.array(departure),
+}) satisfies z.ZodType<StationBoard>;
+
+const call = z.object({
+  stationId: z.string(),
+  arrivesAt: timestampSchema,
+  departsAt: timestampSchema,
+  cancelled: z.boolean(),
+});
+
+export const trainDetailSchema = answer.extend({
+  train: summary,
+  line,
+  note: z.string().optional(),
+  calls: z.array(call).min(2),
+  progress: z.object({ delay: z.number(), position: z.number() }).optional(),
+  ride: z.object({ board: z.int(), alight: z.int(), fares: z.array(fare), seats }).optional(),
+}) satisfies z.ZodType<TrainDetail>;

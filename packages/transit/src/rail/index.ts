@@ -1,0 +1,13 @@
+export * from './alerts.ts';
+export * from './answers.ts';
+export * from './enquiries.ts';
+export * from './fares.ts';
+export * from './journeys.ts';
+export type { PlatformReport, TrainReport } from './progress.ts';
+export type { RailLive, Railway } from './railway.ts';
+export { lineOf, wayOf } from './ring.ts';
+export * from './seats.ts';
+export * from './standing.ts';
+export * from './stations.ts';
+export * from './timetable.ts';
+export * from './train.ts';
