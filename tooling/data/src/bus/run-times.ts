@@ -1,7 +1,7 @@
 import { groupBy, uniqueBy, type LatLon } from '@lailo/transit';
+import { timedCalls, type TripTimes } from '@lailo/transit/timetable';
 import type { PatternDraft, Pole } from '../drafts.ts';
 import { runningTotals, sum } from '../numbers.ts';
-import { timedCalls, type TripTimes } from './trips.ts';
 
 export type IsUrban = (place: LatLon) => boolean;
 

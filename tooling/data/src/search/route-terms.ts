@@ -1,18 +1,18 @@
-import { spokenCityName } from '@lailo/network/search';
+import { ROUTE_WORDS, spokenCityName } from '@lailo/network/search';
 import type { CityCode, Name } from '@lailo/transit';
 import type { Pole, RouteDraft } from '../drafts.ts';
 import { shortName } from '../names.ts';
 import { CITIES } from '../places/cities.ts';
 import type { Terms } from './entry.ts';
 
-const COLOURS = [
-  { code: 'R', zh: '紅', en: 'Red' },
-  { code: 'BL', zh: '藍', en: 'Blue' },
-  { code: 'G', zh: '綠', en: 'Green' },
-  { code: 'BR', zh: '棕', en: 'Brown' },
-  { code: 'O', zh: '橘', en: 'Orange' },
-  { code: 'Y', zh: '黃', en: 'Yellow' },
-];
+const LINE_COLOURS: Record<string, string> = {
+  R: '紅',
+  BL: '藍',
+  G: '綠',
+  BR: '棕',
+  O: '橘',
+  Y: '黃',
+};
 
 const inBoth = ({ zh, en }: Name): string[] => [zh, en];
 
@@ -42,7 +42,7 @@ export function routeTerms(route: RouteDraft, cityOf: (pole: Pole) => CityCode):
   const { name, line } = route;
   const names = [name, shortName(name)].flatMap(inBoth);
   if (line) {
-    const colour = COLOURS.find(({ code }) => code === line.code);
+    const colour = ROUTE_WORDS.find(({ zh }) => zh === LINE_COLOURS[line.code]);
     return {
       names: colour ? [...names, `${colour.zh}線`, `${colour.en} Line`] : names,
       codes: [line.code],
@@ -52,9 +52,9 @@ export function routeTerms(route: RouteDraft, cityOf: (pole: Pole) => CityCode):
       ]),
     };
   }
-  const colour = COLOURS.find(({ zh }) => name.zh.startsWith(zh));
+  const keyedInEnglish = ROUTE_WORDS.reduce((text, { zh, en }) => text.replace(zh, en), name.zh);
   return {
-    names: colour ? [...names, name.zh.replace(colour.zh, colour.en)] : names,
+    names: [...names, keyedInEnglish],
     codes: name.zh.match(/\d+/) ?? [],
     keywords: route.mode === 'coach' ? coachKeywords(route, cityOf) : [],
   };

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { readRows, type TdxQuery } from '@lailo/tdx';
 import { z } from 'zod';
+import { reasonOf } from '../reason.ts';
 import { fileOf } from './layout.ts';
 
 /** Reads a snapshot folder. Any file may be missing; a damaged one is an error that names it. */
@@ -20,8 +21,7 @@ export class Snapshot {
       const utf8 = new TextDecoder('utf-8', { fatal: true });
       return parse(utf8.decode(file.endsWith('.gz') ? gunzipSync(bytes) : bytes));
     } catch (cause) {
-      const reason = cause instanceof z.ZodError ? firstIssue(cause) : (cause as Error).message;
-      throw new Error(`${path} is damaged: ${reason}`, { cause });
+      throw new Error(`${path} is damaged: ${reasonOf(cause)}`, { cause });
     }
   }
 
@@ -41,8 +41,4 @@ export class Snapshot {
     const path = join(this.folder, folder);
     return existsSync(path) ? readdirSync(path).map((name) => `${folder}/${name}`) : [];
   }
-}
-
-function firstIssue({ issues: [issue] }: z.ZodError): string {
-  return `${issue?.message} at ${issue?.path.join('.')}`;
 }
