@@ -1,3 +1,22 @@
 import type { search as zhHant } from '../zh-Hant/search.ts';
 
-export const search: typeof zhHant = {};
+export const search: typeof zhHant = {
+  field: 'Route, stop or address',
+  groups: { routes: 'Routes', stops: 'Stops', stations: 'Stations' },
+  more: { routes: 'More routes', stops: 'More stops', stations: 'More stations' },
+  circular: '{{place}} loop',
+  invitation:
+    'Type a route number or a stop to find any bus, coach, metro or train in Taiwan, even offline.',
+  nothingFound: 'No route, stop or station matches “{{text}}”. Try a shorter search.',
+  startOver: 'Start over',
+  recent: 'Recent',
+  clearRecent: 'Clear history',
+  recentCleared: 'Search history cleared',
+  keypad: {
+    name: 'Route keypad',
+    keyboard: 'Text keyboard',
+    more: 'More',
+    digits: '123',
+    backspace: 'Delete a character',
+  },
+};

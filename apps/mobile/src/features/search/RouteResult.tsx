@@ -1,0 +1,35 @@
+import type { Route } from '@lailo/transit';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { usePlaceNames } from '../../hooks/usePlaceNames.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { RouteBadge, Row } from '../../kit/index.ts';
+
+export function RouteResult({ route, onOpen }: { route: Route; onOpen(): void }): ReactElement {
+  const { t, say, dotted, sentence } = useWords();
+  const { navigate } = useNavigation();
+  const places = usePlaceNames();
+
+  const [origin, destination] = [say(route.origin), say(route.destination)];
+  const ends =
+    origin === destination ? t('search.circular', { place: origin }) : `${origin} – ${destination}`;
+  const operators = route.operators.map((operator) => say(operator.name));
+  const caption = {
+    bus: places.city(route.region),
+    coach: dotted(route.road && t(`common.roads.${route.road}`), ...operators),
+    metro: dotted(...operators, ends),
+  }[route.mode];
+
+  return (
+    <Row
+      leading={<RouteBadge route={route} />}
+      title={route.line ? say(route.name) : ends}
+      caption={caption}
+      aria-label={sentence(say(route.name), !route.line && ends, caption)}
+      onPress={() => {
+        onOpen();
+        navigate('Route', { routeId: route.id });
+      }}
+    />
+  );
+}

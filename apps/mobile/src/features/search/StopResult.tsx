@@ -1,0 +1,54 @@
+import type { Station, Stop } from '@lailo/transit';
+import { useNavigation } from '@react-navigation/native';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
+import TramFront from 'lucide-react-native/icons/tram-front';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { usePlaceNames } from '../../hooks/usePlaceNames.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { Icon, Row } from '../../kit/index.ts';
+import { corner, gap, themed } from '../../theme/index.ts';
+
+const GLYPHS = { bus: BusFront, metro: TrainFrontTunnel, tra: TramFront, thsr: TrainFront };
+
+interface StopResultProps {
+  place: Stop | Station;
+  onOpen(): void;
+}
+
+/** A bus stop or a station. */
+export function StopResult({ place, onOpen }: StopResultProps): ReactElement {
+  const styles = useStyles();
+  const { t, say, dotted, sentence } = useWords();
+  const { navigate } = useNavigation();
+  const district = usePlaceNames().district(place);
+  const { kind, id } = place;
+  const mode = kind !== 'bus' && t(`common.modes.${kind}`);
+
+  function open(): void {
+    onOpen();
+    if (kind === 'bus') navigate('Stop', { stopId: id });
+    else if (kind === 'metro') navigate('MetroStation', { stationId: id });
+    else navigate('RailStation', { kind, stationId: id });
+  }
+
+  return (
+    <Row
+      leading={
+        <View style={styles.sign}>
+          <Icon glyph={GLYPHS[kind]} colour="brand" />
+        </View>
+      }
+      title={say(place.name)}
+      caption={dotted(mode, district)}
+      aria-label={sentence(say(place.name), mode, district)}
+      onPress={open}
+    />
+  );
+}
+
+const useStyles = themed((palette) => ({
+  sign: { padding: gap.sm, borderRadius: corner.round, backgroundColor: palette.brandTint },
+}));
