@@ -2,7 +2,7 @@ import { RIDER_CLASSES, TICKET_KINDS, type Correction, type FareTable } from '@l
 import { z } from 'zod';
 import { idListParamSchema, idSchema } from '../fields.ts';
 
-export const MAX_ROUTES_PER_REQUEST = 60;
+export const MAX_ROUTES_PER_REQUEST = 100;
 
 export const coachTimetableQuerySchema = z.object({
   route: idListParamSchema(MAX_ROUTES_PER_REQUEST),

@@ -16,7 +16,7 @@ export type PlaceStops = Map<CoachStop, { nextDoor: boolean }>;
 
 const WITHIN = { nextDoor: false };
 
-function stopsOf(place: CoachPlace, stops: CoachStop[], towns: Town[]): PlaceStops {
+export function stopsOf(place: CoachPlace, stops: CoachStop[], towns: Town[]): PlaceStops {
   if (place.kind === 'city' || place.kind === 'town') {
     const townId = townOf(place, towns)?.id;
     const within = stops.filter(({ stop }) =>

@@ -1,26 +1,37 @@
-import type { Stop } from '@lailo/transit';
+import { BOARDINGS, type Boarding, type Stop } from '@lailo/transit';
+import { canAlight, canBoard } from '@lailo/transit/coach';
 import { oncePerBundle } from '../driver.ts';
 import { unpackDeltas } from '../packing.ts';
+import type { PatternRow } from '../patterns.ts';
 import { stopsByKey } from '../stops.ts';
+
+interface CoachCall {
+  patternKey: number;
+  order: number;
+  boarding: Boarding;
+}
 
 export interface CoachStop {
   stop: Stop;
-  calls: { patternKey: number; order: number }[];
+  calls: CoachCall[];
   routeKeys: Set<number>;
 }
 
 /** Every stop that a coach calls at. The bundle has no index by city or town, so this is one. */
 export const coachStops = oncePerBundle(async (bundle): Promise<CoachStop[]> => {
-  const patterns = await bundle.all<{ key: number; route_key: number; stop_keys: Uint8Array }>(
-    `SELECT key, route_key, stop_keys FROM patterns
+  type Row = Pick<PatternRow, 'route_key' | 'stop_keys' | 'boardings'> & { key: number };
+  const patterns = await bundle.all<Row>(
+    `SELECT key, route_key, stop_keys, boardings FROM patterns
      WHERE route_key IN (SELECT key FROM routes WHERE mode = 'coach')`,
   );
   const served = new Map<number, Omit<CoachStop, 'stop'>>();
   for (const pattern of patterns) {
+    const boardings = unpackDeltas(pattern.boardings);
     unpackDeltas(pattern.stop_keys).forEach((stopKey, index) => {
       let service = served.get(stopKey);
       if (!service) served.set(stopKey, (service = { calls: [], routeKeys: new Set() }));
-      service.calls.push({ patternKey: pattern.key, order: index + 1 });
+      const boarding = BOARDINGS[boardings[index]!]!;
+      service.calls.push({ patternKey: pattern.key, order: index + 1, boarding });
       service.routeKeys.add(pattern.route_key);
     });
   }
@@ -31,3 +42,14 @@ export const coachStops = oncePerBundle(async (bundle): Promise<CoachStop[]> => 
     routeKeys,
   }));
 });
+
+/** Tells the calls at which someone who boarded at one of `stops` can alight. */
+export function reachableFrom(stops: Iterable<CoachStop>): (call: CoachCall) => boolean {
+  const earliest = new Map<number, number>();
+  for (const { calls } of stops) {
+    for (const { patternKey, order } of calls.filter(canBoard)) {
+      earliest.set(patternKey, Math.min(order, earliest.get(patternKey) ?? order));
+    }
+  }
+  return (call) => call.order > (earliest.get(call.patternKey) ?? Infinity) && canAlight(call);
+}

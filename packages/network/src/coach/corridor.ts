@@ -17,22 +17,12 @@ import { routesById } from '../routes.ts';
 import { scheduleWhere } from '../schedules.ts';
 import { allStations } from '../stations.ts';
 import { stopsOfPair, type PlaceStops } from './catchments.ts';
+import { reachableFrom } from './coach-stops.ts';
 
-/** The patterns that call somewhere in `from` and later somewhere in `to`. */
 function patternKeysBetween(from: PlaceStops, to: PlaceStops): number[] {
-  const earliest = new Map<number, number>();
-  for (const { calls } of from.keys()) {
-    for (const { patternKey, order } of calls) {
-      earliest.set(patternKey, Math.min(order, earliest.get(patternKey) ?? order));
-    }
-  }
-  const keys = new Set<number>();
-  for (const { calls } of to.keys()) {
-    for (const { patternKey, order } of calls) {
-      if (order > (earliest.get(patternKey) ?? order)) keys.add(patternKey);
-    }
-  }
-  return [...keys];
+  const isReachable = reachableFrom(from.keys());
+  const arrivals = [...to.keys()].flatMap(({ calls }) => calls.filter(isReachable));
+  return [...new Set(arrivals.map((call) => call.patternKey))];
 }
 
 function catchmentOf(stops: PlaceStops): Catchment {

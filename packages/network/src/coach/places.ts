@@ -6,12 +6,14 @@ import {
   PLACE_METRES,
   placeNameKey,
   withoutQualifier,
+  type CoachPair,
   type CoachPlace,
   type ListedPlace,
 } from '@lailo/transit/coach';
-import { oncePerBundle } from '../driver.ts';
+import { oncePerBundle, type Bundle } from '../driver.ts';
 import { allCities, allTowns } from '../reference.ts';
-import { coachStops, type CoachStop } from './coach-stops.ts';
+import { stopsOf } from './catchments.ts';
+import { coachStops, reachableFrom, type CoachStop } from './coach-stops.ts';
 
 type Members = [CoachStop, ...CoachStop[]];
 
@@ -47,6 +49,28 @@ export const coachCities = oncePerBundle(async (bundle): Promise<ListedPlace[]> 
     return members ? listPlace('city', name, members) : [];
   });
 });
+
+/** The other cities and counties that a coach goes to directly, north to south. */
+export async function citiesReachedFrom(bundle: Bundle, from: CoachPlace): Promise<CoachPlace[]> {
+  const [stops, towns] = await Promise.all([coachStops(bundle), allTowns(bundle)]);
+  const isReachable = reachableFrom(stopsOf(from, stops, towns).keys());
+  const reached = new Set(
+    stops.filter(({ calls }) => calls.some(isReachable)).map(({ stop }) => stop.city),
+  );
+  return (await coachCities(bundle))
+    .map(({ place }) => place)
+    .filter(({ city }) => city !== from.city && reached.has(city));
+}
+
+/** The pair's two cities, if a coach runs directly between them. */
+export async function widerPair(bundle: Bundle, pair: CoachPair): Promise<CoachPair | null> {
+  const from = (await coachCities(bundle)).find(
+    ({ place }) => place.city === pair.from.city,
+  )?.place;
+  if (!from) return null;
+  const to = (await citiesReachedFrom(bundle, from)).find(({ city }) => city === pair.to.city);
+  return to ? { from, to } : null;
+}
 
 export interface CoachPlaces {
   /** Cities, then towns, terminals and stops, each with the busiest first. */

@@ -36,11 +36,11 @@ export function runBy(operatorId: string, corridor: Corridor): Corridor {
   return { ...corridor, legs };
 }
 
+export const isTimed = (leg: Leg): boolean => leg.trips.length + leg.bands.length > 0;
+
 /** A leg of each route that makes the journey but publishes no times for it. */
 export function untimedLegs({ legs }: Corridor): Leg[] {
-  const timed = new Set(
-    legs.filter((leg) => leg.trips.length + leg.bands.length > 0).map((leg) => leg.route.id),
-  );
+  const timed = new Set(legs.filter(isTimed).map((leg) => leg.route.id));
   const untimed = legs.filter((leg) => !timed.has(leg.route.id));
   return uniqueBy(untimed, (leg) => leg.route.id);
 }

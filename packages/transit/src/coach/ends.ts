@@ -16,8 +16,8 @@ export interface Standing {
 /** The stops of a place, by `Stop.id`. */
 export type Catchment = ReadonlyMap<string, Standing>;
 
-export const canBoard = (call: Call): boolean => call.boarding !== 'alightOnly';
-export const canAlight = (call: Call): boolean => call.boarding !== 'boardOnly';
+export const canBoard = (call: Pick<Call, 'boarding'>): boolean => call.boarding !== 'alightOnly';
+export const canAlight = (call: Pick<Call, 'boarding'>): boolean => call.boarding !== 'boardOnly';
 
 /** The place's own stops, then terminals, then the route's end, then the busiest. */
 function foremost(calls: Call[], place: Catchment, routeEnd: Call | undefined): Call | undefined {

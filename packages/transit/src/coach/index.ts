@@ -1,3 +1,4 @@
+export * from './board.ts';
 export * from './corrections.ts';
 export * from './corridor.ts';
 export * from './ends.ts';
@@ -7,5 +8,6 @@ export * from './place-search.ts';
 export * from './places.ts';
 export * from './quotes.ts';
 export * from './rail-offers.ts';
+export * from './reminder-offers.ts';
 export * from './rides.ts';
 export * from './stop-lists.ts';

@@ -24,8 +24,8 @@ interface RideTimes {
   /** The same as `departsAt` for a trip. A band's coaches keep leaving until then. */
   lastDepartsAt: Instant;
   minutes: number;
-  /** One of its two times is interpolated. */
-  estimated: boolean;
+  departureEstimated: boolean;
+  arrivalEstimated: boolean;
   mayNotRun: boolean;
 }
 
@@ -48,7 +48,8 @@ function tripRides(leg: Leg, trips: Trip[], period: Period, holidays: Holidays):
       departsAt: at,
       lastDepartsAt: at,
       minutes: arrives.minutes - leaves.minutes,
-      estimated: leaves.estimated || arrives.estimated,
+      departureEstimated: leaves.estimated,
+      arrivalEstimated: arrives.estimated,
       mayNotRun,
     };
   });
@@ -65,7 +66,8 @@ function bandRides(leg: Leg, period: Period, holidays: Holidays): Ride[] {
     departsAt: from + toBoard,
     lastDepartsAt: to + toBoard,
     minutes: Math.round((alight.runSeconds - board.runSeconds) / 60),
-    estimated: true,
+    departureEstimated: board.order > 1,
+    arrivalEstimated: true,
     mayNotRun: mayNotRunOn(band.service, calendarDay(dateOf(from), holidays)),
   }));
 }

@@ -1,5 +1,5 @@
 import { uniqueBy } from '../collections.ts';
-import type { Call, Pattern } from '../network.ts';
+import type { Call, Direction, Pattern } from '../network.ts';
 import { bandsDuring, departuresDuring } from '../schedule.ts';
 import type { RunningBand, Schedule, ScheduledDeparture } from '../schedule.ts';
 import { calendarDay, runsOn, servicePeriod, type Holidays } from '../service-days.ts';
@@ -19,6 +19,16 @@ export interface StopDay {
   span: { first: Instant; last: Instant } | null;
   /** Some of these times are worked out from the times at other stops. */
   estimated: boolean;
+}
+
+/** Whether the operator publishes any time at all for a direction. */
+export function isTimetabled(
+  direction: Direction,
+  patterns: readonly Pattern[],
+  { trips, bands, hours }: Schedule,
+): boolean {
+  const timed = new Set([...trips, ...bands, ...hours].map(({ patternId }) => patternId));
+  return patterns.some((pattern) => pattern.direction === direction && timed.has(pattern.id));
 }
 
 /** `chosen`, then the direction's other patterns that a rider could board at the same stop. */

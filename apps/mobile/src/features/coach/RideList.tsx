@@ -1,0 +1,93 @@
+import type { LocalDate } from '@lailo/transit';
+import type { BoardEntry, CoachPair, Corridor } from '@lailo/transit/coach';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Inline, LiveBanner, PullToRefresh, Stack, useListPadding } from '../../kit/index.ts';
+import { gap } from '../../theme/index.ts';
+import { DepartedFold } from '../pairs/index.ts';
+import { NextDay } from './NextDay.tsx';
+import { RailLinks } from './RailLinks.tsx';
+import { RideCard } from './RideCard.tsx';
+import { UntimedRoutes } from './UntimedRoutes.tsx';
+import { useBoard } from './useBoard.ts';
+
+interface RideListProps {
+  pair: CoachPair;
+  corridor: Corridor;
+  operatorId: string | undefined;
+  date: LocalDate;
+  onDate(date: LocalDate): void;
+}
+
+/** The line between the rides that have left and those still to come. */
+const NOW = 'now';
+type Item = BoardEntry | typeof NOW;
+
+export function RideList({
+  pair,
+  corridor,
+  operatorId,
+  date,
+  onDate,
+}: RideListProps): ReactElement {
+  const padding = useListPadding();
+  const { shown, entries, live } = useBoard(corridor, operatorId, date);
+  const [unfolded, setUnfolded] = useState(false);
+  const earlier = entries.filter(({ left }) => left);
+  const remaining = entries.filter(({ left }) => !left);
+  const items: Item[] = [...(unfolded ? earlier : []), NOW, ...remaining];
+
+  // Unfolding shows the latest to have left, as the rider may be on one of them.
+  const list = useRef<FlashListRef<Item>>(null);
+  const showLatest = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index: earlier.length, viewPosition: 0.8 }),
+  );
+  useEffect(() => {
+    if (unfolded) void showLatest();
+  }, [unfolded]);
+
+  const nowLine = (
+    <Inline wrap style={styles.now}>
+      {earlier.length > 0 && (
+        <DepartedFold
+          count={earlier.length}
+          open={unfolded}
+          onToggle={() => setUnfolded(!unfolded)}
+        />
+      )}
+      <Stack grow />
+      <RailLinks brief pair={pair} />
+    </Inline>
+  );
+
+  return (
+    <>
+      <View style={styles.banner}>
+        <LiveBanner live={live} />
+      </View>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={(item) => (item === NOW ? NOW : item.ride.id)}
+        getItemType={(item) => (item === NOW ? NOW : 'ride')}
+        renderItem={({ item }) => (item === NOW ? nowLine : <RideCard {...item} />)}
+        contentContainerStyle={padding}
+        refreshControl={<PullToRefresh refresh={live.refresh} />}
+        ListFooterComponent={
+          <Stack space="lg">
+            {remaining.length === 0 && (
+              <NextDay corridor={shown} after={date} allGone={earlier.length > 0} onDate={onDate} />
+            )}
+            <UntimedRoutes corridor={shown} />
+          </Stack>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: gap.lg },
+  now: { paddingLeft: gap.xs },
+});

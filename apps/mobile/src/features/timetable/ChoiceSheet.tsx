@@ -1,0 +1,43 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { Card, Icon, Row, Sheet, type RowProps } from '../../kit/index.ts';
+
+interface ChoiceSheetProps<Choice> {
+  title: string;
+  choices: readonly Choice[];
+  chosen: Choice;
+  describe(choice: Choice): Pick<RowProps, 'title' | 'caption'>;
+  onChoose(choice: Choice): void;
+  onClose(): void;
+}
+
+/** A sheet that closes once the rider has picked one of its rows. */
+export function ChoiceSheet<Choice>({
+  title,
+  choices,
+  chosen,
+  describe,
+  onChoose,
+  onClose,
+}: ChoiceSheetProps<Choice>): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Card role="radiogroup" aria-label={title}>
+        {choices.map((choice, index) => (
+          <Row
+            key={index}
+            {...describe(choice)}
+            role="radio"
+            aria-checked={choice === chosen}
+            strong={choice === chosen}
+            trailing={choice === chosen && <Icon glyph={Check} colour="brand" />}
+            onPress={() => {
+              onChoose(choice);
+              onClose();
+            }}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { formatClock, type HeadwayBand, type Instant, type Operator } from '@lailo/transit';
+import type { Words } from '../../i18n/useWords.ts';
+
+/** Without the "Co., Ltd." of most English names. */
+export function wordOperator({ say }: Words, operator: Operator): string {
+  return say(operator.name).replace(/,?\s*Co\.?,?\s*Ltd\.?$/i, '');
+}
+
+export function wordHeadway({ t }: Words, { minMinutes, maxMinutes }: HeadwayBand): string {
+  return t('timetable.every', { minutes: [...new Set([minMinutes, maxMinutes])].join('–') });
+}
+
+export function wordSpell(from: Instant, to: Instant): string {
+  return `${formatClock(from)}–${formatClock(to)}`;
+}
+
+/** 平日, 週一至週四 or 週二、週五. No days at all stands for national holidays. */
+export function wordWeekdays({ t }: Words, weekdays: readonly number[]): string {
+  const digits = weekdays.join('');
+  if (digits === '') return t('timetable.holidays');
+  if (digits === '1234560') return t('timetable.everyDay');
+  if (digits === '12345') return t('timetable.weekdays');
+  if (digits === '60') return t('timetable.weekends');
+  const names = weekdays.map((weekday) => t('common.weekdays').split(' ')[weekday]);
+  return names.length > 2 && '1234560'.includes(digits)
+    ? t('timetable.dayRange', { from: names[0], to: names.at(-1) })
+    : names.join(t('timetable.and'));
+}
