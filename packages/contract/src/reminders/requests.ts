@@ -25,6 +25,9 @@ export const channelSchema = z.discriminatedUnion('kind', [
 ]);
 export type Channel = z.output<typeof channelSchema>;
 
+/** It is stored as given, and PostgreSQL's JSON cannot hold half of a surrogate pair. */
+const storedIdSchema = idSchema.regex(/^[^\ud800-\udfff]+$/u, 'must be whole characters');
+
 const targetSchema = z.object({
   routeId: idSchema,
   direction: directionSchema,
@@ -33,8 +36,8 @@ const targetSchema = z.object({
   /** Which of a loop's calls at that stop. */
   visit: z.int().min(1).max(9).optional(),
   /** The variant. When boarding, it only tells apart departures that share a time. */
-  patternId: idSchema.optional(),
-  plate: idSchema.optional(),
+  patternId: storedIdSchema.optional(),
+  plate: storedIdSchema.optional(),
   /** The tapped departure's timetabled time at the boarding stop. */
   departure: timestampSchema.optional(),
   /** When boarding: let the next bus go and wait for the one after. */

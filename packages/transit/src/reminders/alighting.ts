@@ -58,7 +58,8 @@ export function observeAlighting(
   }
   if (hasRestarted(armed, approach)) return 'turned';
 
-  const tracked = comingBuses(target, etaAt(target, sighting.etas), sighting.vehicles, now);
+  const eta = etaAt(target, sighting.etas);
+  const tracked = eta ? comingBuses(target, eta, sighting.vehicles, now) : [];
   const dueAt = tracked.find((bus) => bus.plate === plate)?.dueAt ?? Math.max(approach.dueAt, now);
   const pickUp = boarding && approachTo(boarding, vehicle);
   const aboard = pickUp?.hasLeft ?? true;

@@ -70,9 +70,9 @@ export function planWatch(kind: WatchKind, wish: Wish, line: Line): Plan | undef
   return { kind, type, leadMin, plate, following, route: line.route, target, boarding, trip };
 }
 
-/** A coach's alighting reminder lasts for the whole ride, even one that takes twice its time. */
-export function expiryOf({ kind, type, route, target }: Plan, now: Instant): Instant {
+/** An alighting reminder lasts for the whole ride, even one that takes twice its time. */
+export function expiryOf({ kind, type, target }: Plan, now: Instant): Instant {
   if (kind === 'countdown') return now + COUNTDOWN_LIFE;
   const longestRun = Math.max(...target.ways.map(({ call }) => call.runSeconds)) * SECOND;
-  return now + REMINDER_LIFE + (type === 'alight' && route.mode === 'coach' ? 2 * longestRun : 0);
+  return now + REMINDER_LIFE + (type === 'alight' ? 2 * longestRun : 0);
 }
