@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { MINUTE, SECOND } from '@lailo/transit';
@@ -23,11 +22,12 @@ export class ApnsConnection {
     const signal = AbortSignal.timeout(TIMEOUT);
     try {
       const stream = session.request({ ':method': 'POST', ...headers }, { signal }).end(body);
-      const [[response], answer] = await Promise.all([
-        once(stream, 'response', { signal }),
-        text(stream),
-      ]);
-      return { status: response[':status'], reason: answer && JSON.parse(answer).reason };
+      let status: number | undefined;
+      const answer = await text(
+        stream.on('response', (response) => (status = response[':status'])),
+      );
+      if (!status) throw new Error('APNs closed the stream without answering.');
+      return { status, reason: answer && JSON.parse(answer).reason };
     } catch (error) {
       // A connection that has gone silent would swallow every later push too.
       if (signal.aborted) session.destroy();

@@ -9,7 +9,7 @@ export interface Watch extends WatchRow {
   /** What PostgreSQL last heard of `armed`. */
   stored: Armed;
   /** What a countdown last showed. */
-  shown?: { content: CountdownContent; at: Instant };
+  shown?: { content: CountdownContent; at: Instant } | undefined;
 }
 
 /** Names a watch. Two installs that pick the same id have different keys. */

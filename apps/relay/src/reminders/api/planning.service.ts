@@ -1,6 +1,6 @@
 import type { ReminderRequest } from '@lailo/contract/reminders';
 import { findStop } from '@lailo/network';
-import type { Instant } from '@lailo/transit';
+import { DAY, type Instant } from '@lailo/transit';
 import { REMINDER_LIFE, arm, planWatch } from '@lailo/transit/reminders';
 import { Injectable } from '@nestjs/common';
 import { RouteCatalog } from '../../arrivals/route-catalog.ts';
@@ -18,6 +18,10 @@ export class PlanningService {
 
   async watchFor(handle: Handle, request: ReminderRequest, now: Instant): Promise<Watch> {
     const { routeId, channel, ...asked } = request;
+    const wait = asked.departure ? Date.parse(asked.departure) - now : 0;
+    if (wait < -DAY || wait > REMINDER_LIFE) {
+      throw new RelayError('invalid_request', 'departure: must be under way or within two hours');
+    }
     const line = await this.catalog.get(routeId);
     if (!line) throw new RelayError('unknown_id', 'No bus or coach has that routeId.');
     const wish = {
@@ -27,9 +31,6 @@ export class PlanningService {
     };
     const plan = planWatch(handle.kind, wish, line);
     if (!plan) throw new RelayError('not_served', 'The route does not call there, going that way.');
-    if (plan.trip && plan.trip.leavesAt > now + REMINDER_LIFE) {
-      throw new RelayError('invalid_request', 'departure: must be within the next two hours');
-    }
     const armed = arm(plan, now);
     return { ...handle, routeId, wish, channel, plan, armed, stored: armed };
   }

@@ -40,8 +40,7 @@ export class WatchesService {
       const engine = this.shifts.activeEngine();
       const running = engine.watches.get(handle.key);
       if (running) {
-        running.channel = channel;
-        engine.save(running);
+        engine.redirect(running, channel);
         await engine.journal.flush().catch(unreachable);
       } else if (!(await this.find(handle))) await this.arm(handle, request);
       return this.get(handle);

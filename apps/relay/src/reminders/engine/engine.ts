@@ -54,10 +54,10 @@ export class Engine {
     if (this.watches.get(watch.key)) this.save(watch);
   }
 
-  save(watch: Watch): void {
-    watch.stored = watch.armed;
-    this.drifted.delete(watch);
-    this.journal.record({ key: watch.key, row: watch });
+  redirect(watch: Watch, channel: Watch['channel']): void {
+    watch.channel = channel;
+    watch.shown = undefined;
+    this.save(watch);
   }
 
   /** Forgets a watch and leaves no outcome. */
@@ -108,6 +108,12 @@ export class Engine {
   close(): void {
     for (const watch of this.watches.all()) this.watches.remove(watch);
     this.streams.closeAll();
+  }
+
+  private save(watch: Watch): void {
+    watch.stored = watch.armed;
+    this.drifted.delete(watch);
+    this.journal.record({ key: watch.key, row: watch });
   }
 
   private advance(watch: Watch, next: Armed | Outcome, now: Instant): void {
