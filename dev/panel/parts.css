@@ -110,6 +110,7 @@
   color: var(--muted);
   font-size: 13px;
   text-align: start;
+  word-break: keep-all;
 }
 
 .dev-suggestions button:last-child {
