@@ -1,4 +1,6 @@
-export type NearbyParams = undefined;
+import type { NamedPoint } from './useOpenNearby.ts';
+
+export type NearbyParams = { place: NamedPoint } | undefined;
 
 export function NearbyScreen(): null {
   return null;
