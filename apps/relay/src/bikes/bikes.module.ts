@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { BikesController } from './bikes.controller.ts';
+import { BikesService } from './bikes.service.ts';
 
-@Module({})
+@Module({ controllers: [BikesController], providers: [BikesService] })
 export class BikesModule {}

@@ -1,0 +1,2 @@
+export * from './cities.ts';
+export * from './surroundings.ts';

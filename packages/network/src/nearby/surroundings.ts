@@ -1,0 +1,66 @@
+import { groupBy, type LatLon, type StopService } from '@lailo/transit';
+import {
+  nearestFirst,
+  NEARBY_METRES,
+  stationEntry,
+  stopEntry,
+  WIDER_METRES,
+  type StationEntry,
+  type StopEntry,
+} from '@lailo/transit/nearby';
+import type { Bundle } from '../driver.ts';
+import { stationsWithin } from '../stations.ts';
+import { servicesAtStops } from '../stop-services.ts';
+import { stopsWithin } from '../stops.ts';
+
+export interface Surroundings {
+  centre: LatLon;
+  /** The radius that was searched. */
+  metres: number;
+  /** Nearest first. */
+  entries: (StopEntry | StationEntry)[];
+}
+
+type ServicesByStop = Map<string, readonly StopService[]>;
+
+const lastServices = new WeakMap<Bundle, ServicesByStop>();
+
+/** A step or a nudge of the map keeps most stops, so only the new ones are read. */
+async function servicesByStop(bundle: Bundle, stopIds: string[]): Promise<ServicesByStop> {
+  const known = lastServices.get(bundle);
+  const missing = stopIds.filter((id) => !known?.has(id));
+  const services = missing.length > 0 ? await servicesAtStops(bundle, missing) : [];
+  const read = groupBy(services, ({ stop }) => stop.id);
+  const byStop = new Map(stopIds.map((id) => [id, known?.get(id) ?? read.get(id) ?? []]));
+  lastServices.set(bundle, byStop);
+  return byStop;
+}
+
+async function search(bundle: Bundle, centre: LatLon, radius: number): Promise<Surroundings> {
+  const [stops, stations] = await Promise.all([
+    stopsWithin(bundle, centre, radius),
+    stationsWithin(bundle, centre, radius),
+  ]);
+  const services = await servicesByStop(
+    bundle,
+    stops.map(({ stop }) => stop.id),
+  );
+  const at = ({ id }: { id: string }): readonly StopService[] => services.get(id) ?? [];
+  const entries = nearestFirst([
+    ...stops
+      .filter(({ stop }) => stop.kind === 'bus')
+      .map(({ stop, metres }) => stopEntry(stop, metres, at(stop))),
+    ...stations.map(({ station, metres }) => stationEntry(station, metres, at(station))),
+  ]);
+  return { centre, metres: radius, entries };
+}
+
+/** The stops and stations around a point. With `mayWiden` it looks further if there are none. */
+export async function surroundingsOf(
+  bundle: Bundle,
+  centre: LatLon,
+  mayWiden = false,
+): Promise<Surroundings> {
+  const close = await search(bundle, centre, NEARBY_METRES);
+  return close.entries.length === 0 && mayWiden ? search(bundle, centre, WIDER_METRES) : close;
+}

@@ -1,0 +1,3 @@
+export * from './entries.ts';
+export * from './taiwan.ts';
+export * from './within.ts';
