@@ -35,6 +35,7 @@ const departure = summary.extend({
   departsAt: timestampSchema,
   cancelled: z.boolean(),
   platform: z.string().optional(),
+  line,
   live: z.object({ delay: z.number(), left: z.boolean() }).optional(),
 });
 
@@ -44,7 +45,6 @@ const ride = departure.extend({
   dep: clock,
   arr: clock,
   arrivesAt: timestampSchema,
-  line,
   fare: z.number().optional(),
   seats,
 });

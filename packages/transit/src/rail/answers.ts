@@ -9,6 +9,8 @@ export interface RailDeparture extends TrainSummary {
   departsAt: string;
   cancelled: boolean;
   platform?: string | undefined;
+  /** Only where the way ahead could be by either line. */
+  line?: RailLine | undefined;
   /** Only for a train in the live feed. `delay` is in minutes. */
   live?: { delay: number; left: boolean } | undefined;
 }
@@ -21,7 +23,6 @@ export interface RailTrain extends RailDeparture {
   dep: string;
   arr: string;
   arrivesAt: string;
-  line?: RailLine | undefined;
   /** An adult's single in a standard car. */
   fare?: number | undefined;
   seats?: Seats | undefined;

@@ -13,10 +13,10 @@ import {
 } from './railway.ts';
 import { boundAt } from './ring.ts';
 import { standingOf } from './standing.ts';
-import { callsOfRide, type Ride } from './timetable.ts';
+import { callsOfRide, rideOn, type Ride } from './timetable.ts';
 import type { RailPair, Train } from './train.ts';
 
-const BOARD_LENGTH = 12;
+const BOARD_LENGTH = 10;
 
 /** The day's direct trains between two stations, and the changes that are worth making. */
 export function pairTimetable(
@@ -50,7 +50,8 @@ export function stationBoard(railway: Railway, stationId: string): StationBoard 
       .visitsAt(stationId)
       .filter(({ train, index }) => index < train.calls.length - 1)
       .filter(({ train }) => boundAt(stationId, train.way) === bound)
-      .map(({ train, index }) => describeDeparture(railway, train, index))
+      .map(({ train, index }) => rideOn(train, index, train.calls.length - 1))
+      .map((ride) => describeDeparture(railway, ride))
       .filter((departure) => !standingOf(departure, answer, railway.now).left)
       .slice(0, BOARD_LENGTH);
   return { ...answer, north: towards('north'), south: towards('south') };

@@ -11,3 +11,4 @@ export * from './standing.ts';
 export * from './stations.ts';
 export * from './timetable.ts';
 export * from './train.ts';
+export * from './whereabouts.ts';

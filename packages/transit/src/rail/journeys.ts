@@ -10,7 +10,7 @@ const TIGHT_CHANGE_MINUTES = 4;
 
 /** One row of the train list: a direct train, or a first train and a change. */
 export interface Journey extends Standing {
-  key: string;
+  id: string;
   train: RailTrain;
   change: { train: RailTrain; waitMinutes: number; atRisk: boolean } | undefined;
   expectedArrival: Instant;
@@ -36,7 +36,7 @@ function toJourney(
   const final = onward ?? train;
   return {
     ...standingOf(train, answer, now),
-    key: [train.date, train.trainNo, onward?.trainNo].join(),
+    id: [train.date, train.trainNo, onward?.trainNo].join(),
     train,
     change: onward && changeTo(onward),
     expectedArrival: arrivalOf(final),

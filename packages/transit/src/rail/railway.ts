@@ -59,12 +59,14 @@ export function liveCall(
   return { platform: report?.platform, cancelled: call.cancelled || !!report?.cancelled };
 }
 
-export function describeDeparture(railway: Railway, train: Train, index: number): RailDeparture {
-  const call = train.calls[index]!;
+export function describeDeparture(railway: Railway, ride: Ride): RailDeparture {
+  const { train, board } = ride;
+  const call = train.calls[board]!;
   const progress = liveProgress(railway, train);
   return {
     departsAt: toTaipeiIso(call.departure),
-    live: progress && { delay: progress.delay, left: progress.position > index },
+    live: progress && { delay: progress.delay, left: progress.position > board },
+    line: train.line && hasChoiceOfLine(callsOfRide(ride)) ? train.line : undefined,
     ...liveCall(railway, train, call),
     ...train.summary,
   };
@@ -72,7 +74,7 @@ export function describeDeparture(railway: Railway, train: Train, index: number)
 
 export function describeRide(railway: Railway, ride: Ride, tariffs: readonly Tariff[]): RailTrain {
   const { train, board, alight } = ride;
-  const departure = describeDeparture(railway, train, board);
+  const departure = describeDeparture(railway, ride);
   return Object.assign(departure, {
     cancelled: departure.cancelled || ride.cancelled,
     originStation: train.calls[board]!.stationId,
@@ -80,7 +82,6 @@ export function describeRide(railway: Railway, ride: Ride, tariffs: readonly Tar
     dep: formatClock(ride.departure),
     arr: formatClock(ride.arrival),
     arrivesAt: toTaipeiIso(ride.arrival),
-    line: train.line && hasChoiceOfLine(callsOfRide(ride)) ? train.line : undefined,
     fare: adultFare(faresOfRide(ride, tariffs)),
     seats: liveSeats(railway, ride),
   });

@@ -1,6 +1,5 @@
 import { HOUR, MINUTE, type Instant } from '../time.ts';
-import type { RailAnswer, RailDeparture, TrainDetail } from './answers.ts';
-import { scheduledPosition } from './progress.ts';
+import type { RailAnswer, RailDeparture } from './answers.ts';
 
 /** Older delays, positions and seats are not passed off as live. */
 export const RAIL_LIVE_FOR = 5 * MINUTE;
@@ -42,22 +41,4 @@ export function standingOf(
   // An old delay is no longer shown, but it still keeps its train from being folded away early.
   const left = !!report?.left || now >= expectedAt + MINUTE;
   return { delay: undefined, expectedAt: scheduled, left };
-}
-
-/** Where a train is: by the live feed, which also gives `delay`, or else by the timetable. */
-export type Whereabouts =
-  | { stage: 'cancelled' | 'waiting' | 'arrived'; position?: undefined; delay?: undefined }
-  | { stage: 'running'; position: number; delay: number | undefined };
-
-export function whereaboutsOf(detail: TrainDetail, now: Instant): Whereabouts {
-  if (detail.calls.every((call) => call.cancelled)) return { stage: 'cancelled' };
-  const calls = detail.calls.map((call) => ({
-    arrival: Date.parse(call.arrivesAt),
-    departure: Date.parse(call.departsAt),
-  }));
-  const progress = isLive(detail, now) ? detail.progress : undefined;
-  if (!progress && now < calls[0]!.departure) return { stage: 'waiting' };
-  const position = progress?.position ?? scheduledPosition(calls, now);
-  if (position === calls.length - 1) return { stage: 'arrived' };
-  return { stage: 'running', position, delay: progress?.delay };
 }

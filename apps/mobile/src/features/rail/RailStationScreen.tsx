@@ -1,3 +1,29 @@
-export function RailStationScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { usePlaceNames } from '../../hooks/usePlaceNames.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { Header, Screen } from '../../kit/index.ts';
+import type { ScreenProps } from '../../navigation.tsx';
+import { GoneScreen } from '../arrivals/GoneScreen.tsx';
+import { DepartureBoard } from './station/DepartureBoard.tsx';
+import { useStations } from './useStations.ts';
+
+export function RailStationScreen({ route: { params } }: ScreenProps<'RailStation'>): ReactElement {
+  const { t, say, dotted } = useWords();
+  const places = usePlaceNames();
+  const stations = useStations();
+  if (!stations) return <Screen />;
+
+  const station = stations[params.kind].get(params.stationId);
+  if (!station) {
+    return <GoneScreen title={t('rail.station.title')} message={t('rail.unknownStation')} />;
+  }
+  return (
+    <Screen>
+      <Header
+        title={say(station.name)}
+        subtitle={dotted(t(`common.modes.${params.kind}`), places.district(station))}
+      />
+      <DepartureBoard kind={params.kind} station={station} />
+    </Screen>
+  );
 }

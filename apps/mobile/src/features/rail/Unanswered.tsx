@@ -1,0 +1,18 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import type { Live } from '../../hooks/useLive.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { Button, EmptyState, SkeletonRows } from '../../kit/index.ts';
+
+/** Stands where trains would be until the relay has answered. */
+export function Unanswered({ live }: { live: Live<unknown> }): ReactElement {
+  const { t } = useWords();
+  if (live.status === 'offline') return <EmptyState glyph={WifiOff} message={t('rail.offline')} />;
+  if (live.status !== 'failed') return <SkeletonRows count={5} />;
+  return (
+    <EmptyState glyph={CloudAlert} message={t('rail.failed')}>
+      <Button label={t('common.retry')} onPress={() => void live.refresh()} />
+    </EmptyState>
+  );
+}

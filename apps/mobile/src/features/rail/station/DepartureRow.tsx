@@ -1,0 +1,83 @@
+import { formatClock } from '@lailo/transit';
+import type { RailDeparture, Standing } from '@lailo/transit/rail';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useWords } from '../../../i18n/useWords.ts';
+import { Caption, Inline, Stack, Tag, Text, Touchable } from '../../../kit/index.ts';
+import { gap } from '../../../theme/index.ts';
+import { TrainName } from '../TrainName.tsx';
+import { useStationNames } from '../useStations.ts';
+import { colourOfTimes, punctualityMark, wordTrain } from '../wording.ts';
+
+export const DepartureRow = memo(function DepartureRow({
+  train,
+  delay,
+  expectedAt,
+}: Standing & { train: RailDeparture }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { navigate } = useNavigation();
+  const { kind, trainNo, date, cancelled } = train;
+
+  const time = formatClock(expectedAt);
+  const towards = t('common.towards', { place: useStationNames()(kind, train.terminus) });
+  const line = train.line && t(`rail.lines.${train.line}`);
+  const punctuality = punctualityMark(words, delay, cancelled);
+  const platform =
+    !cancelled && !!train.platform && t('rail.platform', { platform: train.platform });
+
+  return (
+    <Touchable
+      testID="departure"
+      aria-label={words.sentence(
+        t('rail.departs', { time }),
+        towards,
+        wordTrain(words, train),
+        line,
+        punctuality?.label,
+        platform,
+      )}
+      onPress={() => navigate('Train', { kind, trainNo, date })}
+      style={styles.row}
+    >
+      <Stack>
+        <Text
+          variant="time"
+          colour={colourOfTimes(delay, cancelled)}
+          maxFontSizeMultiplier={1.3}
+          style={cancelled && styles.struck}
+        >
+          {time}
+        </Text>
+        {!!delay && (
+          <Caption style={styles.struck}>{formatClock(Date.parse(train.departsAt))}</Caption>
+        )}
+      </Stack>
+      <Stack grow>
+        <Text bold>{towards}</Text>
+        <Inline wrap>
+          <TrainName train={train} />
+          {!!line && <Caption>{line}</Caption>}
+        </Inline>
+      </Stack>
+      <Stack space="xs" style={styles.status}>
+        {punctuality && <Tag {...punctuality} />}
+        {platform && <Caption>{platform}</Caption>}
+      </Stack>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.md,
+    minHeight: 62,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.sm,
+  },
+  status: { alignItems: 'flex-end' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,19 @@
+import { railStations, type RailStations } from '@lailo/network/rail';
+import type { RailKind } from '@lailo/transit';
+import { useBundled } from '../../hooks/useBundled.ts';
+import { useWords } from '../../i18n/useWords.ts';
+
+export function useStations(): RailStations | undefined {
+  return useBundled(railStations, []);
+}
+
+/** A timetable can name a station that opened after this release's data was built. */
+export function useStationNames(): (kind: RailKind, stationId: string) => string {
+  const { t, say } = useWords();
+  const stations = useStations();
+  return (kind, stationId) => {
+    const station = stations?.[kind].get(stationId);
+    if (station) return say(station.name);
+    return stations ? t('rail.train.unnamed') : '';
+  };
+}
