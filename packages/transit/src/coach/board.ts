@@ -11,7 +11,7 @@ export interface BoardEntry {
   left?: boolean;
   /** The day's last. */
   last?: boolean;
-  /** When the same route next leaves the same stop for the same stop. */
+  /** When the same route next leaves the same stop for the rider's destination. */
   thenAt?: Instant | undefined;
 }
 
@@ -27,8 +27,8 @@ export function boardOf(
   return rides.map((ride) => {
     const eta = etas.get(ride);
     const entry: BoardEntry = { ride, eta, left: hasLeft(ride, eta, now), last: ride === last };
-    const { route, board, alight } = ride.leg;
-    const journey = `${route.id} ${board.stop.siteId} ${alight.stop.siteId}`;
+    const { route, board } = ride.leg;
+    const journey = `${route.id} ${board.stop.siteId}`;
     const before = previous.get(journey);
     if (before?.ride.trip) before.thenAt = ride.departsAt;
     previous.set(journey, entry);

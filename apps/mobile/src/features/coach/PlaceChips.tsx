@@ -17,7 +17,11 @@ export function PlaceChips({ title, places, onPick }: PlaceChipsProps): ReactEle
       <SectionTitle>{title}</SectionTitle>
       <Inline wrap>
         {places.map((place) => (
-          <Chip key={placeKey(place)} label={say(place.name)} onPress={() => onPick(place)} />
+          <Chip
+            key={placeKey(place)}
+            label={say(place.name).replace(/ (Township|District)$/, '')}
+            onPress={() => onPick(place)}
+          />
         ))}
       </Inline>
     </Stack>

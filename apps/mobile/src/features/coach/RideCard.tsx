@@ -21,6 +21,7 @@ import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
 import { speakRide, wordBasis } from './ride-wording.ts';
 import { RideFooter } from './RideFooter.tsx';
 import { RideTimes } from './RideTimes.tsx';
+import { TimetablePill } from './TimetablePill.tsx';
 import { wordOperators } from './wording.ts';
 
 /** One departure. It opens its trip, or the timetable if it stands for a spell of them. */
@@ -32,7 +33,7 @@ export const RideCard = memo(function RideCard(entry: BoardEntry): ReactElement 
   const styles = useStyles();
   const { navigate } = useNavigation();
   const arrival = useClock((now) => displayArrival(eta, now));
-  const basis = wordBasis(words, entry);
+  const basis = entry.left ? t('coach.left') : wordBasis(words, ride);
   const isLive = arrival.kind !== 'unknown';
   const staleness = isLive && wordStaleness(words, arrival);
 
@@ -66,7 +67,11 @@ export const RideCard = memo(function RideCard(entry: BoardEntry): ReactElement 
             </Inline>
             {!!staleness && <Caption>{staleness}</Caption>}
           </Stack>
-          {isLive ? <EtaPill arrival={arrival} /> : <Tag label={basis} />}
+          {isLive ? (
+            <EtaPill arrival={arrival} />
+          ) : (
+            <TimetablePill basis={basis} departsAt={ride.departsAt} />
+          )}
         </Inline>
         <RideTimes {...entry} />
       </Touchable>

@@ -40,12 +40,12 @@ export function RideList({
 
   // Unfolding shows the latest to have left, as the rider may be on one of them.
   const list = useRef<FlashListRef<Item>>(null);
-  const showLatest = useEffectEvent(() =>
-    list.current?.scrollToIndex({ index: earlier.length, viewPosition: 0.8 }),
+  const showNow = useEffectEvent(() =>
+    unfolded
+      ? list.current?.scrollToIndex({ index: earlier.length, viewPosition: 0.8 })
+      : list.current?.scrollToTop(),
   );
-  useEffect(() => {
-    if (unfolded) void showLatest();
-  }, [unfolded]);
+  useEffect(() => void showNow(), [unfolded]);
 
   const nowLine = (
     <Inline wrap style={styles.now}>

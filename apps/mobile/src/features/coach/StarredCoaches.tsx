@@ -36,7 +36,7 @@ function StarredCoach({ pair }: { pair: CoachPair }): ReactElement {
   const ride = next ?? later?.ride;
   const caption = ride
     ? words.dotted(
-        later ? wordDay(words, later.date, now) : wordBasis(words, { ride }),
+        later ? wordDay(words, later.date, now) : wordBasis(words, ride),
         say(ride.leg.pattern.name),
         say(ride.leg.board.stop.name),
         ride.band && wordHeadway(words, ride.band),

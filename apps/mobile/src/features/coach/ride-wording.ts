@@ -1,5 +1,5 @@
 import { formatClock } from '@lailo/transit';
-import { arrivalOf, type BoardEntry, type Ride } from '@lailo/transit/coach';
+import { arrivalOf, type Ride } from '@lailo/transit/coach';
 import type { Words } from '../../i18n/useWords.ts';
 import { wordHeadway, wordSpell } from '../timetable/wording.ts';
 import { wordOperators } from './wording.ts';
@@ -10,9 +10,7 @@ export function wordDuration({ t, duration }: Words, ride: Ride): string {
   return estimated ? t('coach.about', { duration: length }) : length;
 }
 
-/** Where the times come from when no coach is tracked. */
-export function wordBasis({ t }: Words, { ride, left }: BoardEntry): string {
-  if (left) return t('coach.left');
+export function wordBasis({ t }: Words, ride: Ride): string {
   return t(ride.departureEstimated ? 'arrivals.estimated' : 'arrivals.scheduled');
 }
 

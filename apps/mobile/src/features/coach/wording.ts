@@ -16,7 +16,9 @@ export function wordDay(words: Words, date: LocalDate, now: Instant): string {
 }
 
 export function wordOperators(words: Words, { operators }: Leg): string {
-  return operators.map((operator) => wordOperator(words, operator)).join(words.t('timetable.and'));
+  return operators
+    .map((operator) => wordOperator(words, operator))
+    .join(words.t('common.listComma'));
 }
 
 export function wordPair({ say }: Words, { from, to }: CoachPair): { from: string; to: string } {

@@ -5,7 +5,7 @@ import { useWords } from '../../i18n/useWords.ts';
 import { Card, Inline, Leader, SectionTitle, Stack, Tag, Text } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import type { ShownDay } from './shown-day.ts';
-import { wordHeadway, wordSpell } from './wording.ts';
+import { minutesApart, wordSpell } from './wording.ts';
 
 export function Headways({ day, footnotes, isToday }: ShownDay): ReactElement {
   const words = useWords();
@@ -24,7 +24,7 @@ export function Headways({ day, footnotes, isToday }: ShownDay): ReactElement {
               {current && <Tag tone="brand" label={words.t('timetable.now')} />}
               <Leader />
               <Text bold={current} colour={current ? 'brand' : 'text'}>
-                {wordHeadway(words, band)}
+                {words.t('common.minutes', { minutes: minutesApart(band) })}
               </Text>
             </Inline>
           );

@@ -19,11 +19,14 @@ export function HourGrid({ day: { departures }, footnotes, isToday }: ShownDay):
   const next = isToday ? departures.find(({ at }) => at >= now) : undefined;
   const folded = next ? departures.findIndex(({ at }) => at >= now - (now % HOUR)) : 0;
   const hours = groupBy(departures.slice(unfolded ? 0 : folded), ({ at }) => at - (at % HOUR));
+  const setsDownOnly = departures.every(
+    ({ call, pattern }) => call.boarding === 'alightOnly' || call.order === pattern.calls.length,
+  );
   const somePublished = departures.some(({ estimated }) => !estimated);
 
   return (
     <Stack space="sm">
-      <SectionTitle>{t('timetable.departures')}</SectionTitle>
+      <SectionTitle>{t(setsDownOnly ? 'timetable.arrivals' : 'timetable.departures')}</SectionTitle>
       <Card>
         {folded > 0 && (
           <DepartedFold count={folded} open={unfolded} onToggle={() => setUnfolded(!unfolded)} />

@@ -19,7 +19,7 @@ export function Legend({ day, footnotes }: ShownDay): ReactElement | null {
   return (
     <Stack space="sm" style={styles.legend}>
       {inOrder.map(({ mark, pattern, via }) => {
-        const stops = via.map(({ name }) => say(name)).join(t('timetable.and'));
+        const stops = via.map(({ name }) => say(name)).join(t('common.listComma'));
         return (
           <Inline key={mark} accessible>
             <Tag tone="brand" label={mark} />

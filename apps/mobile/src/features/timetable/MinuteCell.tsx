@@ -75,11 +75,11 @@ const useStyles = themed((palette) => ({
   cell: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 1,
     minHeight: 34,
-    marginHorizontal: 2,
-    paddingHorizontal: gap.xs,
+    // Room for a mark on the right, so that minutes line up with or without one.
+    minWidth: 46,
+    paddingLeft: 13,
     borderRadius: corner.badge,
   },
   next: { backgroundColor: palette.brand },

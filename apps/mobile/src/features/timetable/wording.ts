@@ -6,8 +6,13 @@ export function wordOperator({ say }: Words, operator: Operator): string {
   return say(operator.name).replace(/,?\s*Co\.?,?\s*Ltd\.?$/i, '');
 }
 
-export function wordHeadway({ t }: Words, { minMinutes, maxMinutes }: HeadwayBand): string {
-  return t('timetable.every', { minutes: [...new Set([minMinutes, maxMinutes])].join('–') });
+/** 4–6 */
+export function minutesApart({ minMinutes, maxMinutes }: HeadwayBand): string {
+  return [...new Set([minMinutes, maxMinutes])].join('–');
+}
+
+export function wordHeadway({ t }: Words, band: HeadwayBand): string {
+  return t('timetable.every', { minutes: minutesApart(band) });
 }
 
 export function wordSpell(from: Instant, to: Instant): string {
@@ -24,5 +29,5 @@ export function wordWeekdays({ t }: Words, weekdays: readonly number[]): string 
   const names = weekdays.map((weekday) => t('common.weekdays').split(' ')[weekday]);
   return names.length > 2 && '1234560'.includes(digits)
     ? t('timetable.dayRange', { from: names[0], to: names.at(-1) })
-    : names.join(t('timetable.and'));
+    : names.join(t('common.listComma'));
 }
