@@ -1,12 +1,9 @@
-import { collectDefaultMetrics } from 'prom-client';
 import { readSettings } from './config/settings.ts';
 import { createRelay } from './create-relay.ts';
-import { Metrics } from './operations/metrics.ts';
 
 try {
   const settings = readSettings(process.env);
   const relay = await createRelay({ settings, clock: Date });
-  collectDefaultMetrics({ register: relay.get(Metrics).registry });
   relay.enableShutdownHooks();
   await relay.listen(settings.PORT, '0.0.0.0');
   console.log(`The relay is listening on ${await relay.getUrl()}`);

@@ -1,10 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { Counter, Gauge, Histogram, Registry, collectDefaultMetrics } from 'prom-client';
+
+const processMetrics = new Registry();
+collectDefaultMetrics({ register: processMetrics });
 
 /** Labels come from fixed sets, and never from what a caller sent. */
 @Injectable()
 export class Metrics {
-  readonly registry = new Registry();
+  readonly registry = Registry.merge([processMetrics]);
 
   readonly requests = new Histogram({
     name: 'lailo_request_seconds',
