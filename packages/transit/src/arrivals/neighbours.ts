@@ -5,13 +5,28 @@ import type { SharedCall } from './layout.ts';
 /** Estimates of one bus at different stops disagree by about this much. */
 const SLACK = MINUTE;
 
-/** Whether an earlier stop expects a bus after `due`, which must then be another bus. */
+/** Going back along the route, one bus's estimates only get sooner. A later one is another bus. */
 export function hasBusBehind(shared: SharedCall, news: RouteNews, due: Instant): boolean {
-  return shared.some(({ pattern, call }) =>
-    pattern.calls
-      .slice(0, call.order)
-      .some((earlier) => news.get(earlier)?.buses.some((bus) => bus.due > due + SLACK)),
-  );
+  return shared.some(({ pattern, call }) => {
+    let soonest = due;
+    for (const earlier of pattern.calls.slice(0, call.order).reverse()) {
+      for (const bus of news.get(earlier)!.buses) {
+        if (bus.due > soonest + SLACK) return true;
+        soonest = Math.min(soonest, bus.due);
+      }
+    }
+    return false;
+  });
+}
+
+/** Whether the feed says that no more buses will set out towards this call today. */
+export function allHaveSetOut(shared: SharedCall, news: RouteNews): boolean {
+  return shared.every(({ pattern }) => {
+    const { reports } = news.get(pattern.calls[0]!)!;
+    return (
+      reports.length > 0 && reports.every(({ state }) => state === 'ended' || state === 'dayOff')
+    );
+  });
 }
 
 /** When the last bus left, judged from its estimate further on. Undefined if none is beyond. */

@@ -15,6 +15,7 @@ export interface Passing {
 export interface Outlook {
   /** Undefined while buses run to a headway, which gives no times. */
   next: Passing | undefined;
+  /** Undefined where the timetable is too rough to call any bus the last. */
   final: Passing | undefined;
   phase: 'dayOff' | 'beforeFirst' | 'running' | 'ended';
 }
@@ -42,6 +43,7 @@ export function outlookAt(
   let final: Passing | undefined;
   let opensAt = Infinity;
   let onHeadway = false;
+  let roughUntil = -Infinity;
 
   function consider(passing: Passing): void {
     if (isToCome(passing) && passing.at < (next?.at ?? Infinity)) next = passing;
@@ -61,10 +63,12 @@ export function outlookAt(
       const [first, last] = [passingAfter(from, place), passingAfter(to, place)];
       consider(first);
       consider(last);
+      if (day.rough) roughUntil = Math.max(roughUntil, last.at);
       onHeadway ||= !isToCome(first) && isToCome(last);
     }
   }
 
+  if (final?.at === roughUntil) final = undefined;
   if (!next) return { next, final, phase: opensAt === Infinity ? 'dayOff' : 'ended' };
   const phase = now < opensAt ? 'beforeFirst' : 'running';
   return { next: onHeadway ? undefined : next, final, phase };

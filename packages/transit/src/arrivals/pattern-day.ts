@@ -32,6 +32,8 @@ export interface PatternDay {
   lastRun: Run | undefined;
   /** When buses leave the first stop without published times. */
   spells: Period[];
+  /** Known only from stated hours, which for a return direction are often the outbound's. */
+  rough: boolean;
   /** Infinity on a day off. */
   opensAt: Instant;
 }
@@ -72,6 +74,7 @@ export function patternDay(
     runs: runs.filter((run) => run.to >= now - MINUTE),
     lastRun: ownRuns[ownRuns.length - 1],
     spells,
+    rough: hours.length > 0,
     opensAt: Math.min(...[...ownRuns, ...spells].map(({ from }) => from)),
   };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { MAIN, at, band, etaAt, iso, pattern, row, trip } from './testing/line.ts';
+import { DAILY, MAIN, at, band, etaAt, iso, pattern, row, trip } from './testing/line.ts';
 
 describe('a tracked bus', () => {
   it("counts from the source's own time", () => {
@@ -79,9 +79,24 @@ describe('the last bus', () => {
     expect(statusAtC(rows, { trips: [trip('07:55'), trip('08:15')] })).toBe('normal');
   });
 
+  it('is the hindmost once the first stop says that the last has gone', () => {
+    const rows = [row('A', { state: 'ended' }), row('C', { seconds: 60 })];
+    expect(statusAtC(rows)).toBe('lastBus');
+    expect(statusAtC([...rows, row('B', { seconds: 240 })])).toBe('normal');
+  });
+
   it('is not a late one with another behind it', () => {
-    const rows = [row('B', { seconds: 400 }), row('C', { seconds: 200 })];
+    const rows = [
+      row('A', { seconds: 200 }),
+      row('B', { seconds: 30 }),
+      row('C', { seconds: 330 }),
+    ];
     expect(statusAtC(rows, { trips: [trip('07:45'), trip('07:55')] })).toBe('normal');
+  });
+
+  it('is not guessed from stated hours alone', () => {
+    const hours = [{ patternId: MAIN.id, service: DAILY, first: 6 * 60, last: 8 * 60 - 5 }];
+    expect(statusAtC([row('C', { seconds: 300 })], { hours })).toBe('normal');
   });
 
   it('is not one that runs hours after the timetable ends', () => {
