@@ -1,6 +1,7 @@
 import { SECOND, type Clock, type Instant } from '@lailo/transit';
-import { Inject, Injectable } from '@nestjs/common';
-import type { FastifyReply } from 'fastify';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { CLOCK } from '../config/config.module.ts';
 import { Read } from '../http/read.ts';
@@ -19,7 +20,7 @@ interface RecentRead {
 
 /** Live answers by URL, ready to send for as long as the rows behind them are fresh. */
 @Injectable()
-export class RecentReads {
+export class RecentReads implements OnModuleInit {
   private readonly reads = new LRUCache<string, RecentRead>({
     max: 5000,
     maxSize: KEPT_BYTES,
@@ -29,13 +30,25 @@ export class RecentReads {
   constructor(
     @Inject(CLOCK) private readonly clock: Clock,
     private readonly leadership: LeadershipService,
+    private readonly host: HttpAdapterHost,
   ) {}
+
+  /** A URL that was answered a moment ago needs no validating, so it skips the controller. */
+  onModuleInit(): void {
+    const server = this.host.httpAdapter.getInstance<FastifyInstance>();
+    server.addHook('preValidation', (request, reply, next) => {
+      const read = request.method === 'GET' && this.leadership.isActive && this.find(request.url);
+      if (read) read.send(reply);
+      else next();
+    });
+  }
 
   async answer(reply: FastifyReply, lookUp: () => Promise<Fetched<unknown>>): Promise<void> {
     this.leadership.assertActive();
     const { url } = reply.request;
-    const read = this.find(url) ?? this.keep(url, await lookUp());
-    read.send(reply);
+    const fetched = await lookUp();
+    // Of those who waited together, the first has made the answer for the rest.
+    (this.find(url) ?? this.keep(url, fetched)).send(reply);
   }
 
   private find(url: string): Read | undefined {
