@@ -29,7 +29,7 @@ export function streetLayers(palette: Palette): LineLayerSpecification[] {
       ...street,
       id: 'metro',
       filter: ['!', IS_ROAD],
-      paint: { 'line-color': ['get', 'colour'], 'line-width': 1.5, 'line-opacity': 0.35 },
+      paint: { 'line-color': ['get', 'colour'], 'line-width': 2, 'line-opacity': 0.3 },
     },
   ];
 }

@@ -6,6 +6,7 @@ import type { MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 const REACH = TOUCH_SIZE / 2;
+const BY_APP = { byApp: true };
 
 /** Moves the map for the app, and tells the app what the rider does to it. */
 export function useSteering(map: MapLibreMap, props: MapProps): void {
@@ -21,10 +22,14 @@ export function useSteering(map: MapLibreMap, props: MapProps): void {
     if ('bounds' in camera) {
       const { west, south, east, north } = camera.bounds;
       map.setPadding(padding);
-      map.fitBounds([west, south, east, north], { padding: BOUNDS_MARGIN, linear: true, duration });
+      map.fitBounds(
+        [west, south, east, north],
+        { padding: BOUNDS_MARGIN, linear: true, duration },
+        BY_APP,
+      );
     } else {
       const zoom = camera.zoom ?? map.getZoom();
-      map.easeTo({ center: toPosition(camera.centre), zoom, padding, duration });
+      map.easeTo({ center: toPosition(camera.centre), zoom, padding, duration }, BY_APP);
     }
   }, [map, camera, top, bottom]);
 
@@ -50,6 +55,8 @@ export function useSteering(map: MapLibreMap, props: MapProps): void {
   useEffect(() => {
     const subscriptions = [
       map.on('move', ({ originalEvent }) => (held.current ||= !!originalEvent)),
+      // A turn of the wheel doesn't always come with its original event.
+      map.on('zoom', (event) => (held.current ||= !('byApp' in event))),
       map.on('moveend', () => onRest()),
       map.on('click', (event) => onClick(event)),
     ];

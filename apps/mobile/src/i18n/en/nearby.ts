@@ -1,3 +1,37 @@
 import type { nearby as zhHant } from '../zh-Hant/nearby.ts';
 
-export const nearby: typeof zhHant = {};
+export const nearby: typeof zhHant = {
+  map: 'Map of nearby stops',
+  list: 'Nearby stops',
+  here: 'Your location',
+  mapCentre: 'Map centre',
+  within: 'within {{distance}}',
+  recentre: 'Back to my location',
+  expand: 'Expand the list',
+  collapse: 'Show the map',
+  allRoutes: 'All {{routes}} routes',
+  nothing: 'No stops or stations within {{distance}}.',
+  widen: 'Look within 1 km',
+  kilometre: '1 km',
+  prompts: {
+    askable: 'Turn on location to see the stops around you. It stays on your phone.',
+    denied: 'Location isn’t allowed. Search for a stop, or start from a saved place.',
+    unavailable: 'Your phone’s location is off. Pick a city to look around.',
+    locating: 'Finding your location. You can pick a city meanwhile.',
+    abroad: 'You’re outside Taiwan. Pick a city to look around.',
+  },
+  useLocation: 'Use my location',
+  allowLocation: 'Allow location',
+  pickCity: 'Pick a city',
+  bikes: {
+    layer: 'Bikes',
+    title: 'Bike share',
+    bikes: 'Bikes',
+    electric: 'Electric',
+    docks: 'Docks',
+    states: { empty: 'No bikes', full: 'Full', closed: 'Closed' },
+    fullMark: 'Full',
+    none: 'No bike stations nearby',
+    failed: 'Bike counts can’t be updated right now.',
+  },
+};

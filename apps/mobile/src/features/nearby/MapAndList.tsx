@@ -1,0 +1,77 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useWords } from '../../i18n/useWords.ts';
+import { TOUCH_SIZE } from '../../theme/index.ts';
+import { CHIPS_HEIGHT, MapControls } from './MapControls.tsx';
+import { NearbyList } from './NearbyList.tsx';
+import { NearbyMap } from './NearbyMap.tsx';
+import { HANDLE_HEIGHT, NearbySheet, type SheetLevel } from './NearbySheet.tsx';
+import { wordRadius } from './NothingNearby.tsx';
+import { useNearby } from './useNearby.ts';
+import { useSelection } from './useSelection.ts';
+import type { Viewpoint } from './useViewpoint.ts';
+import { WherePrompt } from './WherePrompt.tsx';
+
+/** Shows the heading of the selected card. */
+const LOW_HEIGHT = HANDLE_HEIGHT + TOUCH_SIZE + 12;
+const LIST_SHARE = 0.54;
+const PROMPT_SHARE = 0.74;
+
+export function MapAndList({
+  viewpoint,
+  height,
+}: {
+  viewpoint: Viewpoint;
+  height: number;
+}): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { centre, pin, obstacle } = viewpoint;
+  const nearby = useNearby(centre);
+  const selection = useSelection(nearby, pin);
+  const [level, setLevel] = useState<SheetLevel>('half');
+  const half = Math.round(height * (obstacle ? PROMPT_SHARE : LIST_SHARE));
+  const heights = useMemo(() => ({ low: LOW_HEIGHT, half, full: height }), [half, height]);
+  const covered = Math.min(heights[level], half);
+
+  const caption =
+    nearby.surroundings &&
+    words.dotted(
+      pin?.name ?? t(pin ? 'nearby.mapCentre' : 'nearby.here'),
+      t('nearby.within', { distance: wordRadius(words, nearby.surroundings.metres) }),
+    );
+
+  return (
+    <>
+      <NearbyMap
+        viewpoint={viewpoint}
+        nearby={nearby}
+        inset={{ top: CHIPS_HEIGHT, bottom: covered }}
+        selected={selection.key}
+        onSelect={(key) => {
+          setLevel('half');
+          selection.reveal(key);
+        }}
+      />
+      <MapControls viewpoint={viewpoint} covered={covered} />
+      <NearbySheet heights={heights} caption={caption ?? ''} level={level} onLevel={setLevel}>
+        {obstacle ? (
+          <WherePrompt
+            obstacle={obstacle}
+            onPlace={viewpoint.goTo}
+            hidden={height - heights[level]}
+          />
+        ) : (
+          <NearbyList
+            nearby={nearby}
+            selection={selection}
+            onWiden={() => {
+              nearby.widen();
+              viewpoint.reframe();
+            }}
+            tail={level === 'full' ? 0 : height - LOW_HEIGHT}
+          />
+        )}
+      </NearbySheet>
+    </>
+  );
+}

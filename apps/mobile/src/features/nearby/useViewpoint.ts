@@ -1,0 +1,62 @@
+import type { LatLon } from '@lailo/transit';
+import { isInTaiwan } from '@lailo/transit/nearby';
+import { useState } from 'react';
+import { usePosition, type Whereabouts } from '../../hooks/usePosition.ts';
+import type { NamedPoint } from './useOpenNearby.ts';
+
+/** Why Nearby can't follow the rider. */
+export type Obstacle = 'askable' | 'denied' | 'unavailable' | 'locating' | 'abroad';
+
+/** A point that the rider chose. */
+interface Pin {
+  centre: LatLon;
+  name?: string;
+  /** They moved the map there, and it stays as they left it. */
+  byHand?: boolean;
+}
+
+export interface Viewpoint {
+  /** The pin, or else the rider. */
+  centre: LatLon | undefined;
+  pin: Pin | undefined;
+  rider: LatLon | undefined;
+  /** Set only while there is no centre. */
+  obstacle: Obstacle | undefined;
+  goTo(place: NamedPoint): void;
+  moveTo(centre: LatLon): void;
+  /** Lets the map fit what it shows again. */
+  reframe(): void;
+  followRider(): void;
+}
+
+function obstacleOf({ permission, position, unavailable }: Whereabouts): Obstacle | undefined {
+  if (permission !== 'granted') return permission;
+  if (position) return 'abroad';
+  return unavailable ? 'unavailable' : 'locating';
+}
+
+/** Where Nearby is looking. It goes to `asked` whenever that is a new object. */
+export function useViewpoint(asked: NamedPoint | undefined): Viewpoint {
+  const whereabouts = usePosition();
+  const [pin, setPin] = useState<Pin>();
+  const [answered, setAnswered] = useState<NamedPoint>();
+  const goTo = ({ name, lat, lon }: NamedPoint): void => setPin({ name, centre: { lat, lon } });
+  if (asked && asked !== answered) {
+    setAnswered(asked);
+    goTo(asked);
+  }
+
+  const { position } = whereabouts;
+  const rider = position && isInTaiwan(position) ? position : undefined;
+  const centre = pin?.centre ?? rider;
+  return {
+    centre,
+    pin,
+    rider,
+    obstacle: centre ? undefined : obstacleOf(whereabouts),
+    goTo,
+    moveTo: (moved) => setPin({ centre: moved, byHand: true }),
+    reframe: () => setPin((last) => last && { ...last, byHand: false }),
+    followRider: () => setPin(undefined),
+  };
+}
