@@ -10,14 +10,15 @@ interface PortalMarkerProps {
 }
 
 export function PortalMarker({ map, marker, level }: PortalMarkerProps): ReactElement {
-  const { lat, lon, anchor, view } = marker;
+  const { id, lat, lon, anchor, view } = marker;
   const pin = useMemo(() => {
     const element = document.createElement('div');
+    element.dataset.testid = `marker ${id}`;
     element.style.pointerEvents = 'none';
     // Views set their own pointer events, and nothing in a marker may take a touch.
     element.inert = true;
     return new Marker({ element, anchor: anchor === 'bottom' ? 'bottom' : 'center' });
-  }, [anchor]);
+  }, [id, anchor]);
 
   useEffect(() => {
     pin.setLngLat([lon, lat]).getElement().style.zIndex = String(level);
