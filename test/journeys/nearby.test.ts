@@ -113,7 +113,10 @@ test('one request refreshes every stop, and a stop opens its detail', async ({ a
   await Promise.all([page.waitForRequest(/\/eta\?/), app.letPass(20)]);
   expect(asked.size).toBe(1);
 
-  await app.button(/^臺北車站\(忠孝\)，/).first().click();
+  await app
+    .button(/^臺北車站\(忠孝\)，/)
+    .first()
+    .click();
   await expect(page.getByRole('heading', { name: '臺北車站(忠孝)' })).toBeVisible();
 });
 
@@ -163,8 +166,8 @@ test('the sheet follows its handle', async ({ app }) => {
 });
 
 test('with nothing within 500 m it offers 1 km', async ({ app }) => {
-  const onTheTamsuiRiver = { lat: 25.1625, lon: 121.441 };
-  await app.open('', { phone: { position: onTheTamsuiRiver } });
+  const onElephantMountain = { lat: 25.026, lon: 121.578 };
+  await app.open('', { phone: { position: onElephantMountain } });
   await app.button('擴大到 1 公里').click();
   await expect(app.text('1 公里內')).toBeVisible();
   await expect(selected(app)).toContainText(/[5-9]\d0 公尺/);

@@ -51,13 +51,16 @@ describe('/bikes', () => {
     expect(await tdxCalls()).toBe(before);
   });
 
-  it.each(['empty', 'malformed', 'serverError'])('keeps the last counts when TDX is %s', async (kind) => {
-    const last = await stack.json(TAIPEI);
-    await stack.control.startOutage(kind);
-    stack.clock.advance(MINUTE);
-    expect(last).not.toEqual([]);
-    expect(await stack.json(TAIPEI)).toEqual(last);
-  });
+  it.each(['empty', 'malformed', 'serverError'])(
+    'keeps the last counts when TDX is %s',
+    async (kind) => {
+      const last = await stack.json(TAIPEI);
+      await stack.control.startOutage(kind);
+      stack.clock.advance(MINUTE);
+      expect(last).not.toEqual([]);
+      expect(await stack.json(TAIPEI)).toEqual(last);
+    },
+  );
 
   it('says so when TDX has never answered', async () => {
     const fresh = await ownStack();

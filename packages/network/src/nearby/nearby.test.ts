@@ -42,7 +42,11 @@ const bikeCities = async (point) =>
 test('equals a brute-force haversine at 1,000 points', { timeout: SLOW }, async () => {
   const everything = [
     ...busStops.map(({ id, lat, lon }) => ({ key: `stop ${id}`, lat, lon })),
-    ...(await allStations(bundle)).map(({ kind, id, lat, lon }) => ({ key: `${kind} ${id}`, lat, lon })),
+    ...(await allStations(bundle)).map(({ kind, id, lat, lon }) => ({
+      key: `${kind} ${id}`,
+      lat,
+      lon,
+    })),
   ];
   const radii = new Set();
   for (const point of seededPoints(1000)) {
