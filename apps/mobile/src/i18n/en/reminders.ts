@@ -6,6 +6,7 @@ export const reminders: typeof zhHant = {
   bell: 'Set a reminder for {{route}}',
   bellArmed: 'Change the reminder for {{route}}',
   alightTag: 'Get off',
+  allRoutes: 'All routes here',
 
   leadTitle: 'Alert me before it arrives',
   lastBus: 'This is today’s last bus',
@@ -13,7 +14,7 @@ export const reminders: typeof zhHant = {
   noEstimate: 'No arrival time yet. You’ll be told once a bus is near.',
   nearerThan: 'This bus is under {{minutes}} min away.',
   waitForFollowing: 'Wait for the following bus',
-  followingIn: 'In about {{minutes}} min',
+  followingAt: 'Due at {{time}}',
   refusals: {
     skipped: 'Buses are skipping this stop. Try one nearby.',
     ended: 'Today’s last bus has gone, so there is none to wait for.',
@@ -77,6 +78,7 @@ export const reminders: typeof zhHant = {
     only: 'Countdown only',
     replaces: 'Replaces the one for {{route}}',
     started: 'Countdown started',
+    arrived: 'The bus has already arrived.',
     failed: 'The reminder is set, but the countdown didn’t start.',
     stop: 'Stop countdown',
   },

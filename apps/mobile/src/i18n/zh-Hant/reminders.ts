@@ -4,6 +4,7 @@ export const reminders = {
   bell: '設定 {{route}} 的提醒',
   bellArmed: '變更 {{route}} 的提醒',
   alightTag: '下車',
+  allRoutes: '此站所有路線',
 
   leadTitle: '到站前多久通知',
   lastBus: '這是今天的末班車',
@@ -11,7 +12,7 @@ export const reminders = {
   noEstimate: '還沒有到站時間，車子一接近就會提醒你',
   nearerThan: '這班車 {{minutes}} 分鐘內就到了',
   waitForFollowing: '改等下一班',
-  followingIn: '約 {{minutes}} 分鐘後到站',
+  followingAt: '預計 {{time}} 到站',
   refusals: {
     skipped: '這一站目前交管不停靠，請改到鄰近的站牌',
     ended: '今天的末班車已過，無法設定提醒',
@@ -72,9 +73,10 @@ export const reminders = {
 
   countdown: {
     title: '鎖定畫面倒數',
-    only: '只要倒數，不用提醒',
+    only: '只開倒數',
     replaces: '會取代 {{route}} 的倒數',
     started: '已開始倒數',
+    arrived: '車子已經到站了',
     failed: '提醒設好了，但倒數沒有開始',
     stop: '結束倒數',
   },

@@ -1,0 +1,86 @@
+import {
+  noticeOf,
+  wordNotice,
+  type ArmedReminder,
+  type EndedReminder,
+} from '@lailo/contract/reminders';
+import { MINUTE, SECOND, type Instant } from '@lailo/transit';
+import { ALIGHTING_STOPS, type Fired, type Outcome } from '@lailo/transit/reminders';
+import type { LocalNotification } from '../../../ports/notifications.ts';
+import { linkTo } from '../wording.ts';
+import { amendReminder, type AgentContext } from './context.ts';
+import type { Reminder } from './state.ts';
+
+/** The head start that the relay's own event has on the backup alarm. */
+export const BACKUP_DELAY = 20 * SECOND;
+/** An alarm isn't moved for less. */
+const ALARM_TOLERANCE = 5 * SECOND;
+/** How long a firing without minutes of its own is worth telling. */
+const UNTIMED_MINUTES = 10;
+
+/** A firing as it stands at `now`, by when the bus may have been and gone. */
+function aged(fired: Fired & { at: string }, now: Instant): Outcome {
+  const minutesLate = Math.max(0, Math.round((now - Date.parse(fired.at)) / MINUTE));
+  const minutes = (fired.minutes ?? UNTIMED_MINUTES) - minutesLate;
+  if (minutes < -1) return { state: 'expired', reason: 'passed' };
+  return { ...fired, minutes: fired.minutes && Math.max(0, minutes) };
+}
+
+function lastEstimate({ dueAt, lastBus }: ArmedReminder, at: Instant): Fired {
+  const minutes = dueAt ? Math.max(0, Math.floor((Date.parse(dueAt) - at) / MINUTE)) : null;
+  return { state: 'fired', basis: 'lost', minutes, stops: ALIGHTING_STOPS, lastBus };
+}
+
+/** Shows a reminder's one notification: from the relay's event, or else from a backup alarm. */
+export class Announcer {
+  private readonly context: AgentContext;
+
+  constructor(context: AgentContext) {
+    this.context = context;
+  }
+
+  async hasRung({ id, alarmAt }: Reminder): Promise<boolean> {
+    return alarmAt !== undefined && !(await this.context.notifications.isScheduled(id));
+  }
+
+  /** What to announce in place of an alarm that the system is holding back to save power. */
+  overdueAlarm({ id, alarmAt, progress }: Reminder): EndedReminder | undefined {
+    if (!progress || alarmAt === undefined || this.context.clock.now() < alarmAt) return undefined;
+    return { id, at: new Date(alarmAt).toISOString(), ...lastEstimate(progress, alarmAt) };
+  }
+
+  async setAlarm(reminder: Reminder, progress: ArmedReminder): Promise<void> {
+    const { clock, notifications, store } = this.context;
+    // A suspended app couldn't withdraw the alarm when the push came.
+    if (reminder.delivery === 'apns') return;
+    if (!progress.fireAt) return this.clearAlarm(reminder);
+    const alarmAt = Math.max(Date.parse(progress.fireAt), clock.now()) + BACKUP_DELAY;
+    const notification = this.word(reminder, lastEstimate(progress, alarmAt));
+    if (!notification || Math.abs(alarmAt - (reminder.alarmAt ?? 0)) < ALARM_TOLERANCE) return;
+    await notifications.schedule(notification, alarmAt - clock.now());
+    amendReminder(store, reminder.id, { alarmAt });
+  }
+
+  /** Gives the outcome as the rider met it. */
+  async announce(reminder: Reminder, ending: EndedReminder): Promise<Outcome> {
+    if (reminder.delivery === 'apns') return ending;
+    await this.clearAlarm(reminder);
+    const outcome = ending.state === 'fired' ? aged(ending, this.context.clock.now()) : ending;
+    const notification = this.word(reminder, outcome);
+    if (notification) await this.context.notifications.show(notification);
+    return outcome;
+  }
+
+  private async clearAlarm({ id }: Reminder): Promise<void> {
+    // Forgotten first: an alarm that is remembered but not scheduled would count as rung.
+    amendReminder(this.context.store, id, { alarmAt: undefined });
+    await this.context.notifications.unschedule(id);
+  }
+
+  private word(reminder: Reminder, outcome: Outcome): LocalNotification | null {
+    const notice = noticeOf(reminder, outcome);
+    if (!notice) return null;
+    const wording = wordNotice(notice, this.context.words().language);
+    return { id: reminder.id, url: linkTo(reminder), ...wording };
+  }
+}

@@ -1,0 +1,99 @@
+import { displayArrival, formatClock, toTaipeiIso, type Eta, type Instant } from '@lailo/transit';
+import { boardingChoice, LEADS, type Lead } from '@lailo/transit/reminders';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Moon from 'lucide-react-native/icons/moon';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useState, type ReactElement } from 'react';
+import { useClock } from '../../../hooks/useClock.ts';
+import { useWords } from '../../../i18n/useWords.ts';
+import { Banner, Caption, Icon, SectionTitle, Stack, SwitchRow } from '../../../kit/index.ts';
+import { useArmedAt, useHabits } from '../store.ts';
+import { Confirmation } from './Confirmation.tsx';
+import { LeadPicker } from './LeadPicker.tsx';
+import { callIdOf, wishAt, type Place } from './place.ts';
+import { StopLink } from './StopLink.tsx';
+
+interface BoardingFormProps {
+  place: Place;
+  eta: Eta | undefined;
+  departure: Instant | undefined;
+}
+
+export function BoardingForm({ place, eta, departure }: BoardingFormProps): ReactElement {
+  const { t } = useWords();
+  const now = useClock((instant) => instant);
+  const armed = useArmedAt(callIdOf(place), 'board');
+  const habit = useHabits((habits) => habits.leadMin);
+  const [usualLead, setUsualLead] = useState<Lead | undefined>(armed?.leadMin ?? habit);
+  const [waits, setWaits] = useState<boolean>();
+
+  const choice =
+    place.destinations.length > 0
+      ? boardingChoice({ eta, departure, usualLead }, now)
+      : ({ refusal: 'alightOnly' } as const);
+  if (choice.refusal) {
+    return (
+      <>
+        <Banner glyph={BellOff} message={t(`reminders.refusals.${choice.refusal}`)} />
+        <StopLink stopId={place.call.stop.id} />
+      </>
+    );
+  }
+
+  const { next, following, preselected } = choice;
+  const bus = ((waits ?? preselected?.following) && following) || next;
+  const leadMin = [usualLead, preselected?.leadMin, bus.leads.at(-1)].find(
+    (lead) => lead && bus.leads.includes(lead),
+  );
+  const passedLead = LEADS.find((lead) => !next.leads.includes(lead));
+  const arrival = displayArrival(eta, now);
+  const tracked = arrival.kind === 'minutes' || arrival.kind === 'arriving';
+  // The ETA speaks of a tapped departure only if that is the one it names.
+  const isNext =
+    departure === undefined || (arrival.kind === 'scheduled' && arrival.at === departure);
+
+  return (
+    <>
+      <Stack space="sm">
+        <SectionTitle>{t('reminders.leadTitle')}</SectionTitle>
+        <LeadPicker leads={bus.leads} value={leadMin} onChange={setUsualLead} />
+        {!!passedLead && <Caption>{t('reminders.nearerThan', { minutes: passedLead })}</Caption>}
+        {!tracked && (
+          <Caption>
+            {next.dueAt === null
+              ? t('reminders.noEstimate')
+              : t('reminders.byTimetable', { time: formatClock(next.dueAt) })}
+          </Caption>
+        )}
+      </Stack>
+      {arrival.lastBus && isNext && (
+        <Banner tone="lastBus" glyph={Moon} message={t('reminders.lastBus')} />
+      )}
+      <Confirmation
+        place={place}
+        disabled={!leadMin}
+        wish={{
+          ...wishAt(place.route, place),
+          type: 'board',
+          leadMin,
+          following: bus === following || undefined,
+          departure: departure === undefined ? undefined : toTaipeiIso(departure),
+        }}
+      >
+        {following && (
+          <SwitchRow
+            leading={<Icon glyph={SkipForward} />}
+            title={t('reminders.waitForFollowing')}
+            caption={
+              following.dueAt
+                ? t('reminders.followingAt', { time: formatClock(following.dueAt) })
+                : undefined
+            }
+            value={bus === following}
+            onChange={setWaits}
+          />
+        )}
+      </Confirmation>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { REMINDER_TYPES } from '@lailo/transit/reminders';
+import { useState, type ReactElement } from 'react';
+import { useBundled } from '../../../hooks/useBundled.ts';
+import { useWords } from '../../../i18n/useWords.ts';
+import { Segmented, Sheet } from '../../../kit/index.ts';
+import { useRouteEtas } from '../../arrivals/useArrivals.ts';
+import { closeReminderSheet, type SheetRequest } from '../open-sheet.ts';
+import { useArmedAt } from '../store.ts';
+import { AlightingForm } from './AlightingForm.tsx';
+import { BoardingForm } from './BoardingForm.tsx';
+import { DestinationList } from './DestinationList.tsx';
+import { callIdOf, etaAt, readPlace, type Destination, type Place } from './place.ts';
+import { SheetHeading } from './SheetHeading.tsx';
+
+function Forms({ place, request }: { place: Place; request: SheetRequest }): ReactElement {
+  const { t } = useWords();
+  const { departure } = request;
+  const etas = useRouteEtas(request.routeId, request.direction);
+  const eta = etaAt(place, etas.data);
+  const loading = etas.status === 'loading';
+
+  const endsHere = !!useArmedAt(callIdOf(place), 'alight') || place.destinations.length === 0;
+  const [type, setType] = useState(request.type ?? (endsHere ? 'alight' : 'board'));
+  const [destination, setDestination] = useState<Destination | undefined>(
+    place.suggested ?? (endsHere ? place : undefined),
+  );
+
+  return (
+    <>
+      <SheetHeading place={place} eta={eta} departure={departure} loading={loading} />
+      <Segmented
+        options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.types.${value}`) }))}
+        value={type}
+        onChange={(chosen) => setType(chosen)}
+      />
+      {type === 'board' && <BoardingForm place={place} eta={eta} departure={departure} />}
+      {type === 'alight' && !destination && (
+        <DestinationList place={place} onPick={setDestination} />
+      )}
+      {type === 'alight' && destination && (
+        <AlightingForm
+          place={place}
+          destination={destination}
+          departure={departure}
+          onChangeDestination={() => setDestination(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReminderSheet({ request }: { request: SheetRequest }): ReactElement | null {
+  const { t } = useWords();
+  const place = useBundled(readPlace, [request]);
+  if (!place) return null;
+  return (
+    <Sheet title={t('reminders.title')} hideTitle onClose={closeReminderSheet}>
+      <Forms place={place} request={request} />
+    </Sheet>
+  );
+}

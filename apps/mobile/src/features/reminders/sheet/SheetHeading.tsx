@@ -1,0 +1,43 @@
+import {
+  displayArrival,
+  UNKNOWN_ARRIVAL,
+  type ArrivalDisplay,
+  type Eta,
+  type Instant,
+} from '@lailo/transit';
+import type { ReactElement } from 'react';
+import { useClock } from '../../../hooks/useClock.ts';
+import { useWords } from '../../../i18n/useWords.ts';
+import { Caption, EtaPill, Inline, RouteBadge, Stack, Text } from '../../../kit/index.ts';
+import { wordStaleness } from '../../arrivals/wording.ts';
+import type { Place } from './place.ts';
+
+interface SheetHeadingProps {
+  place: Place;
+  eta: Eta | undefined;
+  departure: Instant | undefined;
+  loading: boolean;
+}
+
+export function SheetHeading({ place, eta, departure, loading }: SheetHeadingProps): ReactElement {
+  const words = useWords();
+  const { t, say } = words;
+  const arrival = useClock((now): ArrivalDisplay =>
+    departure === undefined
+      ? displayArrival(eta, now)
+      : { ...UNKNOWN_ARRIVAL, kind: 'scheduled', at: departure, estimated: false },
+  );
+  const towards = t('common.towards', { place: say(place.pattern.headsign) });
+  return (
+    <Inline space="md">
+      <RouteBadge route={place.route} />
+      <Stack grow>
+        <Text role="heading" variant="heading">
+          {say(place.call.stop.name)}
+        </Text>
+        <Caption>{words.dotted(towards, wordStaleness(words, arrival))}</Caption>
+      </Stack>
+      <EtaPill arrival={arrival} loading={loading} />
+    </Inline>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useWords } from '../../../i18n/useWords.ts';
+import { confirmByTouch, toast } from '../../../kit/index.ts';
+import { RelayRefusal } from '../../../relay/client.ts';
+import type { Wish } from '../agent/state.ts';
+import { closeReminderSheet, useSheet } from '../open-sheet.ts';
+import { useHabits } from '../store.ts';
+import { useAgent } from '../useAgent.ts';
+import { useNotificationPermission } from '../useNotificationPermission.ts';
+
+const EXPLAINED = ['limit_reached', 'not_served', 'unknown_id'] as const;
+
+type Intent = 'reminder' | 'countdown';
+
+interface Submission {
+  submit(intent: Intent): void;
+  pending: Intent | undefined;
+  failed: { intent: Intent; message: string } | undefined;
+}
+
+export function useSubmission(wish: Wish): Submission {
+  const { t } = useWords();
+  const { reminders, countdown } = useAgent();
+  const { ask } = useNotificationPermission();
+
+  function explain(error: Error): string {
+    if (!(error instanceof RelayRefusal)) return t('reminders.failures.unreachable');
+    return t(`reminders.failures.${EXPLAINED.find((code) => code === error.code) ?? 'refused'}`);
+  }
+
+  /** Gives what to tell the rider, or null if they wouldn't allow notifications. */
+  async function carryOut(intent: Intent): Promise<string | null> {
+    const permission = await ask();
+    if (intent === 'countdown') {
+      await countdown.start(wish);
+      return t(countdown.running ? 'reminders.countdown.started' : 'reminders.countdown.arrived');
+    }
+    if (permission !== 'granted') return null;
+    await reminders.arm(wish);
+    if (wish.type === 'board') useHabits.setState({ leadMin: wish.leadMin });
+    if (!useHabits.getState().withCountdown) return t('reminders.armed');
+    return countdown.start(wish).then(
+      () => t('reminders.armed'),
+      () => t('reminders.countdown.failed'),
+    );
+  }
+
+  const { mutate, variables, isPending, error } = useMutation({
+    mutationFn: carryOut,
+    networkMode: 'always',
+    onSuccess(message) {
+      if (!message) return;
+      confirmByTouch();
+      toast(message);
+    },
+    onError(failure) {
+      // A rider who has already swiped the sheet away must not think that it is set.
+      if (!useSheet.getState().request) toast(explain(failure));
+    },
+  });
+
+  return {
+    submit: (intent) => mutate(intent, { onSuccess: (done) => done && closeReminderSheet() }),
+    pending: isPending ? variables : undefined,
+    failed: error ? { intent: variables, message: explain(error) } : undefined,
+  };
+}

@@ -1,0 +1,50 @@
+import { formatLink } from '@lailo/contract';
+import type { Instant } from '@lailo/transit';
+import type { Words } from '../../i18n/useWords.ts';
+import type { CountdownCard } from '../../ports/countdown.ts';
+import type { Wording } from '../../ports/notifications.ts';
+import { speakArrival } from '../arrivals/wording.ts';
+import type { CallId, Countdown, Wish } from './agent/state.ts';
+import { approachOfCountdown, displayApproach, type Approach } from './approach.ts';
+
+export function linkTo({ routeId, direction, stopId }: CallId): string {
+  return formatLink({ to: 'route', id: routeId, dir: direction, stop: stopId });
+}
+
+/** 307 at Taipei Main Station */
+export function wordSubject({ t, say }: Words, { type, route, stop }: Wish): string {
+  return t(`reminders.subject.${type}`, { route: say(route), stop: say(stop) });
+}
+
+/** 4 stops away · live data lost */
+export function wordApproach({ t, dotted }: Words, { stops, basis }: Approach): string {
+  return dotted(
+    !!stops && t('reminders.busAway', { count: stops }),
+    basis !== 'live' && t(`reminders.bases.${basis}`),
+  );
+}
+
+export function wordWatching(words: Words, armed: readonly Wish[]): Wording {
+  return {
+    title: words.t('reminders.watching'),
+    body: words.sentence(...armed.map((reminder) => wordSubject(words, reminder))),
+    url: formatLink({ to: 'favourites' }),
+  };
+}
+
+export function wordCard(words: Words, countdown: Countdown, now: Instant): CountdownCard {
+  const { id, type, route, stop, headsign, content } = countdown;
+  const approach = approachOfCountdown(countdown);
+  const arrival = speakArrival(words, displayApproach(approach, now));
+  return {
+    id,
+    type,
+    content,
+    route: words.say(route),
+    stop: words.say(stop),
+    headsign: words.say(headsign),
+    title: wordSubject(words, countdown),
+    body: words.dotted(arrival, wordApproach(words, approach)),
+    url: linkTo(countdown),
+  };
+}
