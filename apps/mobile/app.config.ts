@@ -1,4 +1,7 @@
+// Lets this file and its plugins import TypeScript.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { locales, LOCATION_PURPOSE } from './plugins/locales.ts';
 
 const APP_ID = 'tw.lailo.app';
 
@@ -11,6 +14,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales,
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -25,13 +29,14 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/with-reminders.ts',
     'expo-sqlite',
     'expo-localization',
     '@rnmapbox/maps',
     [
       'expo-location',
       {
-        locationWhenInUsePermission: '用來尋找附近的站牌。你的位置只留在手機上。',
+        locationWhenInUsePermission: LOCATION_PURPOSE.zh,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
