@@ -1,9 +1,9 @@
+import { putItem } from '../ledger/index.ts';
 import type { Instant } from '../time.ts';
 import {
   findFavourite,
   MAX_FAVOURITES,
   MAX_PINS,
-  TOMBSTONE_LIFE,
   type Favourite,
   type FavouriteList,
   type RouteMark,
@@ -12,14 +12,8 @@ import {
 
 export type FavouriteLimit = 'tooManyFavourites' | 'tooManyPins';
 
-const stamp = (now: Instant): string => new Date(now).toISOString();
-
-function hasFreePin({ favourites }: FavouriteList): boolean {
-  return favourites.filter((favourite) => favourite.pinnedToWidget).length < MAX_PINS;
-}
-
-function inOrder(favourites: Favourite[]): Favourite[] {
-  return favourites.sort((a, b) => a.order - b.order);
+function hasFreePin({ items }: FavouriteList): boolean {
+  return items.filter((favourite) => favourite.pinnedToWidget).length < MAX_PINS;
 }
 
 function amend(
@@ -28,10 +22,8 @@ function amend(
   changes: Partial<Favourite>,
   now: Instant,
 ): FavouriteList {
-  const favourites = list.favourites.map((favourite) =>
-    favourite.id === id ? { ...favourite, ...changes, updatedAt: stamp(now) } : favourite,
-  );
-  return { ...list, favourites };
+  const known = list.items.find((favourite) => favourite.id === id);
+  return known ? putItem(list, { ...known, ...changes }, now) : list;
 }
 
 /** Puts a deleted favourite back in its place, without its pin if that has since been taken. */
@@ -40,14 +32,11 @@ export function restoreFavourite(
   favourite: Omit<Favourite, 'updatedAt'>,
   now: Instant,
 ): FavouriteList | FavouriteLimit {
-  if (findFavourite(list.favourites, favourite)) return list;
-  if (list.favourites.length >= MAX_FAVOURITES) return 'tooManyFavourites';
+  if (findFavourite(list, favourite)) return list;
+  if (list.items.length >= MAX_FAVOURITES) return 'tooManyFavourites';
   const pinnedToWidget = favourite.pinnedToWidget && hasFreePin(list);
-  const restored = { ...favourite, pinnedToWidget, updatedAt: stamp(now) };
-  return {
-    favourites: inOrder([restored, ...list.favourites]),
-    tombstones: list.tombstones.filter(({ id }) => id !== favourite.id),
-  };
+  const { items, tombstones } = putItem(list, { ...favourite, pinnedToWidget }, now);
+  return { items: items.sort((a, b) => a.order - b.order), tombstones };
 }
 
 export function addFavourite(
@@ -55,9 +44,9 @@ export function addFavourite(
   starred: Starred & { id: string },
   now: Instant,
 ): FavouriteList | FavouriteLimit {
-  const order = (list.favourites.at(-1)?.order ?? -1) + 1;
-  const favourite = { ...starred, order, pinnedToWidget: false, createdAt: stamp(now) };
-  return restoreFavourite(list, favourite, now);
+  const order = (list.items.at(-1)?.order ?? -1) + 1;
+  const createdAt = new Date(now).toISOString();
+  return restoreFavourite(list, { ...starred, order, pinnedToWidget: false, createdAt }, now);
 }
 
 /** Pinning a stop also stars it. */
@@ -66,7 +55,7 @@ export function pinFavourite(
   stop: Starred & { id: string },
   now: Instant,
 ): FavouriteList | FavouriteLimit {
-  const known = findFavourite(list.favourites, stop);
+  const known = findFavourite(list, stop);
   if (known?.pinnedToWidget) return list;
   if (!hasFreePin(list)) return 'tooManyPins';
   const starred = addFavourite(list, stop, now);
@@ -91,29 +80,10 @@ export function moveFavourite(
   { id, to }: { id: string; to: number },
   now: Instant,
 ): FavouriteList {
-  const arranged = list.favourites.filter((favourite) => favourite.id !== id);
-  arranged.splice(
-    Math.max(to, 0),
-    0,
-    ...list.favourites.filter((favourite) => favourite.id === id),
+  const items = list.items.filter((favourite) => favourite.id !== id);
+  items.splice(Math.max(to, 0), 0, ...list.items.filter((favourite) => favourite.id === id));
+  return items.reduce(
+    (moved, item, order) => (item.order === order ? moved : amend(moved, item.id, { order }, now)),
+    { ...list, items },
   );
-  const favourites = arranged.map((favourite, order) =>
-    favourite.order === order ? favourite : { ...favourite, order, updatedAt: stamp(now) },
-  );
-  return { ...list, favourites };
-}
-
-export function removeFavourite(list: FavouriteList, id: string, now: Instant): FavouriteList {
-  const others = (item: { id: string }): boolean => item.id !== id;
-  return {
-    favourites: list.favourites.filter(others),
-    tombstones: [...list.tombstones.filter(others), { id, deletedAt: stamp(now) }],
-  };
-}
-
-export function dropOldTombstones(list: FavouriteList, now: Instant): FavouriteList {
-  const tombstones = list.tombstones.filter(
-    ({ deletedAt }) => now - Date.parse(deletedAt) < TOMBSTONE_LIFE,
-  );
-  return { ...list, tombstones };
 }

@@ -1,9 +1,8 @@
+import type { Ledger, LedgerItem } from '../ledger/index.ts';
 import type { Direction, Route, Stop, StopService } from '../network.ts';
-import { DAY } from '../time.ts';
 
 export const MAX_FAVOURITES = 50;
 export const MAX_PINS = 4;
-export const TOMBSTONE_LIFE = 30 * DAY;
 
 /** Enough of a stop to find it again in a bundle whose ids have changed. */
 export type StopMark = Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'heading'>;
@@ -24,24 +23,14 @@ export interface Starred {
   routes: RouteMark[];
 }
 
-export interface Favourite extends Starred {
-  id: string;
+export interface Favourite extends Starred, LedgerItem {
   order: number;
   pinnedToWidget: boolean;
   createdAt: string;
-  updatedAt: string;
 }
 
-export interface Tombstone {
-  id: string;
-  deletedAt: string;
-}
-
-export interface FavouriteList {
-  /** In the rider's order. */
-  favourites: Favourite[];
-  tombstones: Tombstone[];
-}
+/** Its items are in the rider's order. */
+export type FavouriteList = Ledger<Favourite>;
 
 export function markStop({ id, name, lat, lon, heading }: StopMark): StopMark {
   return { id, name, lat, lon, heading };
@@ -64,10 +53,10 @@ export function starredRoute(route: RouteMark, stop: StopMark): Starred {
 }
 
 export function findFavourite(
-  favourites: readonly Favourite[],
+  { items }: FavouriteList,
   { kind, refId, direction }: Starred,
 ): Favourite | undefined {
-  return favourites.find(
+  return items.find(
     (other) => other.kind === kind && other.refId === refId && other.direction === direction,
   );
 }

@@ -8,11 +8,12 @@ import {
   starredStop,
   type Favourite,
   type RouteMark,
+  type Starred,
   type StopMark,
 } from './model.ts';
 
 /** How far a stop that keeps its name or its id may have moved. */
-export const MOVED_METRES = 200;
+export const MOVED_METRES = 300;
 /** A stop with a new name and a new id is the same one only if it stands on the same spot. */
 const RENAMED_METRES = 20;
 /** An eighth of a turn weighs as much as this distance. */
@@ -32,17 +33,24 @@ export function isStillMarked(mark: StopMark, stop: Stop): boolean {
   return distanceMetres(mark, stop) <= MOVED_METRES && turnsBetween(mark, stop) <= 2;
 }
 
-/** A marked stop among those around it, and never the one across the road. */
-export function recogniseStop(mark: StopMark, around: readonly Stop[]): Stop | undefined {
-  const sameSide = around.filter((stop) => isStillMarked(mark, stop));
-  const named = sameSide.filter((stop) => sameName(mark.name, stop.name));
+/** A favourite's stop, from the services around where it stood. Never the one across the road. */
+export function recogniseStop(
+  { stop: mark, routes }: Starred,
+  around: readonly StopService[],
+): Stop | undefined {
+  const sameSide = around.filter(({ stop }) => isStillMarked(mark, stop));
+  const named = sameSide.filter(({ stop }) => sameName(mark.name, stop.name));
   const renamed = sameSide.filter(
-    (stop) => distanceMetres(mark, stop) <= RENAMED_METRES && turnsBetween(mark, stop) <= 1,
+    ({ stop }) => distanceMetres(mark, stop) <= RENAMED_METRES && turnsBetween(mark, stop) <= 1,
+  );
+  const alike = named.length > 0 ? named : renamed;
+  const taken = alike.filter(({ route, direction }) =>
+    routes.some((own) => own.direction === direction && sameName(own.name, route.name)),
   );
   return minBy(
-    named.length > 0 ? named : renamed,
-    (stop) => distanceMetres(mark, stop) + turnsBetween(mark, stop) * METRES_PER_TURN,
-  );
+    taken.length > 0 ? taken : alike,
+    ({ stop }) => distanceMetres(mark, stop) + turnsBetween(mark, stop) * METRES_PER_TURN,
+  )?.stop;
 }
 
 function recogniseRoute(mark: RouteMark, services: readonly StopService[]): RouteMark {

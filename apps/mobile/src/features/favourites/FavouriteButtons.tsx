@@ -21,7 +21,7 @@ import { useFavouriteActions } from './useFavouriteActions.ts';
 function StarButton({ starred, done }: { starred: Starred; done: string }): ReactElement {
   const { t } = useWords();
   const { edit, remove } = useFavouriteActions();
-  const favourite = useFavourites(({ favourites }) => findFavourite(favourites, starred));
+  const favourite = useFavourites((list) => findFavourite(list, starred));
   return (
     <IconButton
       glyph={Star}
@@ -64,7 +64,7 @@ export function PinStopButton({ stop }: { stop: Stop }): ReactElement {
   const { t } = useWords();
   const { edit } = useFavouriteActions();
   const starred = starredStop(stop);
-  const favourite = useFavourites(({ favourites }) => findFavourite(favourites, starred));
+  const favourite = useFavourites((list) => findFavourite(list, starred));
   const pinned = favourite?.pinnedToWidget;
   return (
     <IconButton

@@ -1,7 +1,8 @@
 import { directionSchema, nameSchema, positionSchema, timestampSchema } from '@lailo/contract';
 import { HEADINGS } from '@lailo/transit';
-import type { FavouriteList } from '@lailo/transit/favourites';
+import type { Favourite } from '@lailo/transit/favourites';
 import { z } from 'zod';
+import { ledgerSchema } from '../../storage/ledger-schema.ts';
 
 const named = { id: z.string(), name: nameSchema };
 
@@ -18,7 +19,4 @@ const favouriteSchema = z.object({
   routes: z.array(z.object({ ...named, direction: directionSchema })),
 });
 
-export const favouriteListSchema: z.ZodType<FavouriteList> = z.object({
-  favourites: z.array(favouriteSchema),
-  tombstones: z.array(z.object({ id: z.string(), deletedAt: timestampSchema })),
-});
+export const favouriteListSchema = ledgerSchema<Favourite>(favouriteSchema);

@@ -5,7 +5,7 @@ import { favouriteListSchema } from './schema.ts';
 
 export const useFavourites = stored('favourites', {
   schema: favouriteListSchema,
-  initial: { favourites: [], tombstones: [] },
+  initial: { items: [], tombstones: [] },
 });
 
 export type FavouriteEdit<Subject> = (

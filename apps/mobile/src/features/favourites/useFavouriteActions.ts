@@ -1,10 +1,10 @@
 import {
   MAX_FAVOURITES,
   MAX_PINS,
-  removeFavourite,
   restoreFavourite,
   type Favourite,
 } from '@lailo/transit/favourites';
+import { removeItem } from '@lailo/transit/ledger';
 import { useMemo } from 'react';
 import { useDevice } from '../../hooks/useDevice.ts';
 import { useWords, type Words } from '../../i18n/useWords.ts';
@@ -41,7 +41,7 @@ export function useFavouriteActions(): FavouriteActions {
     return {
       edit,
       remove(favourite) {
-        edit(removeFavourite, favourite.id);
+        edit(removeItem, favourite.id);
         toast(t('favourites.removed', { name: nameFavourite(words, favourite) }), {
           label: t('common.undo'),
           onPress: () => edit(restoreFavourite, favourite),
