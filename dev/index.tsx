@@ -3,13 +3,18 @@ import { App } from '@lailo/mobile/src/App.tsx';
 import { registerRootComponent } from 'expo';
 import { createBrowserDevice } from './browser/index.ts';
 import { NotificationBanners } from './browser/reminders/NotificationBanners.tsx';
-import { DevPage } from './panel/DevPage.tsx';
+import { Panel } from './panel/Panel.tsx';
+import { showsPanel } from './panel/phone-frame.ts';
 
-void createBrowserDevice().then((device) =>
+async function startApp(): Promise<void> {
+  const device = await createBrowserDevice();
   registerRootComponent(() => (
-    <DevPage device={device}>
+    <>
       <App device={device} />
       <NotificationBanners />
-    </DevPage>
-  )),
-);
+    </>
+  ));
+}
+
+if (showsPanel) registerRootComponent(Panel);
+else void startApp();

@@ -1,5 +1,6 @@
 import type { CoreServices, Device } from '@lailo/mobile/src/ports/index.ts';
 import { createRelayClient } from '@lailo/mobile/src/relay/client.ts';
+import { createTripService } from '@lailo/mobile/src/relay/trips.ts';
 import { downloadBundle } from './bundle.ts';
 import { followSharedClock } from './clock.ts';
 import { connection, fetchWhileOnline } from './connection.ts';
@@ -7,6 +8,8 @@ import { location } from './location.ts';
 import { createBrowserMap } from './map/index.ts';
 import { createBrowserReminderServices } from './reminders/index.ts';
 import { readControl } from './simulator.ts';
+import { createBrowserSurfaceServices } from './surfaces/index.ts';
+import { createBrowserSyncStore } from './sync/index.ts';
 
 /** Stands in for the phone. */
 export async function createBrowserDevice(): Promise<Device> {
@@ -17,5 +20,12 @@ export async function createBrowserDevice(): Promise<Device> {
   ]);
   const relay = createRelayClient({ url: relayUrl, fetch: fetchWhileOnline });
   const core: CoreServices = { bundle, clock, connection, location, relay };
-  return { ...core, map: createBrowserMap(core), ...createBrowserReminderServices(core) };
+  return {
+    ...core,
+    map: createBrowserMap(core),
+    sync: createBrowserSyncStore(),
+    trips: createTripService(relay),
+    ...createBrowserReminderServices(core),
+    ...createBrowserSurfaceServices(core),
+  };
 }

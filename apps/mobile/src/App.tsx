@@ -3,12 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OnboardingGate } from './features/onboarding/OnboardingGate.tsx';
 import { DeviceContext } from './hooks/useDevice.ts';
 import type { Device } from './ports/index.ts';
 import { RelayRefusal } from './relay/client.ts';
 import { CrashGuard } from './shell/CrashGuard.tsx';
 import { NavigationRoot } from './shell/NavigationRoot.tsx';
 import { Toasts } from './shell/Toasts.tsx';
+import { Upkeep } from './shell/Upkeep.tsx';
 import { useLifecycle } from './shell/useLifecycle.ts';
 import { useStorageStatus } from './storage/stored.ts';
 import { darkPalette, PaletteContext, useChosenPalette } from './theme/index.ts';
@@ -33,7 +35,12 @@ export function App({ device }: { device: Device }): ReactElement {
             <QueryClientProvider client={queries}>
               <StatusBar style={palette === darkPalette ? 'light' : 'dark'} />
               <CrashGuard onRestart={() => queries.clear()}>
-                {loaded && <NavigationRoot />}
+                {loaded && (
+                  <OnboardingGate>
+                    <NavigationRoot />
+                    <Upkeep />
+                  </OnboardingGate>
+                )}
               </CrashGuard>
               <Toasts />
             </QueryClientProvider>

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useContext, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, gap, themed } from '../theme/index.ts';
@@ -33,12 +33,14 @@ export function useListPadding(): ViewStyle {
 interface ScreenScrollProps {
   children: ReactNode;
   refresh?(): Promise<unknown>;
+  ref?: Ref<ScrollView>;
 }
 
 /** The body of a screen that is short enough to draw whole. */
-export function ScreenScroll({ children, refresh }: ScreenScrollProps): ReactElement {
+export function ScreenScroll({ children, refresh, ref }: ScreenScrollProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets

@@ -8,7 +8,8 @@ import { Inline, Text, toast, Touchable, type ToastMessage } from '../kit/index.
 import { useStorageStatus } from '../storage/stored.ts';
 import { column, corner, gap, themed } from '../theme/index.ts';
 
-const ABOVE_TABS = 72;
+/** Clears the tabs and the countdown bar over them. */
+const ABOVE_TABS = 128;
 
 function Toast(props: MessageComponentProps): ReactElement {
   const styles = useStyles();

@@ -32,7 +32,7 @@ export function RouteScreen({ route: { params }, navigation }: ScreenProps<'Rout
   if (!variant) return <GoneScreen title={say(route.name)} message={t('route.noStops')} />;
   return (
     <RouteDetail
-      key={route.id}
+      key={`${route.id} ${params.stopId}`}
       route={route}
       patterns={patterns}
       variant={variant}

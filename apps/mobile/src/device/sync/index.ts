@@ -1,0 +1,5 @@
+import type { SyncStore } from '../../ports/sync.ts';
+
+export function createSyncStore(): SyncStore {
+  return {};
+}

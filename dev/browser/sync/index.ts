@@ -1,0 +1,5 @@
+import type { SyncStore } from '@lailo/mobile/src/ports/sync.ts';
+
+export function createBrowserSyncStore(): SyncStore {
+  return {};
+}
