@@ -10,6 +10,7 @@ const SHIPS_UNCOMPILED = [
   '@rnmapbox',
   '@formatjs',
   'lucide-react-native',
+  'p-timeout',
   'standard-navigation',
 ];
 

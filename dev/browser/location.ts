@@ -4,6 +4,7 @@ import { answerPrompt, usePhone } from './phone.ts';
 export const location: LocationService = {
   permission: async () => usePhone.getState().locationPermission,
   requestPermission: async () => answerPrompt('locationPermission'),
+  openSettings: async () => void usePhone.setState({ locationPermission: 'granted' }),
 
   async watch(listener) {
     const { position } = usePhone.getState();

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 import type { LocationService } from '../ports/location.ts';
 import type { Permission } from '../ports/permission.ts';
 
@@ -12,6 +13,7 @@ function toPermission({ granted, canAskAgain }: Location.PermissionResponse): Pe
 export const location: LocationService = {
   permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+  openSettings: () => Linking.openSettings(),
 
   async watch(listener) {
     const report = ({ coords }: Location.LocationObject): void =>

@@ -43,6 +43,10 @@ export function askForLocation(location: LocationService): Promise<Permission> {
   return location.requestPermission().then(notePermission);
 }
 
+export function openLocationSettings(location: LocationService): Promise<Permission> {
+  return location.openSettings().then(location.permission).then(notePermission);
+}
+
 /** Follows the rider while the screen can be seen. It never asks for permission by itself. */
 export function usePosition(): Whereabouts {
   const { bundle, location } = useDevice();
