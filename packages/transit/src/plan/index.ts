@@ -1,0 +1,2 @@
+export * from './itinerary.ts';
+export * from './walking.ts';
