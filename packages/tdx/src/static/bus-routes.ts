@@ -1,6 +1,7 @@
 import type { Route, Service } from '@lailo/transit';
 import { z } from 'zod';
-import { clock, direction, listOf, maybe, name, text, toName } from './fields.ts';
+import { withoutLegalForm } from './english.ts';
+import { clock, direction, english, listOf, maybe, name, text, toName } from './fields.ts';
 import { DAYS_OFF, WORKING_DAYS, endAfter } from './service.ts';
 
 const ROADS: Record<number, Route['road']> = { 12: 'highway', 13: 'freeway' };
@@ -15,7 +16,7 @@ export const busOperator = z
   })
   .transform((row) => ({
     id: row.OperatorID,
-    name: row.OperatorName,
+    name: { zh: withoutLegalForm(row.OperatorName.zh), en: withoutLegalForm(row.OperatorName.en) },
     phone: row.OperatorPhone,
     url: row.OperatorUrl,
   }));
@@ -30,7 +31,7 @@ const subRoute = z
     Direction: direction,
     OperatorIDs: listOf(text),
     Headsign: maybe(text),
-    HeadsignEn: maybe(text),
+    HeadsignEn: english,
     FirstBusTime: maybe(clock),
     LastBusTime: maybe(clock),
     HolidayFirstBusTime: maybe(clock),
@@ -55,9 +56,9 @@ export const busRoute = z
     Operators: listOf(busOperator),
     SubRoutes: listOf(subRoute),
     DepartureStopNameZh: maybe(text),
-    DepartureStopNameEn: maybe(text),
+    DepartureStopNameEn: english,
     DestinationStopNameZh: maybe(text),
-    DestinationStopNameEn: maybe(text),
+    DestinationStopNameEn: english,
   })
   .transform((row) => ({
     id: row.RouteUID,

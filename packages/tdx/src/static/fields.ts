@@ -1,5 +1,6 @@
 import { parseClock, type CityCode, type Direction, type LatLon, type Name } from '@lailo/transit';
 import { z } from 'zod';
+import { tidyEnglish } from './english.ts';
 
 /** Null where the field is absent or makes no sense. */
 export function maybe<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
@@ -18,12 +19,14 @@ export const text = z
   .overwrite((value) => value.replace(/\s+/g, ' ').trim())
   .min(1);
 
+export const english = maybe(text.transform(tidyEnglish));
+
 export function toName(zh: string | null, en: string | null): Name | null {
   return zh === null ? null : { zh, en: en ?? zh };
 }
 
 export const name = z
-  .object({ Zh_tw: text, En: maybe(text) })
+  .object({ Zh_tw: text, En: english })
   .transform(({ Zh_tw, En }): Name => ({ zh: Zh_tw, en: En ?? Zh_tw }));
 
 /** Within Taiwan and its islands, which rules out the (0, 0) of unsurveyed stops. */

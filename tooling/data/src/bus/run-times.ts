@@ -21,9 +21,9 @@ export function urbanAreas(poles: readonly Pick<Pole, 'name' | 'lat' | 'lon'>[])
 /** A bus gains speed the longer it goes without a stop: streets, then main roads, then freeway. */
 const STREET_METRES = 800;
 const ROAD_METRES = 3500;
-const FREEWAY_KMH = 75;
+const FREEWAY_KMH = 68;
 const URBAN = { dwellSeconds: 15, streetKmh: 20, roadKmh: 30 };
-const RURAL = { dwellSeconds: 8, streetKmh: 32, roadKmh: 38 };
+const RURAL = { dwellSeconds: 5, streetKmh: 38, roadKmh: 42 };
 
 function estimateSeconds(metres: number, urban: boolean): number {
   const { dwellSeconds, streetKmh, roadKmh } = urban ? URBAN : RURAL;

@@ -55,7 +55,7 @@ export function routeTerms(route: RouteDraft, cityOf: (pole: Pole) => CityCode):
   const keyedInEnglish = ROUTE_WORDS.reduce((text, { zh, en }) => text.replace(zh, en), name.zh);
   return {
     names: [...names, keyedInEnglish],
-    codes: name.zh.match(/\d+/) ?? [],
+    codes: shortName(name).zh.match(/(?<=^\D+)\d+$/) ?? [],
     keywords: route.mode === 'coach' ? coachKeywords(route, cityOf) : [],
   };
 }

@@ -59,7 +59,10 @@ test('a stated bearing wins, and a pole that serves both ways has no heading', a
         through('TPE2', shared),
         through('TPE3', shared, -1),
       ],
-      Stop: [{ StopUID: 'TPE10', Bearing: 'NE' }],
+      Stop: [
+        { StopUID: 'TPE10', Bearing: 'NE' },
+        { StopUID: 'TPE20', Bearing: 'E' },
+      ],
     }),
   );
   expect((await findStop(bundle, 'TPE10')).heading).toBe('NE');

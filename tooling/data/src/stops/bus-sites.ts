@@ -1,33 +1,41 @@
 import { HEADINGS, foldText, groupBy, headingOf, minBy, type Name } from '@lailo/transit';
-import type { RouteDraft, SiteDraft, StopDraft } from '../drafts.ts';
+import type { Pole, RouteDraft, SiteDraft, StopDraft } from '../drafts.ts';
 import { hasEnglish } from '../names.ts';
 import { clusterByName } from './clusters.ts';
+import { degreesApart } from './flow.ts';
 import { sidesOf, type ServedPole, type Side } from './sides.ts';
 
 const SAME_SITE_METRES = 300;
 
-function servedPoles(routes: readonly RouteDraft[]): Iterable<ServedPole> {
+/** Taichung states a heading even for the poles that serve both ways. */
+function bearingAt({ heading }: Pole, travelled: number): number {
+  const stated = heading ? HEADINGS.indexOf(heading) * 45 : travelled;
+  return degreesApart(stated, travelled) <= 90 ? stated : travelled;
+}
+
+function servedPoles(routes: readonly RouteDraft[]): ServedPole[] {
   const poles = new Map<string, ServedPole>();
   for (const { calls, course } of routes.flatMap((route) => route.patterns)) {
     calls.forEach(({ pole }, index) => {
       const served = poles.get(pole.id) ?? { ...pole, bearings: [], termini: 0 };
       poles.set(pole.id, served);
-      const stated = pole.heading && HEADINGS.indexOf(pole.heading) * 45;
-      served.bearings.push(stated ?? course.bearings[index]!);
+      served.bearings.push(bearingAt(pole, course.bearings[index]!));
       if (index === 0 || index === calls.length - 1) served.termini++;
     });
   }
-  return poles.values();
+  return [...poles.values()];
 }
 
 function commonest<Value>(values: readonly Value[]): Value | undefined {
   return minBy(groupBy(values, (value) => value).values(), (alike) => -alike.length)?.[0];
 }
 
-function nameOf(poles: readonly ServedPole[]): Name {
+/** A site with no English name borrows that of a namesake elsewhere. */
+function nameOf(poles: readonly ServedPole[], glossary: ReadonlyMap<string, string>): Name {
   const names = poles.map((pole) => pole.name);
   const zh = commonest(names.map((name) => name.zh))!;
-  return { zh, en: commonest(names.filter(hasEnglish).map((name) => name.en)) ?? zh };
+  const en = commonest(names.filter(hasEnglish).map((name) => name.en));
+  return { zh, en: en ?? glossary.get(zh) ?? zh };
 }
 
 function toStop({ lat, lon, poles, bearing }: Side): StopDraft {
@@ -48,9 +56,12 @@ function toStop({ lat, lon, poles, bearing }: Side): StopDraft {
 /** Groups the poles of every city and coach into the stops and sites that riders know. */
 export function groupBusSites(routes: readonly RouteDraft[]): SiteDraft[] {
   const foldedName = (pole: ServedPole): string => foldText(pole.name.zh);
-  return clusterByName(servedPoles(routes), foldedName, SAME_SITE_METRES).map((poles) => ({
+  const served = servedPoles(routes);
+  const translated = served.map((pole) => pole.name).filter(hasEnglish);
+  const glossary = new Map(translated.map(({ zh, en }) => [zh, en]));
+  return clusterByName(served, foldedName, SAME_SITE_METRES).map((poles) => ({
     kind: 'bus',
-    name: nameOf(poles),
+    name: nameOf(poles, glossary),
     stops: sidesOf(poles).map(toStop),
   }));
 }

@@ -1,0 +1,17 @@
+/** MRT and HSR have no vowel; NTU, NCKU and their like are universities. */
+const INITIALS = /^(?!(LTD|RD|ST)$)([^AEIOUY]+|N[^AEIOU]+U\w*)$/;
+/** A name this short in capitals is likely to be initials, as NTUST is. */
+const LONGEST_INITIALS = 5;
+
+/** Null for the stray letter or digit that some records hold in place of a name. */
+export function tidyEnglish(name: string): string | null {
+  if (name.length === 1) return null;
+  if (name.length <= LONGEST_INITIALS || /[a-z\p{Script=Han}]/u.test(name)) return name;
+  return name.replace(/\b[A-Z]{2,}\b/g, (word) =>
+    INITIALS.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
+  );
+}
+
+export function withoutLegalForm(company: string): string {
+  return company.replace(/\s*(Co\.?,?\s*Ltd\.?|(股份)?有限公司)$/i, '');
+}
