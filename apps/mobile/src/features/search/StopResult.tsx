@@ -10,6 +10,7 @@ import { usePlaceNames } from '../../hooks/usePlaceNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Icon, Row } from '../../kit/index.ts';
 import { corner, gap, themed } from '../../theme/index.ts';
+import { SavePlaceButton } from '../places/SavePlaceButton.tsx';
 
 const GLYPHS = { bus: BusFront, metro: TrainFrontTunnel, tra: TramFront, thsr: TrainFront };
 
@@ -24,7 +25,8 @@ export function StopResult({ place, onOpen }: StopResultProps): ReactElement {
   const { t, say, dotted, sentence } = useWords();
   const { navigate } = useNavigation();
   const district = usePlaceNames().district(place);
-  const { kind, id } = place;
+  const { kind, id, lat, lon } = place;
+  const name = say(place.name);
   const mode = kind !== 'bus' && t(`common.modes.${kind}`);
 
   function open(): void {
@@ -41,10 +43,11 @@ export function StopResult({ place, onOpen }: StopResultProps): ReactElement {
           <Icon glyph={GLYPHS[kind]} colour="brand" />
         </View>
       }
-      title={say(place.name)}
+      title={name}
       caption={dotted(mode, district)}
-      aria-label={sentence(say(place.name), mode, district)}
+      aria-label={sentence(name, mode, district)}
       onPress={open}
+      action={<SavePlaceButton name={name} address={dotted(name, district)} lat={lat} lon={lon} />}
     />
   );
 }
