@@ -1,5 +1,6 @@
 import { MINUTE, SECOND, type Instant } from '@lailo/transit';
 import type { Subscription } from 'rxjs';
+import { FRESH_FOR } from '../../arrivals/region-feed.ts';
 import { ageOf } from '../../timing/age.ts';
 import { repeat, type Repetition } from '../../timing/repeat.ts';
 import { waitAtMost } from '../../timing/wait.ts';
@@ -7,8 +8,6 @@ import type { Store } from '../storage/store.ts';
 import type { Collaborators, Engine } from './engine.ts';
 
 const TICK = SECOND / 5;
-/** After a gap this long the buses have moved, so the feed is read before the clock. */
-const GAP = 10 * SECOND;
 const PATIENCE_WITH_FEED = 2 * SECOND;
 const PATIENCE_WITH_DATABASE = SECOND;
 
@@ -16,6 +15,8 @@ const PATIENCE_WITH_DATABASE = SECOND;
 export class Shift {
   private readonly updates: Subscription;
   private readonly ticking: Repetition;
+  private readonly seenAt = new Map<string, Instant>();
+  private patience = 0;
   private tickedAt: Instant | undefined;
   private sweptAt: Instant | undefined;
   private closed = false;
@@ -26,7 +27,9 @@ export class Shift {
     private readonly collaborators: Collaborators,
   ) {
     const { arrivals, clock } = collaborators;
-    this.updates = arrivals.updates$.subscribe((live) => engine.see(live, clock.now()));
+    this.updates = arrivals.updates$.subscribe((live) => {
+this.seenAt.set(live.routeId, live.fetchedAt);
+engine.see(live, clock.now());});
     this.ticking = repeat(TICK, () => this.tick());
   }
 
@@ -43,10 +46,8 @@ export class Shift {
   }
 
   private async tick(): Promise<void> {
-    const { clock } = this.collaborators;
-    if (ageOf(this.tickedAt, clock.now()) > GAP) await waitAtMost(PATIENCE_WITH_FEED, this.look());
-    const now = (this.tickedAt = clock.now());
-    this.engine.tick(now);
+    const now = this.collaborators.clock.now();
+    if (!this.waitsForFeed(now)) this.engine.tick(now);
     void this.dispatch();
     if (ageOf(this.sweptAt, now) > MINUTE) {
       this.sweptAt = now;
@@ -54,14 +55,14 @@ export class Shift {
     }
   }
 
-  private look(): Promise<unknown> {
-    const { arrivals, clock } = this.collaborators;
-    return Promise.allSettled(
-      this.engine.watches.routeIds().map(async (routeId) => {
-        const live = await arrivals.live(routeId);
-        if (live) this.engine.see(live, clock.now());
-      }),
-    );
+  /** After a takeover or a jump of the clock the buses have moved, so the feed speaks first. */
+  private waitsForFeed(now: Instant): boolean {
+    if (ageOf(this.tickedAt, now) > FRESH_FOR) this.patience = PATIENCE_WITH_FEED;
+    this.tickedAt = now;
+    const isUnseen = (routeId: string): boolean => ageOf(this.seenAt.get(routeId), now) > FRESH_FOR;
+    const waits = this.patience > 0 && this.engine.watches.routeIds().some(isUnseen);
+    this.patience = waits ? this.patience - TICK : 0;
+    return waits;
   }
 
   /**
