@@ -28,8 +28,9 @@ export class Shift {
   ) {
     const { arrivals, clock } = collaborators;
     this.updates = arrivals.updates$.subscribe((live) => {
-this.seenAt.set(live.routeId, live.fetchedAt);
-engine.see(live, clock.now());});
+      this.seenAt.set(live.routeId, live.fetchedAt);
+      engine.see(live, clock.now());
+    });
     this.ticking = repeat(TICK, () => this.tick());
   }
 
