@@ -1,7 +1,7 @@
 import { expect, test } from '../support/journey.ts';
 
 const group = (page, name) => page.getByRole('group', { name, exact: true });
-const rowsOf = (page, name) => group(page, name).getByRole('button');
+const rowsOf = (page, name) => group(page, name).getByRole('button').filter({ hasText: /\S/ });
 const field = (page) => page.getByRole('searchbox');
 
 async function key(page, ...labels) {
@@ -71,6 +71,14 @@ test('a place finds stations and stops, and the one opened is remembered', async
   await expect(group(page, '最近搜尋')).toBeHidden();
   await app.button('復原').click();
   await expect(rowsOf(page, '最近搜尋')).toHaveCount(2);
+});
+
+test('a result can be saved as a place', async ({ app, page }) => {
+  await app.open('search');
+  await field(page).fill('BL11');
+  await app.button('將西門存為常用地點').click();
+  await app.button('儲存').click();
+  await expect(app.button('編輯西門')).toBeVisible();
 });
 
 test('a recent search that the network no longer has is left out', async ({ app, page }) => {
