@@ -1,6 +1,6 @@
 import { HOUR, SECOND } from '@lailo/transit';
 import { z } from 'zod';
-import { TdxError, faultOfStatus } from './errors.ts';
+import { TdxError } from './errors.ts';
 import { TDX_TOKEN_URL } from './request.ts';
 import { jsonOf, type Wire } from './wire.ts';
 
@@ -67,7 +67,7 @@ export class TokenSource {
       );
     }
     if (status !== 200) {
-      throw new TdxError(faultOfStatus(status), `TDX answered ${status} when asked for a token.`);
+      throw new TdxError('unavailable', `TDX answered ${status} when asked for a token.`);
     }
     const grant = grantSchema.safeParse(await jsonOf(answer));
     if (!grant.success) throw new TdxError('malformed', 'TDX answered without a token.');

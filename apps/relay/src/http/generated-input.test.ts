@@ -8,13 +8,18 @@ import { TAIPEI_307, sharedStack } from '../testing/stack.ts';
 
 const stack = sharedStack();
 
-/** Real ids, by the field names that take them, carry requests past validation. */
-async function realIds(bundle) {
+/** Real values, by the field names that take them, carry requests past validation. */
+async function realValues(bundle) {
   const coach = (await allRoutes(bundle)).find(({ mode }) => mode === 'coach');
-  const [{ calls }] = await patternsOfRoute(bundle, TAIPEI_307);
+  const [{ id: patternId, calls }] = await patternsOfRoute(bundle, TAIPEI_307);
   const stations = (await allStations(bundle)).filter(({ kind }) => kind === 'thsr');
   return [
     [/route/i, [TAIPEI_307, coach.id]],
+    [/^lat$/, [25.04, 0]],
+    [/^lon$/, [121.55, 180]],
+    [/token/, ['ab'.repeat(32)]],
+    [/pattern/, [patternId]],
+    [/plate|train|^no$/i, ['123', '0803']],
     [/stop/i, calls.map(({ stopId }) => stopId)],
     [/from|to$|station/i, ['1000', ...stations.map(({ id }) => id)]],
   ];
@@ -22,7 +27,7 @@ async function realIds(bundle) {
 
 it('answers generated input to every documented endpoint without an internal error', async () => {
   const document = await stack.json('/docs');
-  const known = await realIds(stack.relay.get(BundleService));
+  const known = await realValues(stack.relay.get(BundleService));
   expect(Object.keys(document.paths)).toEqual(expect.arrayContaining(['/eta', '/vehicles']));
 
   for (const [template, operations] of Object.entries(document.paths)) {

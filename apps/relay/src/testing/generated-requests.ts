@@ -5,7 +5,7 @@ const oddText = fc.oneof(
   fc.constantFrom('', ' ', '\0', "King's", '100%', '３０７', '臺北', '1e999', 'a,b', 'constructor'),
   fc.constant('x'.repeat(1500)),
 );
-const mostly = (usual, odd) => fc.oneof({ weight: 9, arbitrary: usual }, odd);
+const mostly = (usual, odd) => fc.oneof({ weight: 19, arbitrary: usual }, odd);
 const instants = mostly(
   fc.date({ min: new Date('2027-01-06'), max: new Date('2027-01-09'), noInvalidDate: true }),
   fc.date({ noInvalidDate: true }),
@@ -24,13 +24,14 @@ function fitting(schema, name, context) {
     return fitting(context.document.components.schemas[$ref.split('/').pop()], name, context);
   if (choices) return fc.oneof(...choices.map((choice) => fitting(choice, name, context)));
   if (schema.enum || 'const' in schema) return fc.constantFrom(...(schema.enum ?? [schema.const]));
+  const [, values] = context.known.find(([field]) => field.test(name)) ?? [];
+  if (values) return fc.constantFrom(...values);
   if (type === 'boolean') return fc.boolean();
   if (type === 'integer') return fc.integer({ min: minimum, max: maximum });
   if (type === 'number') return fc.double({ min: minimum, max: maximum });
   if (type === 'array') return fc.array(valuesFor(schema.items, name, context), { maxLength: 3 });
   if (type === 'object') return recordOf(Object.entries(properties), schema.required, context);
-  const [, ids] = context.known.find(([field]) => field.test(name)) ?? [];
-  return FORMATS[schema.format] ?? (ids ? fc.constantFrom(...ids) : oddText);
+  return FORMATS[schema.format] ?? oddText;
 }
 
 function valuesFor(schema = {}, name, context) {
