@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { MINUTE, SECOND } from '@lailo/transit';
+import { MINUTE, SECOND, type Clock } from '@lailo/transit';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyReply } from 'fastify';
 import helmet from 'helmet';
@@ -27,6 +27,16 @@ export function createServer({ TRUST_PROXY }: Settings): FastifyAdapter {
   });
 }
 
+/** Formats once a second, as Node does for its own clock. */
+function httpDateOf(clock: Clock): () => string {
+  let last = { second: NaN, text: '' };
+  return () => {
+    const second = Math.floor(clock.now() / SECOND);
+    if (second !== last.second) last = { second, text: new Date(second * SECOND).toUTCString() };
+    return last.text;
+  };
+}
+
 /** What every request passes through, whatever its endpoint. */
 export async function addHooks(
   relay: NestFastifyApplication,
@@ -34,10 +44,11 @@ export async function addHooks(
 ): Promise<void> {
   const server = relay.getHttpAdapter().getInstance();
   const { requests } = relay.get(Metrics);
+  const date = httpDateOf(clock);
 
   server.addHook('onRequest', (request, reply, done) => {
     // The app sets its clock by this.
-    reply.raw.setHeader('date', new Date(clock.now()).toUTCString());
+    reply.raw.setHeader('date', date());
     for (const setHeader of SECURITY_HEADERS) setHeader(request.raw, reply.raw, () => undefined);
     done();
   });
