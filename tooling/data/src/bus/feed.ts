@@ -6,6 +6,7 @@ import {
   type StopSequence,
 } from '@lailo/tdx/static';
 import { groupBy, uniqueBy, type Heading, type Operator, type Region } from '@lailo/transit';
+import { patternIds } from '../pattern-ids.ts';
 import type { Snapshot } from '../snapshot/snapshot.ts';
 import { urbanAreas, type IsUrban } from './run-times.ts';
 
@@ -20,6 +21,7 @@ export interface BusFeed {
   operators: Map<string, Operator>;
   headings: Map<string, Heading | null>;
   isUrban: IsUrban;
+  nextPatternId: ReturnType<typeof patternIds>;
 }
 
 /** Regions number their operators and signs independently. */
@@ -53,6 +55,7 @@ export function readBusFeed(snapshot: Snapshot, region: Region): BusFeed {
     schedules: byRoute(snapshot.rows(BUS_DATASETS.schedules(region))),
     operators: new Map(operators.map((operator) => [operator.id, operator])),
     headings: new Map(headings.map(({ id, heading }) => [id, heading])),
+    nextPatternId: patternIds(),
     isUrban: urbanAreas(sequences.flatMap((sequence) => sequence.stops)),
   };
 }

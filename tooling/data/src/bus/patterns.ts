@@ -2,7 +2,6 @@ import type { BusRoute, BusShape, StopSequence } from '@lailo/tdx/static';
 import type { Region } from '@lailo/transit';
 import type { CallDraft, PatternDraft } from '../drafts.ts';
 import { simplifyLine, traceCourse } from '../geometry/course.ts';
-import { patternIds } from '../pattern-ids.ts';
 import { nationalId, type BusFeed } from './feed.ts';
 
 /** These flag ordinary stops in mid-route as alight-only. */
@@ -36,7 +35,6 @@ export function draftPatterns(
   route: BusRoute,
   feed: BusFeed,
 ): Omit<PatternDraft, 'headsign' | 'runSeconds'>[] {
-  const nextId = patternIds();
   const sequences = feed.sequences.get(route.id)?.filter(({ stops }) => stops.length > 1) ?? [];
   const shapes = (feed.shapes.get(route.id) ?? []).map((shape) => ({
     ...shape,
@@ -57,7 +55,7 @@ export function draftPatterns(
       .toSorted((a, b) => likelihood(b, sequence) - likelihood(a, sequence))
       .map((shape) => shape.line);
     return {
-      id: nextId(subRouteId, direction),
+      id: feed.nextPatternId(subRouteId, direction),
       subRouteId,
       direction,
       name,

@@ -1,19 +1,33 @@
 import type { LocalDate } from '@lailo/transit';
 import { parse } from 'csv-parse/sync';
-import { z } from 'zod';
 
+const COLUMNS = ['西元日期', '是否放假', '備註'] as const;
 const DAY_OFF = '2';
 
-const calendar = z
-  .array(
-    z.object({ 西元日期: z.string().regex(/^\d{8}$/), 是否放假: z.string(), 備註: z.string() }),
-  )
-  .min(1);
+type Day = Record<(typeof COLUMNS)[number], string>;
+
+function checkedHeader(header: string[]): string[] {
+  const missing = COLUMNS.find((column) => !header.includes(column));
+  if (missing) throw new Error(`its first line has no column ${missing}`);
+  return header;
+}
+
+function dateOf({ 西元日期: digits }: Day): LocalDate {
+  const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(digits);
+  if (!parts) throw new Error(`"${digits}" is not a date such as 20270101`);
+  return parts.slice(1).join('-');
+}
 
 /** Named holidays and their make-up days in the government's office calendar. */
 export function parseHolidays(csv: string): LocalDate[] {
-  return calendar
-    .parse(parse(csv, { columns: true, trim: true, skip_empty_lines: true }))
-    .filter((day) => day.是否放假 === DAY_OFF && day.備註 !== '')
-    .map((day) => day.西元日期.replace(/(\d{4})(\d\d)(\d\d)/, '$1-$2-$3'));
+  const days = parse<Day>(csv, {
+    columns: checkedHeader,
+    delimiter: [',', ';', '\t'],
+    trim: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+  });
+  const holidays = days.filter((day) => day.是否放假 === DAY_OFF && day.備註 !== '');
+  if (holidays.length === 0) throw new Error('it names no holiday');
+  return holidays.map(dateOf);
 }
