@@ -28,12 +28,17 @@ export const UNKNOWN_ARRIVAL: ArrivalDisplay = {
 export function displayArrival(eta: Eta | undefined, now: Instant): ArrivalDisplay {
   if (!eta) return UNKNOWN_ARRIVAL;
   const age = now - Date.parse(eta.updatedAt);
-  const reading = read(eta, now);
   return {
-    ...reading,
-    lastBus: eta.status === 'lastBus' || (reading.kind === 'scheduled' && !!eta.scheduled?.last),
+    ...read(eta, now),
+    lastBus: isLastBus(eta),
     staleSeconds: age > STALE_AFTER ? Math.floor(age / SECOND) : null,
   };
+}
+
+/** Whether the coming bus is the day's last, by the feed or by the timetable. */
+export function isLastBus(eta: Eta | undefined): boolean {
+  if (eta?.status === 'lastBus') return true;
+  return !!eta?.scheduled?.last && (eta.status === 'normal' || eta.status === 'notDeparted');
 }
 
 /** The time left until `due`, as riders read it. */

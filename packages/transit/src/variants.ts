@@ -1,5 +1,7 @@
 import { groupBy, minBy } from './collections.ts';
 import type { Direction, Pattern, Stop } from './network.ts';
+import type { Schedule } from './schedule.ts';
+import { runsOn, type CalendarDay } from './service-days.ts';
 
 /** Patterns that a rider can't tell apart, such as two operators' copies of a joint route. */
 export interface Variant {
@@ -17,6 +19,14 @@ export function variantsOf(patterns: readonly Pattern[], direction: Direction): 
     pattern: alike[0],
     patternIds: alike.map((pattern) => pattern.id),
   }));
+}
+
+/** Whether a variant's timetable has nothing on a day. One without a timetable may still run. */
+export function restsOn(variant: Variant, { trips, bands }: Schedule, day: CalendarDay): boolean {
+  const own = [...trips, ...bands].filter(({ patternId }) =>
+    variant.patternIds.includes(patternId),
+  );
+  return own.length > 0 && !own.some(({ service }) => runsOn(service, day));
 }
 
 const MOST_TELLING_STOPS = 2;

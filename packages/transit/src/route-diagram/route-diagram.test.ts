@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { tellingStops, variantsOf } from '../index.ts';
-import { etaWith, patternThrough, stopNamed, vehicleWith } from '../testing/network.ts';
+import { calendarDay, restsOn, tellingStops, variantsOf } from '../index.ts';
+import {
+  etaWith,
+  patternThrough,
+  serviceWith,
+  stopNamed,
+  tripWith,
+  vehicleWith,
+} from '../testing/network.ts';
 import { etasAlong, openingCall, openingVariant, vehiclesAlong } from './index.ts';
 
 const patterns = [
@@ -19,6 +26,16 @@ describe('variants', () => {
       ['main', 'partner'],
       ['detour'],
     ]);
+  });
+
+  test('rest on a day only when their own timetable says so', () => {
+    const sundays = tripWith({ patternId: 'detour', service: serviceWith({ weekdays: 1 }) });
+    const resting = (date) =>
+      variants.map((variant) =>
+        restsOn(variant, { trips: [sundays], bands: [] }, calendarDay(date, new Set())),
+      );
+    expect(resting('2027-01-07')).toEqual([false, true]);
+    expect(resting('2027-01-10')).toEqual([false, false]);
   });
 
   test('are told apart by the stops that only they serve', () => {

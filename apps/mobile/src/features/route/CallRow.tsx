@@ -65,7 +65,7 @@ export const CallRow = memo(function CallRow(
         </Text>
         {!!caption && <Caption>{caption}</Caption>}
       </Stack>
-      {arrival.lastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
+      {arrival.lastBus && row.tagsLastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
       <ReminderTag
         routeId={route.id}
         direction={pattern.direction}

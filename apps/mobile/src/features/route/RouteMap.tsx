@@ -63,7 +63,13 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
         />
       </Stack>
       <View style={styles.chosenStop}>
-        <CallRow {...diagram.rows[order - 1]!} approaching="" selected onPress={onCallPress} />
+        <CallRow
+          {...diagram.rows[order - 1]!}
+          approaching=""
+          selected
+          tagsLastBus
+          onPress={onCallPress}
+        />
       </View>
     </>
   );

@@ -1,12 +1,11 @@
-import { tellingStops, type Pattern, type Variant } from '@lailo/transit';
-import Check from 'lucide-react-native/icons/check';
+import { allHolidays, scheduleOfRoute } from '@lailo/network';
+import { calendarDay, restsOn, serviceDateOf, type Variant } from '@lailo/transit';
 import type { ReactElement } from 'react';
-import { useWords, type Words } from '../../i18n/useWords.ts';
-import { Card, Icon, Row, Sheet } from '../../kit/index.ts';
-
-export function wordEnds({ say }: Words, { calls }: Pattern): string {
-  return `${say(calls[0]!.stop.name)} – ${say(calls[calls.length - 1]!.stop.name)}`;
-}
+import { useBundled } from '../../hooks/useBundled.ts';
+import { useClock } from '../../hooks/useClock.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { ChoiceSheet } from '../timetable/ChoiceSheet.tsx';
+import { wordVariant } from './variant-wording.ts';
 
 interface VariantSheetProps {
   variants: Variant[];
@@ -18,36 +17,30 @@ interface VariantSheetProps {
 export function VariantSheet({
   variants,
   chosen,
-  onChoose,
-  onClose,
-}: VariantSheetProps): ReactElement {
+  ...handlers
+}: VariantSheetProps): ReactElement | null {
   const words = useWords();
-  const { t, say, dotted } = words;
+  const today = useClock(serviceDateOf);
+  const holidays = useBundled(allHolidays, []);
+  const schedule = useBundled(scheduleOfRoute, [chosen.pattern.routeId]);
+  if (!holidays || !schedule) return null;
+
+  const resting = variants.filter((variant) =>
+    restsOn(variant, schedule, calendarDay(today, holidays)),
+  );
   return (
-    <Sheet title={t('route.variants')} onClose={onClose}>
-      <Card role="radiogroup" aria-label={t('route.variants')}>
-        {variants.map((variant) => {
-          const { pattern } = variant;
-          const checked = pattern.id === chosen.pattern.id;
-          const stops = tellingStops(variant, variants).map((stop) => say(stop.name));
-          return (
-            <Row
-              key={pattern.id}
-              role="radio"
-              aria-checked={checked}
-              strong={checked}
-              title={wordEnds(words, pattern)}
-              caption={dotted(
-                say(pattern.name),
-                stops.length > 0 && t('route.via', { stops: stops.join(t('common.listComma')) }),
-                t('route.stopCount', { total: pattern.calls.length }),
-              )}
-              trailing={checked && <Icon glyph={Check} colour="brand" />}
-              onPress={() => onChoose(variant)}
-            />
-          );
-        })}
-      </Card>
-    </Sheet>
+    <ChoiceSheet
+      {...handlers}
+      title={words.t('route.variants')}
+      choices={[...variants.filter((variant) => !resting.includes(variant)), ...resting]}
+      chosen={variants.find(({ pattern }) => pattern.id === chosen.pattern.id) ?? chosen}
+      describe={(variant) => {
+        const { title, caption } = wordVariant(words, variant, variants);
+        return {
+          title,
+          caption: words.dotted(resting.includes(variant) && words.t('route.notToday'), caption),
+        };
+      }}
+    />
   );
 }

@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
 import { Caption, Icon, Leader, Segmented, Text, Touchable } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
-import { VariantSheet, wordEnds } from './VariantSheet.tsx';
+import { wordVariant } from './variant-wording.ts';
+import { VariantSheet } from './VariantSheet.tsx';
 
 interface WayPickerProps {
   patterns: Pattern[];
@@ -39,7 +40,7 @@ export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): Reac
         <Touchable onPress={() => setChoosing(true)} style={styles.variant}>
           <Icon glyph={Split} size={16} colour="brand" />
           <Text variant="control" numberOfLines={1}>
-            {wordEnds(words, variant.pattern)}
+            {wordVariant(words, variant, variants).title}
           </Text>
           <Leader />
           <Caption bold colour="brand" style={styles.count}>

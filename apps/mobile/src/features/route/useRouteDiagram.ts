@@ -1,5 +1,6 @@
 import {
   distanceMetres,
+  isLastBus,
   type Call,
   type Eta,
   type Name,
@@ -27,6 +28,8 @@ export interface DiagramRow {
   selected: boolean;
   eta: Eta | undefined;
   loading: boolean;
+  /** The last bus is tagged at its next stop and the rider's, and not all down the line. */
+  tagsLastBus: boolean;
   /** The variant that the coming bus runs, when it isn't the one shown. */
   otherVariant: Name | undefined;
   /** Space-separated plates of the buses before this stop and, at the last stop, after it. */
@@ -97,6 +100,7 @@ export function useRouteDiagram(
         selected: call === opening.riderCall,
         eta,
         loading,
+        tagsLastBus: call === opening.riderCall || !isLastBus(along[index - 1]),
         otherVariant: running?.zh === pattern.name.zh ? undefined : running,
         approaching: buses.map((bus) => bus.plate).join(' '),
       };

@@ -13,6 +13,7 @@ export const route: typeof zhHant = {
   variantCount: '{{total}} variants',
   via: 'via {{stops}}',
   stopCount: '{{total}} stops',
+  notToday: 'No trips today',
   nextIs: 'next is {{variant}}',
   busApproaching: 'bus {{plate}} is heading for this stop',
   alerts: 'Service alerts',

@@ -11,6 +11,7 @@ export const route = {
   variantCount: '{{total}} 種走法',
   via: '經{{stops}}',
   stopCount: '{{total}} 站',
+  notToday: '今日無班次',
   nextIs: '來車為 {{variant}}',
   busApproaching: '車號 {{plate}} 正駛向本站',
   alerts: '營運公告',
