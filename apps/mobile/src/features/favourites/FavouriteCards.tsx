@@ -39,6 +39,7 @@ export function FavouriteCards({ board, scroller }: FavouriteCardsProps): ReactE
       <SectionTitle>{t('favourites.stopsAndRoutes')}</SectionTitle>
       <Sortable.Grid
         customHandle
+        dragActivationDelay={0}
         data={board.entries}
         keyExtractor={keyOf}
         renderItem={renderItem}

@@ -58,7 +58,7 @@ export function FavouritesScreen(): ReactElement {
       <Header tab title={t('common.tabs.Favourites')}>
         <SettingsButton />
       </Header>
-      <ScreenScroll refresh={board.etas.refresh}>
+      <ScreenScroll ref={scroller} refresh={board.etas.refresh}>
         {sections.length > 0 ? sections : <NothingYet />}
       </ScreenScroll>
     </Screen>

@@ -47,7 +47,11 @@ function ArmedCard({ reminder }: { reminder: Reminder }): ReactElement {
           )}
           onPress={() => openRoute(reminder)}
           action={
-            <IconButton {...CROSS} label={t('reminders.cancel')} onPress={() => cancel(reminder)} />
+            <IconButton
+              {...CROSS}
+              label={t('reminders.cancel')}
+              onPress={() => cancel(reminder.id)}
+            />
           }
         />
         <Inline space="md" style={styles.progress}>

@@ -23,7 +23,7 @@ export const useHabits = stored('reminder-habits', {
   initial: { withCountdown: true },
 });
 
-export type ArmedChoice = Omit<Reminder, 'progress' | 'heardAt' | 'alarmAt'>;
+type ArmedChoice = Omit<Reminder, 'progress' | 'heardAt' | 'alarmAt'>;
 
 /** The armed reminder at a call, without its progress, so that a heartbeat redraws nothing. */
 export function useArmedAt(call: CallId, type?: ReminderType): ArmedChoice | undefined {

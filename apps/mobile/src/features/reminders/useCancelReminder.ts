@@ -1,17 +1,35 @@
 import { callKey } from '@lailo/transit';
 import { useWords } from '../../i18n/useWords.ts';
 import { confirmByTouch, toast } from '../../kit/index.ts';
-import type { ArmedChoice } from './store.ts';
+import { wishSchema, type Reminder, type Wish } from './agent/state.ts';
 import { useAgent } from './useAgent.ts';
+import { wordFailure } from './wording.ts';
 
-/** A rider who no longer wants the bus doesn't want its countdown either. */
-export function useCancelReminder(): (reminder: ArmedChoice) => void {
-  const { t } = useWords();
+/** Names the awaited bus where it is known, since "the following bus" may by now be another. */
+function wishAgain(reminder: Reminder): Wish {
+  const plate = reminder.progress?.plate;
+  return { ...wishSchema.parse(reminder), ...(plate && { plate, following: undefined }) };
+}
+
+/** Cancels a reminder along with its countdown, and offers Undo. */
+export function useCancelReminder(): (id: string) => void {
+  const words = useWords();
   const { reminders, countdown } = useAgent();
-  return (reminder) => {
-    void reminders.cancel(reminder.id);
-    if (countdown.running && callKey(countdown.running) === callKey(reminder)) countdown.stop();
+  return (id) => {
+    const reminder = reminders.findArmed(id);
+    if (!reminder) return;
+    const counting = countdown.running && callKey(countdown.running) === callKey(reminder);
+    void reminders.cancel(id);
+    if (counting) countdown.stop();
+
+    async function undo(wish: Wish): Promise<void> {
+      await reminders.arm(wish);
+      if (counting) await countdown.start(wish);
+    }
     confirmByTouch();
-    toast(t('reminders.cancelled'));
+    toast(words.t('reminders.cancelled'), {
+      label: words.t('common.undo'),
+      onPress: () => undo(wishAgain(reminder)).catch((error) => toast(wordFailure(words, error))),
+    });
   };
 }

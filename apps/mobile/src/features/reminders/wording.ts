@@ -3,9 +3,17 @@ import type { Instant } from '@lailo/transit';
 import type { Words } from '../../i18n/useWords.ts';
 import type { CountdownCard } from '../../ports/countdown.ts';
 import type { Wording } from '../../ports/notifications.ts';
+import { RelayRefusal } from '../../relay/client.ts';
 import { speakArrival } from '../arrivals/wording.ts';
 import type { CallId, Countdown, Wish } from './agent/state.ts';
 import { approachOfCountdown, displayApproach, type Approach } from './approach.ts';
+
+const EXPLAINED = ['limit_reached', 'not_served', 'unknown_id'] as const;
+
+export function wordFailure({ t }: Words, error: unknown): string {
+  if (!(error instanceof RelayRefusal)) return t('reminders.failures.unreachable');
+  return t(`reminders.failures.${EXPLAINED.find((code) => code === error.code) ?? 'refused'}`);
+}
 
 export function linkTo({ routeId, direction, stopId }: CallId): string {
   return formatLink({ to: 'route', id: routeId, dir: direction, stop: stopId });

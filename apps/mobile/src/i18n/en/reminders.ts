@@ -10,7 +10,8 @@ export const reminders: typeof zhHant = {
 
   leadTitle: 'Alert me before it arrives',
   lastBus: 'This is today’s last bus',
-  byTimetable: 'Nothing is live yet, so the reminder follows the timetable: {{time}}.',
+  byTimetable: 'Nothing is live yet, so the reminder follows the timetable.',
+  byDeparture: 'Follows the {{time}} departure, by the timetable until it is live.',
   noEstimate: 'No arrival time yet. You’ll be told once a bus is near.',
   nearerThan: 'This bus is under {{minutes}} min away.',
   waitForFollowing: 'Wait for the following bus',
@@ -21,6 +22,7 @@ export const reminders: typeof zhHant = {
     dayOff: 'This route doesn’t run today.',
     noService: 'This route isn’t in service right now.',
     tooFar: 'This bus is over 2 hours away. Set the reminder nearer the time.',
+    departed: 'This departure has left. You can still be told when to get off.',
     alightOnly: 'You can only get off at this stop.',
   },
 

@@ -8,7 +8,8 @@ export const reminders = {
 
   leadTitle: '到站前多久通知',
   lastBus: '這是今天的末班車',
-  byTimetable: '目前沒有即時動態，會依時刻表 {{time}} 提醒你',
+  byTimetable: '目前沒有即時動態，會依時刻表提醒你',
+  byDeparture: '會跟著 {{time}} 的班次，沒有即時動態時依時刻表提醒你',
   noEstimate: '還沒有到站時間，車子一接近就會提醒你',
   nearerThan: '這班車 {{minutes}} 分鐘內就到了',
   waitForFollowing: '改等下一班',
@@ -19,6 +20,7 @@ export const reminders = {
     dayOff: '這條路線今日停駛，無法設定提醒',
     noService: '這條路線目前未營運，無法設定提醒',
     tooFar: '距離這班車還有 2 小時以上，請晚一點再設定',
+    departed: '這個班次已經開出，可以改設下車提醒',
     alightOnly: '這一站只能下車，可以改設下車提醒',
   },
 

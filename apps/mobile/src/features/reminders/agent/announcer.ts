@@ -12,7 +12,7 @@ import { amendReminder, type AgentContext } from './context.ts';
 import type { Reminder } from './state.ts';
 
 /** The head start that the relay's own event has on the backup alarm. */
-export const BACKUP_DELAY = 20 * SECOND;
+const BACKUP_DELAY = 30 * SECOND;
 /** An alarm isn't moved for less. */
 const ALARM_TOLERANCE = 5 * SECOND;
 /** How long a firing without minutes of its own is worth telling. */
@@ -26,9 +26,15 @@ function aged(fired: Fired & { at: string }, now: Instant): Outcome {
   return { ...fired, minutes: fired.minutes && Math.max(0, minutes) };
 }
 
-function lastEstimate({ dueAt, lastBus }: ArmedReminder, at: Instant): Fired {
+function lastEstimate({ dueAt, stops, basis, lastBus }: ArmedReminder, at: Instant): Fired {
   const minutes = dueAt ? Math.max(0, Math.floor((Date.parse(dueAt) - at) / MINUTE)) : null;
-  return { state: 'fired', basis: 'lost', minutes, stops: ALIGHTING_STOPS, lastBus };
+  return {
+    state: 'fired',
+    basis: basis === 'live' ? 'lost' : basis,
+    minutes,
+    stops: Math.min(stops ?? Infinity, ALIGHTING_STOPS),
+    lastBus,
+  };
 }
 
 /** Shows a reminder's one notification: from the relay's event, or else from a backup alarm. */

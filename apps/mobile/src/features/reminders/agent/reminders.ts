@@ -24,6 +24,10 @@ export class Reminders {
     return this.context.store.getState().reminders.filter(isArmed);
   }
 
+  findArmed(id: string): Reminder | undefined {
+    return this.armed.find((reminder) => reminder.id === id);
+  }
+
   /** Replaces one of its type at the same call. Nothing is saved unless the relay accepts it. */
   async arm(wish: Wish): Promise<void> {
     const { push, newId } = this.context;
@@ -80,10 +84,6 @@ export class Reminders {
     if (this.context.clock.now() >= Date.parse(expiresAt)) {
       await this.hear({ id, state: 'expired', reason: 'timeout', at: expiresAt });
     }
-  }
-
-  private findArmed(id: string): Reminder | undefined {
-    return this.armed.find((reminder) => reminder.id === id);
   }
 
   private keep(accepted: Wish & Pick<Reminder, 'id' | 'delivery'>): void {

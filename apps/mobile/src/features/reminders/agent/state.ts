@@ -22,7 +22,7 @@ export const targetSchema = z.object({
 export type Target = z.output<typeof targetSchema>;
 
 /** Names are kept beside the ids, so that a notification can be worded without the bundle. */
-const wishSchema = targetSchema.extend({
+export const wishSchema = targetSchema.extend({
   route: nameSchema,
   stop: nameSchema,
   headsign: nameSchema,

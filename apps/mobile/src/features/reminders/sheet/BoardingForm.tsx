@@ -1,11 +1,18 @@
-import { displayArrival, formatClock, toTaipeiIso, type Eta, type Instant } from '@lailo/transit';
+import {
+  displayArrival,
+  formatClock,
+  toTaipeiIso,
+  type ArrivalDisplay,
+  type Eta,
+  type Instant,
+} from '@lailo/transit';
 import { boardingChoice, LEADS, type Lead } from '@lailo/transit/reminders';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Moon from 'lucide-react-native/icons/moon';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactElement } from 'react';
 import { useClock } from '../../../hooks/useClock.ts';
-import { useWords } from '../../../i18n/useWords.ts';
+import { useWords, type Words } from '../../../i18n/useWords.ts';
 import { Banner, Caption, Icon, SectionTitle, Stack, SwitchRow } from '../../../kit/index.ts';
 import { useArmedAt, useHabits } from '../store.ts';
 import { Confirmation } from './Confirmation.tsx';
@@ -19,8 +26,25 @@ interface BoardingFormProps {
   departure: Instant | undefined;
 }
 
+function ruledOut(
+  place: Place,
+  departure: Instant | undefined,
+  now: Instant,
+): { refusal: 'alightOnly' | 'departed' } | undefined {
+  if (place.destinations.length === 0) return { refusal: 'alightOnly' };
+  return departure !== undefined && departure < now ? { refusal: 'departed' } : undefined;
+}
+
+/** Says what the reminder will go by, unless that is the live estimate on show. */
+function wordBasis({ t }: Words, arrival: ArrivalDisplay, departure?: Instant): string | null {
+  if (departure !== undefined) return t('reminders.byDeparture', { time: formatClock(departure) });
+  if (arrival.kind === 'minutes' || arrival.kind === 'arriving') return null;
+  return t(arrival.kind === 'scheduled' ? 'reminders.byTimetable' : 'reminders.noEstimate');
+}
+
 export function BoardingForm({ place, eta, departure }: BoardingFormProps): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const now = useClock((instant) => instant);
   const armed = useArmedAt(callIdOf(place), 'board');
   const habit = useHabits((habits) => habits.leadMin);
@@ -28,9 +52,7 @@ export function BoardingForm({ place, eta, departure }: BoardingFormProps): Reac
   const [waits, setWaits] = useState<boolean>();
 
   const choice =
-    place.destinations.length > 0
-      ? boardingChoice({ eta, departure, usualLead }, now)
-      : ({ refusal: 'alightOnly' } as const);
+    ruledOut(place, departure, now) ?? boardingChoice({ eta, departure, usualLead }, now);
   if (choice.refusal) {
     return (
       <>
@@ -47,7 +69,7 @@ export function BoardingForm({ place, eta, departure }: BoardingFormProps): Reac
   );
   const passedLead = LEADS.find((lead) => !next.leads.includes(lead));
   const arrival = displayArrival(eta, now);
-  const tracked = arrival.kind === 'minutes' || arrival.kind === 'arriving';
+  const basis = wordBasis(words, arrival, departure);
   // The ETA speaks of a tapped departure only if that is the one it names.
   const isNext =
     departure === undefined || (arrival.kind === 'scheduled' && arrival.at === departure);
@@ -58,13 +80,7 @@ export function BoardingForm({ place, eta, departure }: BoardingFormProps): Reac
         <SectionTitle>{t('reminders.leadTitle')}</SectionTitle>
         <LeadPicker leads={bus.leads} value={leadMin} onChange={setUsualLead} />
         {!!passedLead && <Caption>{t('reminders.nearerThan', { minutes: passedLead })}</Caption>}
-        {!tracked && (
-          <Caption>
-            {next.dueAt === null
-              ? t('reminders.noEstimate')
-              : t('reminders.byTimetable', { time: formatClock(next.dueAt) })}
-          </Caption>
-        )}
+        {!!basis && <Caption>{basis}</Caption>}
       </Stack>
       {arrival.lastBus && isNext && (
         <Banner tone="lastBus" glyph={Moon} message={t('reminders.lastBus')} />

@@ -75,7 +75,7 @@ export function Confirmation({ place, wish, disabled, children }: ConfirmationPr
               label={t('reminders.cancel')}
               onPress={() => {
                 closeReminderSheet();
-                cancel(armed);
+                cancel(armed.id);
               }}
             />
           ) : (

@@ -1,14 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useWords } from '../../../i18n/useWords.ts';
 import { confirmByTouch, toast } from '../../../kit/index.ts';
-import { RelayRefusal } from '../../../relay/client.ts';
 import type { Wish } from '../agent/state.ts';
 import { closeReminderSheet, useSheet } from '../open-sheet.ts';
 import { useHabits } from '../store.ts';
 import { useAgent } from '../useAgent.ts';
 import { useNotificationPermission } from '../useNotificationPermission.ts';
-
-const EXPLAINED = ['limit_reached', 'not_served', 'unknown_id'] as const;
+import { wordFailure } from '../wording.ts';
 
 type Intent = 'reminder' | 'countdown';
 
@@ -19,14 +17,10 @@ interface Submission {
 }
 
 export function useSubmission(wish: Wish): Submission {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { reminders, countdown } = useAgent();
   const { ask } = useNotificationPermission();
-
-  function explain(error: Error): string {
-    if (!(error instanceof RelayRefusal)) return t('reminders.failures.unreachable');
-    return t(`reminders.failures.${EXPLAINED.find((code) => code === error.code) ?? 'refused'}`);
-  }
 
   /** Gives what to tell the rider, or null if they wouldn't allow notifications. */
   async function carryOut(intent: Intent): Promise<string | null> {
@@ -55,13 +49,13 @@ export function useSubmission(wish: Wish): Submission {
     },
     onError(failure) {
       // A rider who has already swiped the sheet away must not think that it is set.
-      if (!useSheet.getState().request) toast(explain(failure));
+      if (!useSheet.getState().request) toast(wordFailure(words, failure));
     },
   });
 
   return {
     submit: (intent) => mutate(intent, { onSuccess: (done) => done && closeReminderSheet() }),
     pending: isPending ? variables : undefined,
-    failed: error ? { intent: variables, message: explain(error) } : undefined,
+    failed: error ? { intent: variables, message: wordFailure(words, error) } : undefined,
   };
 }
