@@ -1,20 +1,11 @@
-import {
-  noticesQuery,
-  PLATFORM_REPORTS,
-  seatsQuery,
-  THSR_FARES,
-  traFaresQuery,
-  trainReportsQuery,
-} from '@lailo/tdx/rail';
-import { dateOf, DAY, groupBy, MINUTE, SECOND, type Clock, type RailKind } from '@lailo/transit';
+import { noticesQuery, PLATFORM_REPORTS, seatsQuery, trainReportsQuery } from '@lailo/tdx/rail';
+import { dateOf, groupBy, MINUTE, SECOND, type Clock, type RailKind } from '@lailo/transit';
 import {
   RAIL_LIVE_FOR,
   type PlatformReport,
   type RailLive,
   type RailNotice,
-  type RailPair,
   type SeatsByLeg,
-  type Tariff,
   type TrainReport,
 } from '@lailo/transit/rail';
 import { Inject, Injectable } from '@nestjs/common';
@@ -24,15 +15,13 @@ import { TdxService } from '../tdx/tdx.service.ts';
 import { ageOf } from '../timing/age.ts';
 import { ifAvailable } from './if-available.ts';
 
-/** What adds to a timetable. Riders share each feed, and one that fails is left out. */
+/** Delays, platforms, seats and alerts. Riders share each feed, and one that fails is left out. */
 @Injectable()
 export class RailFeeds {
   private readonly reports: CachedFeed<'tra', Map<string, TrainReport>>;
   private readonly platforms: CachedFeed<'tra', Map<string, PlatformReport[]>>;
   private readonly seats: CachedFeed<string, Map<string, SeatsByLeg>>;
   private readonly alerts: CachedFeed<RailKind, RailNotice[]>;
-  private readonly traFares: CachedFeed<string, Tariff[]>;
-  private readonly thsrFares: CachedFeed<'thsr', Tariff[]>;
 
   constructor(
     tdx: TdxService,
@@ -64,12 +53,6 @@ export class RailFeeds {
       max: 2,
       load: (kind) => tdx.rows(noticesQuery(kind)),
     });
-    this.traFares = tdx.feed({
-      ttl: DAY,
-      max: 10_000,
-      load: (pair) => tdx.rows(traFaresQuery(...(pair.split(',') as [string, string]))),
-    });
-    this.thsrFares = tdx.feed({ ttl: DAY, max: 1, load: () => tdx.rows(THSR_FARES) });
   }
 
   async live(kind: RailKind): Promise<RailLive> {
@@ -86,12 +69,6 @@ export class RailFeeds {
 
   async notices(kind: RailKind): Promise<RailNotice[]> {
     return (await ifAvailable(this.alerts.get(kind)))?.value ?? [];
-  }
-
-  async tariffs({ kind, from, to }: RailPair): Promise<Tariff[]> {
-    const loading = kind === 'tra' ? this.traFares.get(`${from},${to}`) : this.thsrFares.get(kind);
-    const tariffs = (await ifAvailable(loading))?.value ?? [];
-    return tariffs.filter((tariff) => tariff.from === from && tariff.to === to);
   }
 
   private async ifRecent<Value>(

@@ -3,10 +3,11 @@ import { RecentReads } from '../arrivals/recent-reads.ts';
 import { RailFeeds } from './rail-feeds.ts';
 import { RailController } from './rail.controller.ts';
 import { RailService } from './rail.service.ts';
+import { Tariffs } from './tariffs.ts';
 import { Timetables } from './timetables.ts';
 
 @Module({
   controllers: [RailController],
-  providers: [RailService, Timetables, RailFeeds, RecentReads],
+  providers: [RailService, Timetables, RailFeeds, Tariffs, RecentReads],
 })
 export class RailModule {}

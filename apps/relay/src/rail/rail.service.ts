@@ -18,6 +18,7 @@ import { BundleService } from '../bundle/bundle.service.ts';
 import { CLOCK } from '../config/config.module.ts';
 import { RelayError } from '../http/relay-error.ts';
 import { RailFeeds } from './rail-feeds.ts';
+import { Tariffs } from './tariffs.ts';
 import { Timetables } from './timetables.ts';
 
 @Injectable()
@@ -26,6 +27,7 @@ export class RailService {
     private readonly bundle: BundleService,
     private readonly timetables: Timetables,
     private readonly feeds: RailFeeds,
+    private readonly tariffs: Tariffs,
     @Inject(CLOCK) private readonly clock: Clock,
   ) {}
 
@@ -33,7 +35,7 @@ export class RailService {
     const pair = await this.knownPair(query);
     const [railway, tariffs] = await Promise.all([
       this.railway(pair.kind),
-      this.feeds.tariffs(pair),
+      this.tariffs.between(pair),
     ]);
     return pairTimetable(railway, pair, tariffs);
   }
@@ -50,7 +52,7 @@ export class RailService {
     if (!from || !to) return trainDetail(railway, train, undefined, []);
 
     const ride = rideBetween(train, from, to);
-    const tariffs = ride ? await this.feeds.tariffs({ kind, from, to }) : [];
+    const tariffs = ride ? await this.tariffs.between({ kind, from, to }) : [];
     return trainDetail(railway, train, ride, tariffs);
   }
 

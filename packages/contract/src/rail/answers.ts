@@ -1,6 +1,7 @@
 import {
   CABINS,
   FACILITIES,
+  FILTER_NAMES,
   PASSENGERS,
   RAIL_KINDS,
   RAIL_LINES,
@@ -49,6 +50,8 @@ const ride = departure.extend({
   seats,
 });
 
+const connection = z.object({ first: ride, second: ride });
+
 const answer = z.object({
   date: z.iso.date(),
   fetchedAt: timestampSchema,
@@ -58,7 +61,8 @@ const answer = z.object({
 
 export const pairTimetableSchema = answer.extend({
   trains: z.array(ride),
-  connections: z.array(z.object({ first: ride, second: ride })),
+  connections: z.array(connection),
+  fallbacks: z.array(connection.extend({ filters: z.array(z.enum(FILTER_NAMES)) })),
 }) satisfies z.ZodType<PairTimetable>;
 
 export const stationBoardSchema = answer.extend({

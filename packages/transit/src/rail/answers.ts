@@ -2,7 +2,7 @@ import type { ServiceAlert } from '../live.ts';
 import type { LocalDate } from '../time.ts';
 import type { Fare } from './fares.ts';
 import type { Seats } from './seats.ts';
-import type { RailLine, TrainSummary } from './train.ts';
+import type { RailLine, TrainFilter, TrainSummary } from './train.ts';
 
 /** A train leaving one station. Its times are the timetable's. */
 export interface RailDeparture extends TrainSummary {
@@ -46,6 +46,8 @@ export interface RailAnswer {
 export interface PairTimetable extends RailAnswer {
   trains: RailTrain[];
   connections: RailConnection[];
+  /** Slower changes, each with the filters under which it is the best there is. */
+  fallbacks: (RailConnection & { filters: TrainFilter[] })[];
 }
 
 export interface StationBoard extends RailAnswer {

@@ -1,13 +1,23 @@
+import { groupBy } from '../collections.ts';
 import type { RailKind } from '../network.ts';
 import { HOUR, MINUTE, type Instant } from '../time.ts';
 import { rideOn, type Ride, type Timetable, type Visit } from './timetable.ts';
-import type { RailPair, Train } from './train.ts';
+import {
+  FILTER_NAMES,
+  TRAIN_FILTERS,
+  type RailPair,
+  type Train,
+  type TrainFilter,
+  type TrainSummary,
+} from './train.ts';
 
 /** Time to cross to another platform, and on TRA to absorb an everyday delay. */
-export const SAFE_CHANGE: Record<RailKind, number> = { tra: 8 * MINUTE, thsr: 5 * MINUTE };
-export const LONGEST_WAIT = 2 * HOUR;
+const SAFE_CHANGE: Record<RailKind, number> = { tra: 8 * MINUTE, thsr: 5 * MINUTE };
+const LONGEST_WAIT = 2 * HOUR;
 /** A change that saves less isn't worth leaving a seat for. */
-export const LEAST_SAVING = 10 * MINUTE;
+const LEAST_SAVING = 10 * MINUTE;
+/** Two trains are joined where they first meet, unless a later station gives this much more time. */
+const ROOMIER_BY = 4 * MINUTE;
 
 export interface Change {
   first: Ride;
@@ -25,7 +35,7 @@ function indexLeavingFrom(visits: readonly Visit[], time: Instant): number {
   return low;
 }
 
-/** The change from one departure that arrives first, made where there is most time for it. */
+/** The change from one departure that arrives first. */
 function bestChange(
   timetable: Timetable,
   { train, index: board }: Visit,
@@ -47,7 +57,8 @@ function bestChange(
 
       const end = arrivals.get(onward.train);
       if (!end || end.index <= onward.index || onward.train === train) continue;
-      if ((end.call.arrival - bestArrival || bestWait - wait) >= 0) continue;
+      if (end.call.arrival > bestArrival) continue;
+      if (end.call.arrival === bestArrival && wait < bestWait + ROOMIER_BY) continue;
       const second = rideOn(onward.train, onward.index, end.index);
       if (second.cancelled) continue;
       best = { first: rideOn(train, board, alight), second };
@@ -58,11 +69,18 @@ function bestChange(
 }
 
 /** Journeys with one change that nothing leaving as late can match, in order of departure. */
-export function findChanges(timetable: Timetable, pair: RailPair, direct: Ride[]): Change[] {
-  const isOpen = ({ train, call }: Visit): boolean => !train.summary.chartered && !call.cancelled;
+export function findChanges(
+  timetable: Timetable,
+  pair: RailPair,
+  direct: Ride[],
+  suits: (train: TrainSummary) => boolean = () => true,
+): Change[] {
+  const isWanted = ({ summary }: Train): boolean => !summary.chartered && suits(summary);
+  const isOpen = ({ train, call }: Visit): boolean => isWanted(train) && !call.cancelled;
   const ends = timetable.visitsAt(pair.to).filter(isOpen);
+  if (ends.length === 0) return [];
   const arrivals = new Map(ends.map((visit) => [visit.train, visit]));
-  const rivals = direct.filter((ride) => !ride.cancelled && !ride.train.summary.chartered);
+  const rivals = direct.filter((ride) => !ride.cancelled && isWanted(ride.train));
 
   const latestFirst = timetable
     .visitsAt(pair.from)
@@ -89,4 +107,25 @@ function withoutDetours(changes: Change[], direct: Ride[]): Change[] {
     ...direct.map((ride) => ride.arrival - ride.departure),
   );
   return changes.filter((change) => lengthOf(change) <= 2 * shortest + HOUR / 2);
+}
+
+/** The changes that are worth making only to a rider whose filter rules out better ones. */
+export function findFallbacks(
+  timetable: Timetable,
+  pair: RailPair,
+  direct: Ride[],
+  best: Change[],
+): (Change & { filters: TrainFilter[] })[] {
+  const trainsOf = ({ first, second }: Change): string =>
+    [first.departure, first.train.summary.trainNo, second.train.summary.trainNo].join();
+  const known = new Set(best.map(trainsOf));
+  const found = FILTER_NAMES.flatMap((filter) =>
+    findChanges(timetable, pair, direct, TRAIN_FILTERS[filter])
+      .filter((change) => !known.has(trainsOf(change)))
+      .map((change) => ({ change, filter })),
+  );
+  return [...groupBy(found, ({ change }) => trainsOf(change)).values()].map((same) => ({
+    ...same[0].change,
+    filters: same.map(({ filter }) => filter),
+  }));
 }

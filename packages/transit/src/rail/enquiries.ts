@@ -1,6 +1,12 @@
 import { toTaipeiIso } from '../time.ts';
-import type { PairTimetable, RailDeparture, StationBoard, TrainDetail } from './answers.ts';
-import { findChanges } from './changes.ts';
+import type {
+  PairTimetable,
+  RailConnection,
+  RailDeparture,
+  StationBoard,
+  TrainDetail,
+} from './answers.ts';
+import { findChanges, findFallbacks, type Change } from './changes.ts';
 import { faresOfRide, type Tariff } from './fares.ts';
 import {
   describeDeparture,
@@ -31,13 +37,18 @@ export function pairTimetable(
     id === pair.from ||
     id === pair.to ||
     rides.some((ride) => callsOfRide(ride).some(({ stationId }) => stationId === id));
+  const describeChange = ({ first, second }: Change): RailConnection => ({
+    first: describeRide(railway, first, []),
+    second: describeRide(railway, second, []),
+  });
 
   return {
     ...describeRailway(railway, isOnTheWay),
     trains: direct.map((ride) => describeRide(railway, ride, tariffs)),
-    connections: changes.map(({ first, second }) => ({
-      first: describeRide(railway, first, []),
-      second: describeRide(railway, second, []),
+    connections: changes.map(describeChange),
+    fallbacks: findFallbacks(railway.timetable, pair, direct, changes).map((fallback) => ({
+      ...describeChange(fallback),
+      filters: fallback.filters,
     })),
   };
 }

@@ -59,9 +59,14 @@ export function listJourneys(
   filters: readonly TrainFilter[],
   now: Instant,
 ): Journey[] {
+  const fallbacks = answer.fallbacks.filter((each) =>
+    each.filters.some((name) => filters.includes(name)),
+  );
   const all = [
     ...answer.trains.map((train) => toJourney([train], answer, now)),
-    ...answer.connections.map(({ first, second }) => toJourney([first, second], answer, now)),
+    ...[...answer.connections, ...fallbacks].map(({ first, second }) =>
+      toJourney([first, second], answer, now),
+    ),
   ].sort((a, b) => Date.parse(a.train.departsAt) - Date.parse(b.train.departsAt));
 
   // After midnight, the train that set out yesterday is that night's last.

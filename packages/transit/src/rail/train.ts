@@ -72,11 +72,13 @@ const RESERVED: TrainType[] = [...SEATS_ONLY, 'tzeChiang', 'chuKuang', 'fuHsing'
 const LOCAL: TrainType[] = ['fastLocal', 'local', 'ordinary'];
 
 /** What a rider can ask of a train. `cards` are EasyCard and iPASS. */
-export const TRAIN_FILTERS = {
+export const FILTER_NAMES = ['reserved', 'local', 'cards', 'bikes', 'wheelchair'] as const;
+export type TrainFilter = (typeof FILTER_NAMES)[number];
+
+export const TRAIN_FILTERS: Record<TrainFilter, (train: TrainSummary) => boolean> = {
   reserved: ({ type }) => RESERVED.includes(type),
   local: ({ type, chartered }) => LOCAL.includes(type) && !chartered,
   cards: ({ type, chartered }) => !chartered && type !== 'other' && !SEATS_ONLY.includes(type),
   bikes: ({ facilities }) => facilities.includes('bikes'),
   wheelchair: ({ facilities }) => facilities.includes('wheelchair'),
-} as const satisfies Record<string, (train: TrainSummary) => boolean>;
-export type TrainFilter = keyof typeof TRAIN_FILTERS;
+};

@@ -16,9 +16,9 @@ export function marks(...candidates: (Mark | false | undefined)[]): Mark[] {
   return candidates.filter((mark) => !!mark);
 }
 
-/** 自強 113 */
+/** 自強 113 次 */
 export function wordTrain({ t }: Words, { type, trainNo }: TrainSummary): string {
-  return `${t(`rail.types.${type}`)} ${trainNo}`;
+  return t('rail.named', { type: t(`rail.types.${type}`), trainNo });
 }
 
 export function wordPrice({ t }: Words, price: number): string {

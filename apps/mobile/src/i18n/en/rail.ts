@@ -15,6 +15,7 @@ export const rail: typeof zhHant = {
     ordinary: 'Ordinary',
     other: 'Train',
   },
+  named: '{{type}} {{trainNo}}',
   lines: { mountain: 'Mountain line', coast: 'Coast line', chengzhui: 'Chengzhui line' },
   filters: {
     all: 'All',

@@ -4,7 +4,7 @@ export const rail = {
     highSpeed: '高鐵',
     taroko: '太魯閣',
     puyuma: '普悠瑪',
-    emu3000: '自強 3000',
+    emu3000: '自強3000',
     tzeChiang: '自強',
     chuKuang: '莒光',
     fuHsing: '復興',
@@ -13,6 +13,7 @@ export const rail = {
     ordinary: '普快',
     other: '列車',
   },
+  named: '{{type}} {{trainNo}} 次',
   lines: { mountain: '山線', coast: '海線', chengzhui: '成追線' },
   filters: {
     all: '全部',
@@ -50,7 +51,7 @@ export const rail = {
   scheduled: '原定 {{time}}',
   afterMidnight: '午夜後開',
   oneChange: '轉乘 1 次',
-  changeAt: '在{{station}}轉 {{time}} {{train}}',
+  changeAt: '在{{station}}轉 {{time}} 的{{train}}',
   wait: '等 {{duration}}',
   changeAtRisk: '可能趕不上轉乘',
 

@@ -1,9 +1,8 @@
-import { TRAIN_FILTERS, type TrainFilter } from '@lailo/transit/rail';
+import { FILTER_NAMES, type TrainFilter } from '@lailo/transit/rail';
 import type { ReactElement } from 'react';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Chip, ChipBar } from '../../../kit/index.ts';
 
-const FILTERS = Object.keys(TRAIN_FILTERS) as TrainFilter[];
 const OPPOSITES: Partial<Record<TrainFilter, TrainFilter>> = {
   reserved: 'local',
   local: 'reserved',
@@ -27,7 +26,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
         selected={filters.length === 0}
         onPress={() => onChange([])}
       />
-      {FILTERS.map((filter) => (
+      {FILTER_NAMES.map((filter) => (
         <Chip
           key={filter}
           label={t(`rail.filters.${filter}`)}

@@ -39,7 +39,7 @@ export function wordBoarding({ t, dotted }: Words, journey: Journey): string {
   );
 }
 
-/** 在瑞芳轉 09:02 區間 4707・等 12 分 */
+/** 在瑞芳轉 09:02 的區間 4707 次・等 12 分 */
 export function wordChange(
   words: Words,
   { train, waitMinutes }: NonNullable<Journey['change']>,

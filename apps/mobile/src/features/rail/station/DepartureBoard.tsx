@@ -20,11 +20,11 @@ type Bound = (typeof BOUNDS)[number];
 function Departures({ board, bound }: { board: StationBoard; bound: Bound }): ReactElement {
   const { t } = useWords();
   const now = useMinute();
-  const rows = board[bound].flatMap((train) => {
-    const standing = standingOf(train, board, now);
-    if (standing.left) return [];
-    return <DepartureRow key={train.departsAt + train.trainNo} train={train} {...standing} />;
-  });
+  const rows = board[bound]
+    .map((train) => ({ train, ...standingOf(train, board, now) }))
+    .filter((row) => !row.left)
+    .sort((a, b) => a.expectedAt - b.expectedAt)
+    .map((row) => <DepartureRow key={row.train.departsAt + row.train.trainNo} {...row} />);
   if (rows.length === 0) return <EmptyState glyph={Moon} message={t('rail.station.noMore')} />;
   return <Card>{rows}</Card>;
 }
