@@ -26,7 +26,9 @@ export class Tariffs {
     @Inject(SETTINGS) settings: Settings,
     @Inject(CLOCK) private readonly clock: Clock,
   ) {
-    this.callsPerDay = (settings.TDX_MONTHLY_POINTS * DAILY_SHARE_OF_MONTH) / pointsOfCall(0);
+    this.callsPerDay = Math.round(
+      (settings.TDX_MONTHLY_POINTS * DAILY_SHARE_OF_MONTH) / pointsOfCall(0),
+    );
     this.thsr = tdx.feed({ ttl: DAY, max: 1, load: () => tdx.rows(THSR_FARES) });
     this.tra = tdx.feed({
       ttl: DAY,

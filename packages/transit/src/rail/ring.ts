@@ -8,11 +8,19 @@ const CHANGHUA = 3360;
 /** Between those two, the coast line has the 2000s and the mountain line the 3000s. */
 const MOUNTAIN_LINE = 3000;
 const SOUTHERN_TIP = 5170;
+/** The 內灣 and 六家 branches have the numbers between these two. */
+const [NORTH_HSINCHU, HSINCHU] = [1190, 1210];
 
 type Course = readonly Pick<TrainCall, 'stationId'>[];
 
+function placeOf({ stationId }: Course[number]): number {
+  const id = Number(stationId);
+  // Their numbers rise the other way: a train goes out along them clockwise.
+  return NORTH_HSINCHU < id && id < HSINCHU ? 2 * NORTH_HSINCHU - id : id;
+}
+
 function legsOf(course: Course): [from: number, to: number][] {
-  return course.slice(1).map((to, index) => [+course[index]!.stationId, +to.stationId]);
+  return course.slice(1).map((to, index) => [placeOf(course[index]!), placeOf(to)]);
 }
 
 /** Roughly how much of the ring a course covers, negative when clockwise. */
