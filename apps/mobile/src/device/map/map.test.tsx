@@ -15,6 +15,12 @@ import { NativeModules, Text, View } from 'react-native';
 import { darkPalette, lightPalette, PaletteContext } from '../../theme/index.ts';
 import { createMap } from './index.ts';
 
+// The library's mock lacks two events that its native modules have.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'camerachanged',
+  MapLoadingError: 'maploadingerror',
+});
+
 const HERE = { lat: 25.04, lon: 121.51 };
 const DOTS = [
   { id: 'near', colour: 'green', ...HERE },

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { LiveBanner, PullToRefresh } from '../../kit/index.ts';
+import { LiveBanner, PullToRefresh, SkeletonRows } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { BikeCard } from '../bikes/BikeCard.tsx';
 import { BikesNotice } from '../bikes/BikesNotice.tsx';
@@ -68,6 +68,7 @@ export function NearbyList({ nearby, selection, tail, onWiden }: NearbyListProps
               <NothingNearby metres={surroundings.metres} onWiden={onWiden} />
             ) : null
           }
+          ListEmptyComponent={surroundings ? null : <SkeletonRows />}
           style={styles.list}
           contentContainerStyle={{ paddingHorizontal: gap.lg, paddingBottom: tail }}
         />

@@ -71,7 +71,7 @@ export function NearbyMap({
       ...entries.filter(({ key }) => key === selected),
     ].map((entry) => ({
       // A marker that is added anew goes over the others.
-      id: `${entry.key} ${entry.key === selected}`,
+      id: entry.key === selected ? `${entry.key} selected` : entry.key,
       lat: entry.lat,
       lon: entry.lon,
       view: <EntryMarker entry={entry} selected={entry.key === selected} />,

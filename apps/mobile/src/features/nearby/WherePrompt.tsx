@@ -9,7 +9,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDevice } from '../../hooks/useDevice.ts';
-import { askForLocation } from '../../hooks/usePosition.ts';
+import { askForLocation, openLocationSettings } from '../../hooks/usePosition.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Button, Card, Chip, EmptyState, Inline } from '../../kit/index.ts';
 import { setPreferences } from '../../storage/preferences.ts';
@@ -23,7 +23,7 @@ import type { Obstacle } from './useViewpoint.ts';
 /** The first way forward is the main one. */
 const PROMPTS = {
   askable: { glyph: Locate, ways: ['ask', 'search', 'places', 'city'] },
-  denied: { glyph: LocateOff, ways: ['search', 'places', 'city'] },
+  denied: { glyph: LocateOff, ways: ['search', 'places', 'city', 'settings'] },
   unavailable: { glyph: LocateOff, ways: ['city', 'search', 'places'] },
   locating: { glyph: Locate, ways: ['city', 'search', 'places'] },
   abroad: { glyph: Earth, ways: ['city', 'search', 'places'] },
@@ -46,6 +46,11 @@ export function WherePrompt({ obstacle, onPlace, hidden }: WherePromptProps): Re
 
   const controls = {
     ask: { glyph: Locate, label: t('nearby.useLocation'), onPress: () => askForLocation(location) },
+    settings: {
+      glyph: Locate,
+      label: t('nearby.allowLocation'),
+      onPress: () => openLocationSettings(location),
+    },
     city: { glyph: MapIcon, label: t('nearby.pickCity'), onPress: () => setPickingCity(true) },
     search: {
       glyph: Search,

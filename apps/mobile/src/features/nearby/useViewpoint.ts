@@ -1,8 +1,11 @@
-import type { LatLon } from '@lailo/transit';
+import { SECOND, type LatLon } from '@lailo/transit';
 import { isInTaiwan } from '@lailo/transit/nearby';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { usePosition, type Whereabouts } from '../../hooks/usePosition.ts';
 import type { NamedPoint } from './useOpenNearby.ts';
+
+/** A first fix usually comes within this, and a prompt shouldn't flash up before it. */
+const FIX_PATIENCE = 3 * SECOND;
 
 /** Why Nearby can't follow the rider. */
 export type Obstacle = 'askable' | 'denied' | 'unavailable' | 'locating' | 'abroad';
@@ -29,15 +32,23 @@ export interface Viewpoint {
   followRider(): void;
 }
 
-function obstacleOf({ permission, position, unavailable }: Whereabouts): Obstacle | undefined {
+function useObstacle({ permission, position, unavailable }: Whereabouts): Obstacle | undefined {
+  const [waited, setWaited] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), FIX_PATIENCE);
+    return () => clearTimeout(timer);
+  }, []);
+
   if (permission !== 'granted') return permission;
-  if (position) return 'abroad';
-  return unavailable ? 'unavailable' : 'locating';
+  if (position) return isInTaiwan(position) ? undefined : 'abroad';
+  if (unavailable) return 'unavailable';
+  return waited ? 'locating' : undefined;
 }
 
 /** Where Nearby is looking. It goes to `asked` whenever that is a new object. */
 export function useViewpoint(asked: NamedPoint | undefined): Viewpoint {
   const whereabouts = usePosition();
+  const obstacle = useObstacle(whereabouts);
   const [pin, setPin] = useState<Pin>();
   const [answered, setAnswered] = useState<NamedPoint>();
   const goTo = ({ name, lat, lon }: NamedPoint): void => setPin({ name, centre: { lat, lon } });
@@ -46,14 +57,13 @@ export function useViewpoint(asked: NamedPoint | undefined): Viewpoint {
     goTo(asked);
   }
 
-  const { position } = whereabouts;
-  const rider = position && isInTaiwan(position) ? position : undefined;
+  const rider = obstacle ? undefined : whereabouts.position;
   const centre = pin?.centre ?? rider;
   return {
     centre,
     pin,
     rider,
-    obstacle: centre ? undefined : obstacleOf(whereabouts),
+    obstacle: centre ? undefined : obstacle,
     goTo,
     moveTo: (moved) => setPin({ centre: moved, byHand: true }),
     reframe: () => setPin((last) => last && { ...last, byHand: false }),
