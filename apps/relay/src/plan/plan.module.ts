@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { PlanController } from './plan.controller.ts';
+import { PlannerPool } from './planner-pool.ts';
 
-@Module({})
+@Module({ controllers: [PlanController], providers: [PlannerPool] })
 export class PlanModule {}

@@ -1,0 +1,76 @@
+import type { Call, Holidays, Pattern, Route, Schedule, Stop } from '@lailo/transit';
+import type { Timing } from '../service/timing.ts';
+import { completeTimings } from '../service/timings.ts';
+import { packLinks, type Link, type Links } from './links.ts';
+import { profilesAlong, type ProfileOf } from './profiles.ts';
+import { walksAmong, type Walks } from './walks.ts';
+
+export interface NetworkSource {
+  routes: readonly Route[];
+  patterns: readonly Pattern[];
+  schedule: Schedule;
+  holidays: Holidays;
+}
+
+export const MAY_BOARD = 1;
+export const MAY_ALIGHT = 2;
+const RULES = { both: MAY_BOARD | MAY_ALIGHT, boardOnly: MAY_BOARD, alightOnly: MAY_ALIGHT };
+
+/** TDX lists waypoints on expressways as stops, and says so only in their names. */
+function rulesAt({ stop, boarding }: Call): number {
+  return /虛擬站/.test(stop.name.zh) ? 0 : RULES[boarding];
+}
+
+/** A pattern that runs. Its calls count from 0. */
+export interface Course {
+  route: Route;
+  pattern: Pattern;
+  timing: Timing;
+  stops: Int32Array;
+  rules: Uint8Array;
+  profileOf: ProfileOf;
+}
+
+/** What is the same on every day. Stops and courses go by their position in these lists. */
+export interface Network extends Walks {
+  /** A station that two metro operators share is here once for each. */
+  stops: Stop[];
+  courses: Course[];
+  /** The course and the call of each visit to a stop. */
+  calls: Links;
+  holidays: Holidays;
+}
+
+export function buildNetwork({ routes, patterns, schedule, holidays }: NetworkSource): Network {
+  const routesById = new Map(routes.map((route) => [route.id, route]));
+  const timingOf = completeTimings(patterns, schedule);
+  const stops: Stop[] = [];
+  const numbers = new Map<string, number>();
+
+  function numberOf(stop: Stop, { mode, operators }: Route): number {
+    const key = mode === 'metro' ? `${stop.id} ${operators[0]?.id}` : stop.id;
+    if (!numbers.has(key)) numbers.set(key, stops.push(stop) - 1);
+    return numbers.get(key)!;
+  }
+
+  const courses = patterns.flatMap((pattern): Course | [] => {
+    const route = routesById.get(pattern.routeId)!;
+    const timing = timingOf(route, pattern);
+    if (!timing) return [];
+    return {
+      route,
+      pattern,
+      timing,
+      stops: new Int32Array(pattern.calls.map((call) => numberOf(call.stop, route))),
+      rules: new Uint8Array(pattern.calls.map(rulesAt)),
+      profileOf: profilesAlong(pattern.calls),
+    };
+  });
+
+  const visits = stops.map((): Link[] => []);
+  courses.forEach((course, number) => {
+    course.stops.forEach((stop, call) => visits[stop]!.push([number, call]));
+  });
+  const calls = packLinks(stops.length, (stop) => visits[stop]!);
+  return { stops, courses, calls, holidays, ...walksAmong(stops) };
+}

@@ -1,0 +1,167 @@
+import { describe, expect, test } from 'vitest';
+import { DAILY, THURSDAY, line, outlines, plan, stopAt } from './testing/town.ts';
+
+const [A, B, C, D] = ['A', 'B', 'C', 'D'].map((id, index) => stopAt(id, index * 5000));
+const clock = (iso) => iso.slice(8, 16);
+const rideOf = ([itinerary]) => itinerary.legs.find((leg) => leg.mode !== 'walk');
+
+describe('the itineraries offered', () => {
+  test('are the fastest, the one with fewest transfers and the one with least walking', () => {
+    const [nearA, nearD] = [stopAt('a', 500), stopAt('d', 15_300)];
+    const found = plan(
+      [
+        line('express', [nearA, B], { every: [4] }),
+        line('link', [B, nearD], { every: [4] }),
+        line('direct', [nearA, D], { every: [4], hop: 45 }),
+        line('door', [A, C], { every: [4], hop: 25 }),
+        line('step', [C, D], { every: [4], hop: 20 }),
+      ],
+      A,
+      D,
+    );
+    expect(outlines(found).sort()).toEqual(['door step', 'walk direct', 'walk express link walk']);
+    expect(found[0]).toMatchObject({ totalMin: 39, walkMin: 13, transfers: 1 });
+  });
+
+  test('join the routes that share a leg, but not a much slower one', () => {
+    const found = plan(
+      [
+        line('307', [A, B], { every: [6] }),
+        line('262', [A, B, C], { every: [12] }),
+        line('tour', [A, C, B], { every: [6], hop: 30 }),
+      ],
+      A,
+      B,
+    );
+    expect(outlines(found)).toEqual(['307/262']);
+    expect(rideOf(found)).toMatchObject({ basis: 'headway', headwayMin: 4, estimated: true });
+  });
+
+  test("don't join a route that would miss the connection", () => {
+    const lines = [
+      line('early', [A, B], { at: ['08:05'] }),
+      line('late', [A, B], { at: ['08:12'] }),
+      line('onward', [B, C], { at: ['08:20'] }),
+    ];
+    expect(outlines(plan(lines, A, C))).toEqual(['early onward']);
+  });
+
+  test('are only a walk where a ride would gain nothing', () => {
+    const corner = stopAt('corner', 350);
+    expect(outlines(plan([line('1', [A, corner], { every: [4], hop: 1 })], A, corner))).toEqual(['walk']);
+  });
+
+  test('have no ride of one stop to catch what stops a short walk away', () => {
+    const next = stopAt('next', 300);
+    const lines = [line('hop', [A, next], { every: [2], hop: 1 }), line('main', [next, B], { every: [6] })];
+    expect(outlines(plan(lines, A, B))).toEqual(['walk main']);
+  });
+
+  test('never walk across the harbour', () => {
+    const gushan = { ...A, lat: 22.6198, lon: 120.27 };
+    const cijin = { ...B, lat: 22.6138, lon: 120.2695 };
+    const tunnel = line('tunnel', [gushan, cijin], { every: [20], hop: 50 });
+    expect(outlines(plan([tunnel], gushan, cijin))).toEqual(['tunnel']);
+  });
+
+  test('take six rides if need be, and are none where seven are', () => {
+    const stops = Array.from({ length: 8 }, (_, index) => stopAt(`s${index}`, index * 5000));
+    const lines = stops.slice(1).map((stop, index) => line(`${index}`, [stops[index], stop], { every: [10] }));
+    expect(outlines(plan(lines, stops[0], stops[6]))).toEqual(['0 1 2 3 4 5']);
+    expect(plan(lines, stops[0], stops[7])).toEqual([]);
+  });
+});
+
+describe('a ride', () => {
+  test('keeps to boarding rules', () => {
+    const boarding = { A: 'boardOnly', B: 'boardOnly', C: 'alightOnly', D: 'alightOnly' };
+    const lines = [line('coach', [A, B, C, D], { every: [20], mode: 'coach', boarding })];
+    expect([plan(lines, A, B), plan(lines, C, D)]).toEqual([[], []]);
+    expect(outlines(plan(lines, B, C))).toEqual(['coach']);
+  });
+
+  test('is exact only where both of its times are published', () => {
+    const lines = [line('1', [A, B, C], { at: ['08:30'], offsets: [0, null, 30] })];
+    expect(rideOf(plan(lines, A, C))).toMatchObject({ estimated: false, durationMin: 30 });
+    expect(rideOf(plan(lines, A, B))).toMatchObject({ estimated: true, durationMin: 15 });
+  });
+
+  test('is left until its connection needs it', () => {
+    const lines = [line('feeder', [A, B], { every: [10] }), line('rare', [B, C], { at: ['11:00'] })];
+    expect(clock(plan(lines, A, C)[0].depTime)).toBe('07T10:43');
+  });
+
+  test("allows for the walk between two operators' platforms", () => {
+    const [west, hub, east] = [A, B, C].map((stop) => ({ ...stop, kind: 'metro' }));
+    const change = (operator) => {
+      const lines = [
+        line('BL', [west, hub], { mode: 'metro', every: [6] }),
+        line('Y', [hub, east], { mode: 'metro', every: [6], operator }),
+      ];
+      return plan(lines, west, east)[0].totalMin;
+    };
+    expect(change('another') - change(undefined)).toBe(5);
+  });
+});
+
+describe('days and nights', () => {
+  const night = line('night', [A, B, C], { at: ['06:00', '23:30', '23:55'] });
+
+  test("yesterday's last trip is caught after midnight, and marked", () => {
+    const ride = rideOf(plan([night], B, C, '00:01'));
+    expect([clock(ride.depTime), ride.last]).toEqual(['07T00:05', true]);
+    expect(rideOf(plan([night], A, C, '23:20')).last).toBe(false);
+  });
+
+  test.each([
+    ['23:56', '08T06:00'],
+    ['02:00', '07T06:00'],
+  ])('at %s the first trip of the morning is given', (time, leaves) => {
+    expect(clock(rideOf(plan([night], A, C, time)).depTime)).toBe(leaves);
+  });
+
+  test('nobody is sent out at night to wait for the morning on the way', () => {
+    const onward = line('onward', [C, D], { at: ['05:30', '07:00'] });
+    expect(plan([night, onward], A, D, '23:20').map(({ depTime }) => clock(depTime))).toEqual(['08T05:58']);
+  });
+
+  test('a weekday route rests at weekends and on holidays', () => {
+    const service = { ...DAILY, weekdays: 0b0111110, holidays: false };
+    const lines = [line('commuter', [A, B], { at: ['08:30'], service })];
+    expect(clock(rideOf(plan(lines, A, B)).depTime)).toBe('07T08:30');
+    expect(clock(rideOf(plan(lines, A, B, '08:00', { holidays: [THURSDAY] })).depTime)).toBe('08T08:30');
+    expect(plan(lines, A, B, '08:00', { date: '2027-01-09' })).toEqual([]);
+  });
+});
+
+describe('where the schedule is missing', () => {
+  test('a bus comes back once it has reached its end', () => {
+    const lines = [
+      line('out', [A, B, C], { routeId: '1', at: ['08:10'] }),
+      line('back', [C, B, A], { routeId: '1', direction: 1 }),
+    ];
+    const ride = rideOf(plan(lines, C, A));
+    expect([clock(ride.depTime), ride.estimated]).toEqual(['07T08:30', true]);
+  });
+
+  test("a variant that its route's schedule leaves out is not offered", () => {
+    const lines = [line('main', [A, B], { routeId: '1', every: [10] }), line('long', [A, B, C], { routeId: '1' })];
+    expect(plan(lines, A, C)).toEqual([]);
+  });
+
+  test('a daytime service is assumed, and no headway is claimed for it', () => {
+    const lines = [line('五福幹線', [A, B])];
+    expect(rideOf(plan(lines, A, B))).toMatchObject({ basis: 'assumed', estimated: true, headwayMin: undefined });
+    expect(clock(plan(lines, A, B, '23:00')[0].depTime)).toBe('08T06:00');
+  });
+
+  test.each([
+    ['24(假日停駛)', 1],
+    ['8042(假日延駛台南機場)', 1],
+    ['24A(平日停駛)', 0],
+    ['T516(預約)', 0],
+    ['測試路線', 0],
+  ])('on a Thursday the name %s gives %i', (name, count) => {
+    expect(plan([line(name, [A, B])], A, B)).toHaveLength(count);
+  });
+});

@@ -1,0 +1,58 @@
+import {
+  HOUR,
+  MINUTE,
+  dateOf,
+  instantAt,
+  type Instant,
+  type LocalDate,
+  type Stop,
+} from '@lailo/transit';
+import type { Itinerary } from '@lailo/transit/plan';
+import { LRUCache } from 'lru-cache';
+import { findCandidates } from './journeys/candidates.ts';
+import { chooseJourneys } from './journeys/choice.ts';
+import { toItinerary } from './journeys/itinerary.ts';
+import { NIGHT_ENDS } from './journeys/night.ts';
+import type { Network } from './network/network.ts';
+import { Raptor } from './search/raptor.ts';
+import { timetableOn, type Timetable } from './timetable/timetable.ts';
+
+export interface TripQuery {
+  origin: Stop;
+  destination: Stop;
+  departAt: Instant;
+}
+
+const KEPT_DAYS = 3;
+
+function nextMorning(after: Instant): Instant {
+  return instantAt(dateOf(after + 24 * HOUR - NIGHT_ENDS * MINUTE), NIGHT_ENDS);
+}
+
+export class Planner {
+  private readonly raptor: Raptor;
+  private readonly timetables: LRUCache<LocalDate, Timetable>;
+
+  constructor(network: Network) {
+    this.raptor = new Raptor(network);
+    this.timetables = new LRUCache({
+      max: KEPT_DAYS,
+      memoMethod: (date) => timetableOn(network, date),
+    });
+  }
+
+  /** Best first. After the last service they are the next morning's; with no way there are none. */
+  plan(query: TripQuery): Itinerary[] {
+    const today = this.planAsAsked(query);
+    if (today.length > 0) return today;
+    return this.planAsAsked({ ...query, departAt: nextMorning(query.departAt) });
+  }
+
+  private planAsAsked({ origin, destination, departAt }: TripQuery): Itinerary[] {
+    const timetable = this.timetables.memo(dateOf(departAt));
+    const departure = Math.ceil((departAt - timetable.midnight) / MINUTE);
+    const enquiry = { timetable, origin, destination, departure };
+    const journeys = chooseJourneys(timetable, findCandidates(this.raptor, enquiry));
+    return journeys.map((journey) => toItinerary(enquiry, journey));
+  }
+}
