@@ -48,12 +48,17 @@ describe('the itineraries offered', () => {
 
   test('are only a walk where a ride would gain nothing', () => {
     const corner = stopAt('corner', 350);
-    expect(outlines(plan([line('1', [A, corner], { every: [4], hop: 1 })], A, corner))).toEqual(['walk']);
+    expect(outlines(plan([line('1', [A, corner], { every: [4], hop: 1 })], A, corner))).toEqual([
+      'walk',
+    ]);
   });
 
   test('have no ride of one stop to catch what stops a short walk away', () => {
     const next = stopAt('next', 300);
-    const lines = [line('hop', [A, next], { every: [2], hop: 1 }), line('main', [next, B], { every: [6] })];
+    const lines = [
+      line('hop', [A, next], { every: [2], hop: 1 }),
+      line('main', [next, B], { every: [6] }),
+    ];
     expect(outlines(plan(lines, A, B))).toEqual(['walk main']);
   });
 
@@ -66,7 +71,9 @@ describe('the itineraries offered', () => {
 
   test('take six rides if need be, and are none where seven are', () => {
     const stops = Array.from({ length: 8 }, (_, index) => stopAt(`s${index}`, index * 5000));
-    const lines = stops.slice(1).map((stop, index) => line(`${index}`, [stops[index], stop], { every: [10] }));
+    const lines = stops
+      .slice(1)
+      .map((stop, index) => line(`${index}`, [stops[index], stop], { every: [10] }));
     expect(outlines(plan(lines, stops[0], stops[6]))).toEqual(['0 1 2 3 4 5']);
     expect(plan(lines, stops[0], stops[7])).toEqual([]);
   });
@@ -87,7 +94,10 @@ describe('a ride', () => {
   });
 
   test('is left until its connection needs it', () => {
-    const lines = [line('feeder', [A, B], { every: [10] }), line('rare', [B, C], { at: ['11:00'] })];
+    const lines = [
+      line('feeder', [A, B], { every: [10] }),
+      line('rare', [B, C], { at: ['11:00'] }),
+    ];
     expect(clock(plan(lines, A, C)[0].depTime)).toBe('07T10:43');
   });
 
@@ -122,14 +132,18 @@ describe('days and nights', () => {
 
   test('nobody is sent out at night to wait for the morning on the way', () => {
     const onward = line('onward', [C, D], { at: ['05:30', '07:00'] });
-    expect(plan([night, onward], A, D, '23:20').map(({ depTime }) => clock(depTime))).toEqual(['08T05:58']);
+    expect(plan([night, onward], A, D, '23:20').map(({ depTime }) => clock(depTime))).toEqual([
+      '08T05:58',
+    ]);
   });
 
   test('a weekday route rests at weekends and on holidays', () => {
     const service = { ...DAILY, weekdays: 0b0111110, holidays: false };
     const lines = [line('commuter', [A, B], { at: ['08:30'], service })];
     expect(clock(rideOf(plan(lines, A, B)).depTime)).toBe('07T08:30');
-    expect(clock(rideOf(plan(lines, A, B, '08:00', { holidays: [THURSDAY] })).depTime)).toBe('08T08:30');
+    expect(clock(rideOf(plan(lines, A, B, '08:00', { holidays: [THURSDAY] })).depTime)).toBe(
+      '08T08:30',
+    );
     expect(plan(lines, A, B, '08:00', { date: '2027-01-09' })).toEqual([]);
   });
 });
@@ -145,14 +159,21 @@ describe('where the schedule is missing', () => {
   });
 
   test("a variant that its route's schedule leaves out is not offered", () => {
-    const lines = [line('main', [A, B], { routeId: '1', every: [10] }), line('long', [A, B, C], { routeId: '1' })];
+    const lines = [
+      line('main', [A, B], { routeId: '1', every: [10] }),
+      line('long', [A, B, C], { routeId: '1' }),
+    ];
     expect(plan(lines, A, C)).toEqual([]);
   });
 
   test('a daytime service is assumed, and no headway is claimed for it', () => {
     const lines = [line('五福幹線', [A, B])];
-    expect(rideOf(plan(lines, A, B))).toMatchObject({ basis: 'assumed', estimated: true, headwayMin: undefined });
-    expect(clock(plan(lines, A, B, '23:00')[0].depTime)).toBe('08T06:00');
+    expect(rideOf(plan(lines, A, B))).toMatchObject({
+      basis: 'assumed',
+      estimated: true,
+      headwayMin: undefined,
+    });
+    expect(clock(rideOf(plan(lines, A, B, '23:00')).depTime)).toBe('08T06:00');
   });
 
   test.each([

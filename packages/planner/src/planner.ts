@@ -1,18 +1,9 @@
-import {
-  HOUR,
-  MINUTE,
-  dateOf,
-  instantAt,
-  type Instant,
-  type LocalDate,
-  type Stop,
-} from '@lailo/transit';
-import type { Itinerary } from '@lailo/transit/plan';
+import { MINUTE, dateOf, type Instant, type LocalDate, type Stop } from '@lailo/transit';
+import { nextMorning, type Itinerary } from '@lailo/transit/plan';
 import { LRUCache } from 'lru-cache';
 import { findCandidates } from './journeys/candidates.ts';
 import { chooseJourneys } from './journeys/choice.ts';
 import { toItinerary } from './journeys/itinerary.ts';
-import { NIGHT_ENDS } from './journeys/night.ts';
 import type { Network } from './network/network.ts';
 import { Raptor } from './search/raptor.ts';
 import { timetableOn, type Timetable } from './timetable/timetable.ts';
@@ -24,10 +15,6 @@ export interface TripQuery {
 }
 
 const KEPT_DAYS = 3;
-
-function nextMorning(after: Instant): Instant {
-  return instantAt(dateOf(after + 24 * HOUR - NIGHT_ENDS * MINUTE), NIGHT_ENDS);
-}
 
 export class Planner {
   private readonly raptor: Raptor;

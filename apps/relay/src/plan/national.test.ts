@@ -3,7 +3,14 @@ import { nationalSnapshotDir, prepareNetwork } from '@lailo/dev/stack/index.ts';
 import { openBundleFile } from '@lailo/network/node';
 import { readWholeNetwork } from '@lailo/network/plan';
 import { Planner, buildNetwork } from '@lailo/planner';
-import { MINUTE, bandsDuring, departuresDuring, distanceMetres, groupBy, instantAt } from '@lailo/transit';
+import {
+  MINUTE,
+  bandsDuring,
+  departuresDuring,
+  distanceMetres,
+  groupBy,
+  instantAt,
+} from '@lailo/transit';
 import { reachedAt } from '@lailo/transit/plan';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -26,7 +33,9 @@ describe.skipIf(!nationalSnapshotDir)('on the whole country', () => {
     const tripsAt = (order, time) => {
       const period = { from: Date.parse(time), to: Date.parse(time) + MINUTE };
       const pattern = patterns.get(patternId);
-      return departuresDuring(period, pattern, order, trips.get(patternId), source.holidays).map(({ trip }) => trip);
+      return departuresDuring(period, pattern, order, trips.get(patternId), source.holidays).map(
+        ({ trip }) => trip,
+      );
     };
     return tripsAt(fromOrder, depTime).some((trip) => tripsAt(toOrder, arrTime).includes(trip));
   }
@@ -35,7 +44,9 @@ describe.skipIf(!nationalSnapshotDir)('on the whole country', () => {
     const { runSeconds } = patterns.get(patternId).calls[fromOrder - 1];
     const setOut = Date.parse(depTime) - runSeconds * 1000;
     const to = (mode === 'metro' ? Date.parse(depTime) : setOut) + MINUTE;
-    return bandsDuring({ from: setOut - MINUTE, to }, bands.get(patternId), source.holidays).length > 0;
+    return (
+      bandsDuring({ from: setOut - MINUTE, to }, bands.get(patternId), source.holidays).length > 0
+    );
   }
 
   function checkRide(leg) {
@@ -68,7 +79,10 @@ describe.skipIf(!nationalSnapshotDir)('on the whole country', () => {
 
   test('every leg of 1,000 plans can be ridden in order', { timeout: 600_000 }, () => {
     const byCity = groupBy(stops, (stop) => stop.city);
-    const draws = fc.sample(fc.noBias(fc.tuple(fc.nat(), fc.nat(), fc.nat())), { seed: 7, numRuns: 1000 });
+    const draws = fc.sample(fc.noBias(fc.tuple(fc.nat(), fc.nat(), fc.nat())), {
+      seed: 7,
+      numRuns: 1000,
+    });
     let answered = 0;
     draws.forEach(([from, to, minute], index) => {
       const origin = stops[from % stops.length];

@@ -4,7 +4,11 @@ import { TAIPEI_307, ownStack, sharedStack } from '../testing/stack.ts';
 import { MAX_PENDING_PLANS } from './planner-pool.ts';
 
 const [MAIN_STATION, TAIPEI_101] = [{ stopId: 'TRTC-BL12' }, { stopId: 'TRTC-R03' }];
-const TRIP = { origin: MAIN_STATION, destination: TAIPEI_101, departAt: '2027-01-07T09:00:00+08:00' };
+const TRIP = {
+  origin: MAIN_STATION,
+  destination: TAIPEI_101,
+  departAt: '2027-01-07T09:00:00+08:00',
+};
 
 const shared = sharedStack();
 

@@ -4,8 +4,7 @@ import type { Finding, Raptor } from '../search/raptor.ts';
 import { EARLIEST, LITTLE_WALKING, ORDINARY, ridingOnly, type Taste } from '../search/taste.ts';
 import type { Minute } from '../timetable/lane.ts';
 import { burdenOf, withoutNeedlessRides } from './burden.ts';
-import { journeyBy, type Enquiry, type Journey } from './journey.ts';
-import { waitsOutTheNight } from './night.ts';
+import { journeyBy, waitsOutTheNight, type Enquiry, type Journey } from './journey.ts';
 import { minutesAboard } from './ride.ts';
 
 const LONGEST_PLAIN_WALK = 45;

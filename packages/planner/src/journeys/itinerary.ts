@@ -62,7 +62,10 @@ function toRideLeg(timetable: Timetable, journey: Journey, index: number): RideL
   };
 }
 
-export function toItinerary({ timetable, origin, destination }: Enquiry, journey: Journey): Itinerary {
+export function toItinerary(
+  { timetable, origin, destination }: Enquiry,
+  journey: Journey,
+): Itinerary {
   const { stops } = timetable.network;
   const legs: Leg[] = [];
   let at = origin;

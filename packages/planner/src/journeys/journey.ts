@@ -1,4 +1,5 @@
 import type { Stop } from '@lailo/transit';
+import { isOvernight } from '@lailo/transit/plan';
 import { minutesBetween, transferMinutes } from '../network/walks.ts';
 import { marginOf } from '../search/margins.ts';
 import type { Hop } from '../search/trail.ts';
@@ -72,4 +73,11 @@ export function journeyBy(enquiry: Enquiry, hops: readonly Hop[]): Journey | und
 
 export function minutesOnFoot({ stages, lastWalk }: Journey): number {
   return stages.reduce((sum, { walk }) => sum + walk, lastWalk);
+}
+
+/** Whether the rider would sit out the night, before setting out or at a stop on the way. */
+export function waitsOutTheNight({ departure }: Enquiry, { stages }: Journey): boolean {
+  return stages.some(({ reached, ride }, index) =>
+    isOvernight(index === 0 ? departure : reached, ride.departure),
+  );
 }

@@ -1,11 +1,18 @@
 import { uniqueBy } from '@lailo/transit';
+import { isOvernight } from '@lailo/transit/plan';
 import { MAY_ALIGHT, MAY_BOARD, type Network } from '../network/network.ts';
 import { marginOf } from '../search/margins.ts';
 import type { Hop } from '../search/trail.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { Journey } from './journey.ts';
-import { isOvernight } from './night.ts';
-import { alightingStop, boardingStop, headwayOf, minutesAboard, nextRide, type Ride } from './ride.ts';
+import {
+  alightingStop,
+  boardingStop,
+  headwayOf,
+  minutesAboard,
+  nextRide,
+  type Ride,
+} from './ride.ts';
 
 /** How much later another route may get there, unless a timetabled connection is waiting. */
 const TOLERANCE_MINUTES = 12;
@@ -20,7 +27,8 @@ function parallelHops({ calls, courses }: Network, ride: Ride): Hop[] {
     const [course, from] = [calls.targets[link]!, calls.values[link]!];
     const { stops, rules } = courses[course]!;
     const to = stops.indexOf(end, from + 1);
-    if (to >= 0 && rules[from]! & MAY_BOARD && rules[to]! & MAY_ALIGHT) hops.push({ course, from, to });
+    if (to >= 0 && rules[from]! & MAY_BOARD && rules[to]! & MAY_ALIGHT)
+      hops.push({ course, from, to });
   }
   return hops;
 }

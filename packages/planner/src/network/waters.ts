@@ -29,7 +29,9 @@ const REACHES = Object.values(WATERS).flatMap((points) => {
 });
 
 function isLeftOf(from: LatLon, to: LatLon, point: LatLon): boolean {
-  return (to.lon - from.lon) * (point.lat - from.lat) > (to.lat - from.lat) * (point.lon - from.lon);
+  return (
+    (to.lon - from.lon) * (point.lat - from.lat) > (to.lat - from.lat) * (point.lon - from.lon)
+  );
 }
 
 export function crossesWater(from: LatLon, to: LatLon): boolean {

@@ -66,7 +66,8 @@ export class Raptor {
       this.markCourses();
       alighted.startRound();
       for (let course = 0; course < firstCalls.length; course++) {
-        if (firstCalls[course] === UNMARKED || round + goal.ridesByCourse[course]! > MAX_RIDES) continue;
+        if (firstCalls[course] === UNMARKED || round + goal.ridesByCourse[course]! > MAX_RIDES)
+          continue;
         for (const lane of timetable.lanes[course]!) this.ride(search, round, course, lane, bound);
       }
       const findings = this.finish(search, round, bound);

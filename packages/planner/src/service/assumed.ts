@@ -7,7 +7,14 @@ const URBAN = { every: 30, first: 6.5 * 60, last: 20.5 * 60 };
 const RURAL = { every: 60, first: 6.5 * 60, last: 18 * 60 };
 const VARIANT = { every: 120, first: 7 * 60, last: 17 * 60 };
 
-const METROPOLISES: Region[] = ['Taipei', 'NewTaipei', 'Taoyuan', 'Taichung', 'Tainan', 'Kaohsiung'];
+const METROPOLISES: Region[] = [
+  'Taipei',
+  'NewTaipei',
+  'Taoyuan',
+  'Taichung',
+  'Tainan',
+  'Kaohsiung',
+];
 
 /** Tests, school runs, rides that must be booked, and routes of a few named days. */
 const NOT_TO_COUNT_ON = /測試|專車|預約|[週周][一二三四五六日]/;

@@ -55,7 +55,13 @@ export function networkOf(lines, holidays = []) {
   });
 }
 
-export function plan(lines, origin, destination, time = '08:00', { date = THURSDAY, holidays } = {}) {
+export function plan(
+  lines,
+  origin,
+  destination,
+  time = '08:00',
+  { date = THURSDAY, holidays } = {},
+) {
   const departAt = instantAt(date, parseClock(time));
   return new Planner(networkOf(lines, holidays)).plan({ origin, destination, departAt });
 }

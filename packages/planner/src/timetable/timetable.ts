@@ -5,7 +5,6 @@ import {
   daysReaching,
   instantAt,
   runsOn,
-  timeAtCall,
   type CalendarDay,
   type Instant,
   type LocalDate,

@@ -1,0 +1,46 @@
+import { MINUTE, type Instant } from '@lailo/transit';
+import type { Waypoint } from '@lailo/transit/plan';
+import { useQuery } from '@tanstack/react-query';
+import { useDevice } from '../../hooks/useDevice.ts';
+import { useConnected } from '../../hooks/useConnected.ts';
+import { useVisible } from '../../hooks/useVisible.ts';
+import { planTrip, type Plan, type PlanProblem } from './plan-trip.ts';
+
+export interface PlanEnquiry {
+  /** Names the two ends. It stays the same as the rider moves, so that the list holds still. */
+  id: string;
+  from: Waypoint;
+  to: Waypoint;
+  /** Undefined for now. */
+  leaveAt: Instant | undefined;
+}
+
+interface PlanState {
+  answer: Plan | PlanProblem | undefined;
+  unreachable: boolean;
+  refresh(): Promise<unknown>;
+}
+
+/** A trip for now is planned again each minute, from wherever the rider has got to. */
+export function usePlan({ id, from, to, leaveAt }: PlanEnquiry): PlanState {
+  const device = useDevice();
+  const connected = useConnected();
+  const isForNow = leaveAt === undefined;
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['plan', id, leaveAt],
+    queryFn({ signal }) {
+      const departAt = leaveAt ?? Math.round(device.clock.now() / MINUTE) * MINUTE;
+      return planTrip(device, { from, to, departAt }, signal);
+    },
+    enabled: useVisible(),
+    retry: false,
+    gcTime: 0,
+    staleTime: isForNow ? MINUTE : Infinity,
+    refetchInterval: isForNow && MINUTE,
+  });
+  return {
+    answer: data,
+    unreachable: !connected || isError,
+    refresh: async () => connected && refetch(),
+  };
+}
