@@ -81,7 +81,7 @@ function resourcesOf(code: string): Record<string, object[]> {
     Frequency: outbound.flatMap(frequencyRecords),
     FirstLastTimetable: uniqueBy(
       workings.flatMap(firstLastRecords),
-      (record) => `${record.StationID} ${record.DestinationStaionID}`,
+      (record) => `${record.StationID} ${record.TripHeadSign}`,
     ),
     LineTransfer: transferRecords(system),
   };

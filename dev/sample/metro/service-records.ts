@@ -39,14 +39,20 @@ export function frequencyRecords({ keys: { Direction, ...keys }, line }: Working
 /** Trains start the day from several stations at once, so none waits long for its first. */
 const FIRST_TRAINS_APART = 8;
 
-export function firstLastRecords({ line, calls, terminus }: Working): Record<string, unknown>[] {
+function headsignOf({ keys, origin, terminus }: Working): string {
+  if (origin.id !== terminus.id) return `往${terminus.name.Zh_tw}`;
+  return keys.Direction === 0 ? '順行方向' : '逆行方向';
+}
+
+export function firstLastRecords(working: Working): Record<string, unknown>[] {
+  const { line, calls, terminus } = working;
   const { first, last } = hoursOf(line.headways);
   return calls.slice(0, -1).map(({ id, name, minutes }) => ({
     LineNo: line.id,
     LineID: line.id,
     StationID: id,
     StationName: name,
-    TripHeadSign: `往${terminus.name.Zh_tw}`,
+    TripHeadSign: headsignOf(working),
     DestinationStaionID: terminus.id,
     DestinationStationName: terminus.name,
     FirstTrainTime: formatMinutes(first + (minutes % FIRST_TRAINS_APART)),

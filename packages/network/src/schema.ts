@@ -81,6 +81,18 @@ CREATE TABLE stations (
   grade INTEGER NOT NULL, UNIQUE (kind, id)
 );
 
+-- From one platform to one destination on one kind of day. The pattern gives their headways.
+CREATE TABLE metro_trains (
+  key INTEGER PRIMARY KEY, pole_id TEXT NOT NULL, pattern_id TEXT NOT NULL,
+  headsign_zh TEXT NOT NULL, headsign_en TEXT NOT NULL, express INTEGER NOT NULL,
+  days TEXT NOT NULL, -- a Service as JSON
+  first_departure INTEGER NOT NULL, last_departure INTEGER NOT NULL, departures BLOB
+);
+CREATE INDEX metro_trains_by_pole ON metro_trains (pole_id);
+CREATE TABLE metro_maps (
+  system_id TEXT PRIMARY KEY, width INTEGER NOT NULL, height INTEGER NOT NULL, uri TEXT NOT NULL
+);
+
 -- The last three columns are packed by search/term-list.ts.
 CREATE TABLE search_terms (
   kind TEXT NOT NULL, area TEXT NOT NULL,

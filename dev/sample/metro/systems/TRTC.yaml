@@ -124,7 +124,7 @@ lines:
       O21 25.02211,121.41176 迴龍 Huilong
       O50 25.07027,121.49701 三重國小 Sanchong Elementary School
       O51 25.07679,121.48646 三和國中 Sanhe Junior High School
-      O52 25.08048,121.47995 徐匯中學 St.lgnatius High School
+      O52 25.08048,121.47995 徐匯中學 St. Ignatius High School
       O53 25.08543,121.47337 三民高中 Sanmin Senior High School
       O54 25.09152,121.46471 蘆洲 Luzhou
 

@@ -9,9 +9,7 @@ const anyRecord = z.object({});
 
 const metroDatasets = [
   ...Object.values(METRO_DATASETS),
-  ...['Route', 'FirstLastTimetable', 'LineTransfer', 'StationExit'].map((resource) =>
-    perFeed(resource, anyRecord),
-  ),
+  ...['Route', 'LineTransfer', 'StationExit'].map((resource) => perFeed(resource, anyRecord)),
 ];
 
 /** All that a snapshot holds. TDX rejects, free of charge, those that a city or system lacks. */

@@ -71,6 +71,9 @@ const hop = z
   }));
 export type MetroHop = z.output<typeof hop>;
 
+const EXPRESS_TRAIN_TYPE = 2;
+const isExpress = maybe(z.number()).transform((type) => type === EXPRESS_TRAIN_TYPE);
+
 const stationTimetable = z
   .object({
     LineID: text,
@@ -79,7 +82,9 @@ const stationTimetable = z
     StationID: text,
     DestinationStaionID: text, // TDX's own spelling
     ServiceDay: serviceDay,
-    Timetables: listOf(z.object({ DepartureTime: clock, StoppingPatternID: maybe(text) })),
+    Timetables: listOf(
+      z.object({ DepartureTime: clock, StoppingPatternID: maybe(text), TrainType: isExpress }),
+    ),
   })
   .transform((row) =>
     row.Timetables.map((train) => ({
@@ -91,9 +96,32 @@ const stationTimetable = z
       service: row.ServiceDay,
       minutes: train.DepartureTime,
       stoppingPattern: train.StoppingPatternID,
+      express: train.TrainType,
     })),
   );
 export type MetroDeparture = z.output<typeof stationTimetable>[number];
+
+/** Kaohsiung lists each terminus as its own destination, with blank times. */
+const firstAndLast = z
+  .object({
+    StationID: text,
+    DestinationStaionID: text,
+    TripHeadSign: maybe(text),
+    TrainType: isExpress,
+    ServiceDay: serviceDay,
+    FirstTrainTime: maybe(clock),
+    LastTrainTime: maybe(clock),
+  })
+  .transform(({ FirstTrainTime: first, LastTrainTime: last, ...row }) =>
+    (first === null || last === null ? [] : [first, last]).map((minutes) => ({
+      stationId: row.StationID,
+      destinationId: row.DestinationStaionID,
+      direction: row.TripHeadSign?.startsWith('逆行') ? (1 as const) : null,
+      express: row.TrainType,
+      service: row.ServiceDay,
+      minutes,
+    })),
+  );
 
 export function perFeed<Row>(
   resource: string,
@@ -114,4 +142,5 @@ export const METRO_DATASETS = {
     z.object({ TravelTimes: listOf(hop) }).transform((row) => row.TravelTimes),
   ),
   departures: perFeed('StationTimeTable', stationTimetable),
+  firstAndLast: perFeed('FirstLastTimetable', firstAndLast),
 };

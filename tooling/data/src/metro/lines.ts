@@ -10,7 +10,7 @@ import { traceTrack } from './track.ts';
 import { workingsOf } from './workings.ts';
 
 /** Both ways round a circle end at the same station, so the way is named too. */
-function headsignOf(poles: readonly Pole[], direction: Direction): Name {
+export function headsignOf(poles: readonly Pole[], direction: Direction): Name {
   const { id, name } = poles.at(-1)!;
   if (id !== poles[0]!.id) return name;
   const [zh, en] = direction === 0 ? ['順行', 'clockwise'] : ['逆行', 'anticlockwise'];

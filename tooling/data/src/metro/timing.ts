@@ -12,7 +12,7 @@ const LONGEST_HOP_MINUTES = 20;
 const SAMPLED_TRAINS = 8;
 const FALLBACK_METRES_PER_SECOND = 7;
 
-function minutesOf({ minutes }: MetroDeparture): number {
+export function minutesOf({ minutes }: Pick<MetroDeparture, 'minutes'>): number {
   return minutes < NIGHT_ENDS_MINUTES ? minutes + MINUTES_PER_DAY : minutes;
 }
 

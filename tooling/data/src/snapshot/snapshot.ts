@@ -13,16 +13,20 @@ export class Snapshot {
 
   constructor(readonly folder: string) {}
 
-  read<Content>(file: string, parse: (text: string) => Content): Content | null {
+  readBytes<Content>(file: string, parse: (bytes: Buffer) => Content): Content | null {
     const path = join(this.folder, file);
     if (!existsSync(path)) return null;
     try {
       const bytes = readFileSync(path);
-      const utf8 = new TextDecoder('utf-8', { fatal: true });
-      return parse(utf8.decode(file.endsWith('.gz') ? gunzipSync(bytes) : bytes));
+      return parse(file.endsWith('.gz') ? gunzipSync(bytes) : bytes);
     } catch (cause) {
       throw new Error(`${path} is damaged: ${reasonOf(cause)}`, { cause });
     }
+  }
+
+  read<Content>(file: string, parse: (text: string) => Content): Content | null {
+    const utf8 = new TextDecoder('utf-8', { fatal: true });
+    return this.readBytes(file, (bytes) => parse(utf8.decode(bytes)));
   }
 
   rows<Row>(dataset: TdxQuery<Row>): Row[] {

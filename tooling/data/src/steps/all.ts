@@ -1,3 +1,5 @@
+import { writeMetroMaps } from './metro-maps.ts';
+import { writeMetroTrains } from './metro-trains.ts';
 import { writeHolidays, writeOperators, writePlaces, writeVersion } from './reference.ts';
 import { writeRoutes } from './routes.ts';
 import { writeSchedules } from './schedules.ts';
@@ -16,5 +18,7 @@ export const STEPS: readonly Step[] = [
   writeStations,
   writeRoutes,
   writeSchedules,
+  writeMetroTrains,
+  writeMetroMaps,
   writeSearchTerms,
 ];

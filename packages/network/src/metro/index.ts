@@ -1,0 +1,3 @@
+export * from './maps.ts';
+export * from './network.ts';
+export * from './station.ts';

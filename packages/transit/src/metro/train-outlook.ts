@@ -1,0 +1,34 @@
+import { serviceDateOf } from '../service-days.ts';
+import { instantAt, MINUTE, type Instant } from '../time.ts';
+import { headwayBetween, type Headway, type Trains } from './train-day.ts';
+
+const LAST_TRAIN_WARNING_MINUTES = 30;
+const TRAINS_AHEAD = 4;
+
+export type TrainOutlook =
+  | { state: 'notStarted' | 'ended' }
+  | {
+      state: 'running';
+      /** By the timetable, where there is one. */
+      next: number | null;
+      headway: Headway | null;
+      /** Given once the last train is near. */
+      minutesToLast: number | null;
+    };
+
+/** Where today's trains stand at `now`. */
+export function trainOutlook(trains: Trains, now: Instant): TrainOutlook {
+  const { first, last, departures, bands } = trains;
+  const minutes = Math.floor((now - instantAt(serviceDateOf(now))) / MINUTE);
+  if (minutes < first) return { state: 'notStarted' };
+  if (minutes > last) return { state: 'ended' };
+
+  const coming = departures.filter((each) => each >= minutes).slice(0, TRAINS_AHEAD);
+  const band = bands.find(({ start, end }) => start <= minutes && minutes < end);
+  return {
+    state: 'running',
+    next: coming[0] ?? null,
+    headway: departures.length > 0 ? headwayBetween(coming) : (band ?? null),
+    minutesToLast: last - minutes <= LAST_TRAIN_WARNING_MINUTES ? last - minutes : null,
+  };
+}
