@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     gap: gap.sm,
     marginTop: -gap.md,
     paddingHorizontal: gap.md,
+    paddingVertical: gap.sm,
   },
 });
