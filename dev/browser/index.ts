@@ -9,7 +9,7 @@ import { createBrowserMap } from './map/index.ts';
 import { createBrowserReminderServices } from './reminders/index.ts';
 import { readControl } from './simulator.ts';
 import { createBrowserSurfaceServices } from './surfaces/index.ts';
-import { createBrowserSyncStore } from './sync/index.ts';
+import { createMemorySyncStore } from './sync/memory-store.ts';
 
 /** Stands in for the phone. */
 export async function createBrowserDevice(): Promise<Device> {
@@ -23,7 +23,7 @@ export async function createBrowserDevice(): Promise<Device> {
   return {
     ...core,
     map: createBrowserMap(core),
-    sync: createBrowserSyncStore(),
+    sync: createMemorySyncStore(),
     trips: createTripService(relay),
     ...createBrowserReminderServices(core),
     ...createBrowserSurfaceServices(core),

@@ -18,10 +18,8 @@ import { RailStationScreen } from './features/rail/RailStationScreen.tsx';
 import { TrainScreen, type TrainParams } from './features/rail/TrainScreen.tsx';
 import { RouteScreen } from './features/route/RouteScreen.tsx';
 import { SearchScreen } from './features/search/SearchScreen.tsx';
-import {
-  SettingsPageScreen,
-  type SettingsPageParams,
-} from './features/settings/SettingsPageScreen.tsx';
+import { CreditsScreen } from './features/settings/CreditsScreen.tsx';
+import { PrivacyScreen } from './features/settings/PrivacyScreen.tsx';
 import { SettingsScreen } from './features/settings/SettingsScreen.tsx';
 import { StopScreen } from './features/stop/StopScreen.tsx';
 import { TimetableScreen } from './features/timetable/TimetableScreen.tsx';
@@ -56,7 +54,8 @@ export type StackParams = {
   MetroStation: { stationId: string };
   Itinerary: ItineraryParams;
   Settings: undefined;
-  SettingsPage: SettingsPageParams;
+  Privacy: undefined;
+  Credits: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
@@ -100,7 +99,8 @@ export function Screens(): ReactElement {
       <Stack.Screen name="MetroStation" component={MetroStationScreen} />
       <Stack.Screen name="Itinerary" component={ItineraryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
     </Stack.Navigator>
   );
 }

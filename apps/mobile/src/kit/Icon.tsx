@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette, type Colour } from '../theme/index.ts';
+import { corner, usePalette, type Colour } from '../theme/index.ts';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
 export type Glyph = LucideIcon;
@@ -43,4 +43,16 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center' } });
+/** Leads a row in Settings. */
+export function IconTile({ glyph }: { glyph: Glyph }): ReactElement {
+  return (
+    <View style={[styles.tile, { backgroundColor: usePalette().brandTint }]}>
+      <Icon glyph={glyph} size={18} colour="brand" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+  tile: { padding: 7, borderRadius: corner.badge },
+});

@@ -2,6 +2,7 @@ export * from './Banner.tsx';
 export * from './Button.tsx';
 export * from './Card.tsx';
 export * from './Chip.tsx';
+export * from './ChoiceSheet.tsx';
 export * from './EmptyState.tsx';
 export * from './EtaPill.tsx';
 export * from './feedback.ts';

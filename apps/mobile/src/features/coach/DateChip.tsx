@@ -5,9 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Chip } from '../../kit/index.ts';
+import { Chip, ChoiceSheet } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
-import { ChoiceSheet } from '../timetable/ChoiceSheet.tsx';
 import { wordDay, wordNearDay } from './wording.ts';
 
 interface DateChipProps {

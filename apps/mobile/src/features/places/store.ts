@@ -1,19 +1,10 @@
-import { positionSchema, timestampSchema } from '@lailo/contract';
 import { inShownOrder, type SavedPlace } from '@lailo/transit/places';
-import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
-import { ledgerSchema } from '../../storage/ledger-schema.ts';
 import { stored } from '../../storage/stored.ts';
-
-const savedPlaceSchema: z.ZodType<SavedPlace> = positionSchema.extend({
-  id: z.string(),
-  label: z.string(),
-  address: z.string(),
-  updatedAt: timestampSchema,
-});
+import { placeLedgerSchema } from './schema.ts';
 
 export const usePlaceLedger = stored('places', {
-  schema: ledgerSchema(savedPlaceSchema),
+  schema: placeLedgerSchema,
   initial: { items: [], tombstones: [] },
 });
 

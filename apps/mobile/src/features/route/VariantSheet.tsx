@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { ChoiceSheet } from '../timetable/ChoiceSheet.tsx';
+import { ChoiceSheet } from '../../kit/index.ts';
 import { wordVariant } from './variant-wording.ts';
 
 interface VariantSheetProps {

@@ -3,9 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Icon, Row } from '../../kit/index.ts';
+import { Caption, ChoiceSheet, Icon, Row } from '../../kit/index.ts';
 import { BoardingTag } from './BoardingTag.tsx';
-import { ChoiceSheet } from './ChoiceSheet.tsx';
 
 interface CallFieldProps {
   label: string;

@@ -1,6 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Card, Icon, Row, Sheet, type RowProps } from '../../kit/index.ts';
+import { Card } from './Card.tsx';
+import { Icon } from './Icon.tsx';
+import { Row, type RowProps } from './Row.tsx';
+import { Sheet } from './Sheet.tsx';
 
 interface ChoiceSheetProps<Choice> {
   title: string;

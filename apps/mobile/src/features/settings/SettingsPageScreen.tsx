@@ -1,5 +1,0 @@
-export type SettingsPageParams = undefined;
-
-export function SettingsPageScreen(): null {
-  return null;
-}
