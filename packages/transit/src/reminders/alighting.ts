@@ -4,7 +4,7 @@ import { rideCandidates } from './alighting-choice.ts';
 import { lostAt, type Armed } from './armed.ts';
 import { comingBuses } from './coming-buses.ts';
 import { ALIGHTING_STOPS, type EndReason } from './model.ts';
-import { approachTo, approachesTo, etaAt, type Approach, type Way } from './place.ts';
+import { approachTo, approachesTo, etaAt, hasLeft, type Approach, type Way } from './place.ts';
 import type { Plan } from './plan.ts';
 import { vehicleOf, type Sighting } from './sighting.ts';
 import { busOnTrip } from './tapped-trip.ts';
@@ -19,14 +19,14 @@ export function noticeNeeded({ leadMin }: Plan, { pattern, call }: Way): number 
   return (call.runSeconds - (cue?.runSeconds ?? 0)) * SECOND;
 }
 
-/** The tapped departure once it has left, else the nearest bus upstream. */
+/** The tapped departure once it has set out, else the nearest bus upstream. */
 function defaultPlate({ boarding, target, trip }: Plan, sighting: Sighting): string | undefined {
   const heading = approachesTo(target, sighting.vehicles).filter(({ stops }) => stops > 0);
   if (!boarding) return minBy(heading, ({ stops }) => stops)?.vehicle.plate;
   const vehicles = heading.map(({ vehicle }) => vehicle);
   if (trip) {
-    const departed = approachesTo(boarding, vehicles).filter(({ hasLeft }) => hasLeft);
-    return busOnTrip(trip, departed)?.vehicle.plate;
+    const underWay = vehicles.filter((vehicle) => hasLeft(vehicle, 1));
+    return busOnTrip(trip, approachesTo(boarding, underWay))?.vehicle.plate;
   }
   const patterns = boarding.ways.map(({ pattern }) => pattern);
   const [nearest] = rideCandidates(vehicles, patterns, boarding, target);

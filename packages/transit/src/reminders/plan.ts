@@ -64,9 +64,10 @@ export function planWatch(kind: WatchKind, wish: Wish, line: Line): Plan | undef
   if (!target || (boardStopId && !(boarding && comesAfter(boarding, target)))) return undefined;
 
   const tap = { patternId, boarding: boarding ?? target, target };
-  const trip = departure
-    ? tappedTrip({ ...tap, leavesAt: Date.parse(departure) }, line.schedule, line.holidays)
-    : undefined;
+  const trip =
+    departure && (type === 'board' || boarding)
+      ? tappedTrip({ ...tap, leavesAt: Date.parse(departure) }, line.schedule, line.holidays)
+      : undefined;
   return { kind, type, leadMin, plate, following, route: line.route, target, boarding, trip };
 }
 

@@ -102,6 +102,7 @@ export class Engine {
   listen(owner: string, stream: Writable, now: Instant): void {
     this.streams.add(owner, stream);
     for (const { event } of this.outbox.sentTo(owner, now)) writeEvent(stream, event);
+    for (const countdown of this.watches.ownedBy(owner, 'countdown')) countdown.shown = undefined;
     this.heartbeats.start(owner, stream);
   }
 

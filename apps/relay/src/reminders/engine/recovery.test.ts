@@ -20,11 +20,13 @@ it('fires while PostgreSQL refuses every write, and catches up afterwards', asyn
   expect(await scene.rows('outcomes')).toMatchObject([{ status: { id, state: 'fired' } }]);
 });
 
-it('saves nothing once another relay has taken over, and remembers the bus on taking back', async () => {
+it('takes the tables back from a relay without the lock, shuts it out and remembers the bus', async () => {
   await scene.busIn(720);
   const { id } = (await scene.phone.put('reminders', BOARD)).body;
-  await Store.takeOver(database().db);
-  expect((await scene.phone.put('reminders', BOARD)).body.code).toBe('unavailable');
+  const rival = await Store.takeOver(database());
+  await eventually(() => expect(rival.upkeep(0)).rejects.toThrow('taken over'));
+  const [{ key }] = await scene.rows('reminders');
+  await expect(rival.write([{ key }])).rejects.toThrow('taken over');
   expect(await scene.rows('reminders')).toMatchObject([{ id }]);
 
   await scene.control.passStop(AT_STATION);

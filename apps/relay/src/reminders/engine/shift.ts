@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, type Instant } from '@lailo/transit';
+import { SECOND, type Instant } from '@lailo/transit';
 import type { Subscription } from 'rxjs';
 import { FRESH_FOR } from '../../arrivals/region-feed.ts';
 import { ageOf } from '../../timing/age.ts';
@@ -8,6 +8,7 @@ import type { Store } from '../storage/store.ts';
 import type { Collaborators, Engine } from './engine.ts';
 
 const TICK = SECOND / 5;
+const UPKEEP = 2 * SECOND;
 const PATIENCE_WITH_FEED = 2 * SECOND;
 const PATIENCE_WITH_DATABASE = SECOND;
 
@@ -15,10 +16,10 @@ const PATIENCE_WITH_DATABASE = SECOND;
 export class Shift {
   private readonly updates: Subscription;
   private readonly ticking: Repetition;
+  private readonly upkeep: Repetition;
   private readonly seenAt = new Map<string, Instant>();
   private patience = 0;
   private tickedAt: Instant | undefined;
-  private sweptAt: Instant | undefined;
   private closed = false;
 
   constructor(
@@ -32,6 +33,7 @@ export class Shift {
       engine.see(live, clock.now());
     });
     this.ticking = repeat(TICK, () => this.tick());
+    this.upkeep = repeat(UPKEEP, () => store.upkeep(clock.now()).catch(() => undefined));
   }
 
   get isOver(): boolean {
@@ -41,7 +43,7 @@ export class Shift {
   async close(): Promise<void> {
     this.closed = true;
     this.updates.unsubscribe();
-    await this.ticking.stop();
+    await Promise.all([this.ticking.stop(), this.upkeep.stop()]);
     this.engine.close();
     await this.engine.journal.flush().catch(() => undefined);
   }
@@ -50,10 +52,6 @@ export class Shift {
     const now = this.collaborators.clock.now();
     if (!this.waitsForFeed(now)) this.engine.tick(now);
     void this.dispatch();
-    if (ageOf(this.sweptAt, now) > MINUTE) {
-      this.sweptAt = now;
-      this.store.forgetOutcomes(now).catch(() => undefined);
-    }
   }
 
   /** After a takeover or a jump of the clock the buses have moved, so the feed speaks first. */

@@ -1,6 +1,8 @@
 import type { Instant } from '@lailo/transit';
 import { eq, inArray, lte, sql } from 'drizzle-orm';
-import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { Pool } from 'pg';
+import type { DatabaseService } from '../../database/database.service.ts';
 import {
   messages,
   outcomes,
@@ -28,16 +30,17 @@ export class Store {
 
   private constructor(
     private readonly db: NodePgDatabase,
+    private readonly pool: Pool,
     private readonly term: number,
   ) {}
 
-  static async takeOver(db: NodePgDatabase): Promise<Store> {
+  static async takeOver({ db, pool }: DatabaseService): Promise<Store> {
     const [taken] = await db
       .insert(terms)
       .values({ term: 1 })
       .onConflictDoUpdate({ target: terms.single, set: { term: sql`${terms.term} + 1` } })
       .returning();
-    return new Store(db, taken!.term);
+    return new Store(db, pool, taken!.term);
   }
 
   load(): Promise<[WatchRow[], Message[]]> {
@@ -55,10 +58,10 @@ export class Store {
     const newOutcomes = entries.flatMap(({ outcome }) => outcome ?? []);
     const newMessages = entries.flatMap(({ message }) => message ?? []);
 
-    return this.db.transaction(async (tx) => {
-      const [current] = await tx.select().from(terms).for('share');
-      this.superseded ||= current?.term !== this.term;
-      if (this.superseded) throw new Error('Another relay has taken over.');
+    return this.transaction(async (tx) => {
+      // A machine that vanished here would otherwise keep the next relay from taking over.
+      await tx.execute(sql`SET LOCAL idle_in_transaction_session_timeout = '15s'`);
+      this.assertTerm(await tx.select().from(terms).for('share'));
 
       if (rows.length > 0) {
         const set = { channel: sql`excluded.channel`, armed: sql`excluded.armed` };
@@ -74,7 +77,22 @@ export class Store {
     });
   }
 
-  async forgetOutcomes(now: Instant): Promise<void> {
+  /** Forgets old outcomes, and lets a relay with nothing to write learn that it is superseded. */
+  async upkeep(now: Instant): Promise<void> {
+    this.assertTerm(await this.db.select().from(terms));
     await this.db.delete(outcomes).where(lte(outcomes.expiresAt, now));
+  }
+
+  /** Given the pool itself, drizzle never returns a connection that was cut just before `BEGIN`. */
+  private async transaction(work: Parameters<NodePgDatabase['transaction']>[0]): Promise<void> {
+    const client = await this.pool.connect();
+    await drizzle(client, { casing: 'snake_case' })
+      .transaction(work)
+      .finally(() => client.release());
+  }
+
+  private assertTerm([current]: { term: number }[]): void {
+    this.superseded ||= current?.term !== this.term;
+    if (this.superseded) throw new Error('Another relay has taken over.');
   }
 }
