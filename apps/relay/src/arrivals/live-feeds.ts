@@ -26,6 +26,7 @@ import {
   type VehicleReport,
 } from '@lailo/transit/arrivals';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { BundleService } from '../bundle/bundle.service.ts';
 import { CLOCK } from '../config/config.module.ts';
 import { PointsMeter } from '../tdx/points-meter.ts';
@@ -34,6 +35,9 @@ import type { Fetched } from '../tdx/slot.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
 import { RegionFeed } from './region-feed.ts';
 import { liveRoutes, type RouteFacts } from './route-catalog.ts';
+
+/** Reminders can hold every route in the country, and read each poll only once. */
+const KEPT_READINGS = 200;
 
 interface RegionFeeds {
   estimates: RegionFeed<EstimateReport>;
@@ -45,7 +49,9 @@ interface RegionFeeds {
 @Injectable()
 export class LiveFeeds implements OnModuleInit {
   private readonly regions = new Map<Region, RegionFeeds>();
-  private readonly etasRead = new WeakMap<Fetched<EstimateReport[]>, Fetched<Eta[]>>();
+  private readonly etasRead = new LRUCache<Fetched<EstimateReport[]>, Fetched<Eta[]>>({
+    max: KEPT_READINGS,
+  });
 
   constructor(
     @Inject(CLOCK) private readonly clock: Clock,

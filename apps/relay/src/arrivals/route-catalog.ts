@@ -5,13 +5,10 @@ import {
   patternsOfRoute,
   scheduleOfRoute,
 } from '@lailo/network';
-import type { Pattern, Route } from '@lailo/transit';
+import type { Pattern, Route, Stop } from '@lailo/transit';
 import { RouteLayout, type TimetabledRoute } from '@lailo/transit/arrivals';
 import { Injectable } from '@nestjs/common';
-import { LRUCache } from 'lru-cache';
 import { BundleService } from '../bundle/bundle.service.ts';
-
-const KEPT_ROUTES = 1500;
 
 export interface RouteFacts extends TimetabledRoute {
   route: Route;
@@ -24,10 +21,11 @@ export const liveRoutes = oncePerBundle(async (bundle): Promise<Map<string, Rout
   return new Map(routes.map((route) => [route.id, route]));
 });
 
-/** What the bundle says about the buses and coaches in use, kept unpacked. */
+/** What the bundle says about the buses and coaches in use, unpacked once and kept. */
 @Injectable()
 export class RouteCatalog {
-  private readonly facts = new LRUCache<string, Promise<RouteFacts>>({ max: KEPT_ROUTES });
+  private readonly facts = new Map<string, Promise<RouteFacts>>();
+  private readonly stops = new Map<string, Stop>();
 
   constructor(private readonly bundle: BundleService) {}
 
@@ -45,6 +43,11 @@ export class RouteCatalog {
       scheduleOfRoute(this.bundle, route.id),
       allHolidays(this.bundle),
     ]);
+    // Routes share one copy of each stop.
+    for (const call of patterns.flatMap(({ calls }) => calls)) {
+      call.stop = this.stops.get(call.stop.id) ?? call.stop;
+      this.stops.set(call.stop.id, call.stop);
+    }
     return { route, patterns, schedule, holidays, layout: new RouteLayout(patterns) };
   }
 }

@@ -30,11 +30,19 @@ export function placeOn(
   direction: Direction,
   ref: CallRef,
 ): Place | undefined {
-  const [main, ...others] = patterns.flatMap((pattern) => {
+  const ways = patterns.flatMap((pattern) => {
     const call = pattern.direction === direction && callIn(pattern, ref);
     return call ? { pattern, call } : [];
   });
-  return main && { stop: main.call.stop, visit: ref.visit, direction, ways: [main, ...others] };
+  // A copy drops the spare room of a list that grew.
+  return (
+    ways[0] && {
+      stop: ways[0].call.stop,
+      visit: ref.visit,
+      direction,
+      ways: [...ways] as Place['ways'],
+    }
+  );
 }
 
 export function etaAt({ direction, visit, ways }: Place, etas: readonly Eta[]): Eta | undefined {

@@ -32,7 +32,8 @@ export class PlanningService {
     const plan = planWatch(handle.kind, wish, line);
     if (!plan) throw new RelayError('not_served', 'The route does not call there, going that way.');
     const armed = arm(plan, now);
-    return { ...handle, routeId, wish, channel, plan, armed, stored: armed };
+    const { key, owner, kind, id } = handle;
+    return { key, owner, kind, id, routeId, wish, channel, plan, armed, stored: armed };
   }
 
   private async stopOf(poleId: string): Promise<string> {

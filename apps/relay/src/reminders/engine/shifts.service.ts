@@ -72,7 +72,7 @@ export class ShiftsService implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   private async takeOver(): Promise<void> {
-    const store = await Store.takeOver(this.database.db);
+    const store = await Store.takeOver(this.database);
     const [rows, messages] = await store.load();
     const engine = new Engine(new Journal(store), this.collaborators);
     for (const message of messages) engine.outbox.add(message);
