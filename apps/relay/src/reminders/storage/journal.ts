@@ -1,13 +1,17 @@
 import type { Status } from '../watch.ts';
+import { coalesced } from './coalesced.ts';
 import type { Entry, Store } from './store.ts';
 
 const BATCH_SIZE = 500;
 
-/** Gathers changes and writes them in order, many to a transaction. What fails stays to be retried. */
+/** Gathers changes and lookups, so that a rush of riders needs only two connections. */
 export class Journal {
   private readonly unwritten = new Map<string, Entry>();
-  private writing: Promise<unknown> = Promise.resolve();
-  private waiting: Promise<void> | undefined;
+  private readonly asked: string[] = [];
+  private readonly lookUp = coalesced(() => this.store.outcomesOf(this.asked.splice(0)));
+
+  /** Resolves once everything recorded so far is committed. What fails stays to be retried. */
+  readonly flush = coalesced(() => this.writeAll());
 
   constructor(private readonly store: Store) {}
 
@@ -21,20 +25,13 @@ export class Journal {
   }
 
   async outcomeOf(key: string): Promise<Status | undefined> {
-    return (this.unwritten.get(key)?.outcome ?? (await this.store.outcomeOf(key)))?.status;
-  }
-
-  /** Resolves once everything recorded so far is committed. */
-  flush(): Promise<void> {
-    if (!this.waiting) {
-      this.waiting = this.writing.then(() => this.writeAll());
-      this.writing = this.waiting.catch(() => undefined);
-    }
-    return this.waiting;
+    const outcome = this.unwritten.get(key)?.outcome;
+    if (outcome) return outcome.status;
+    this.asked.push(key);
+    return (await this.lookUp()).get(key);
   }
 
   private async writeAll(): Promise<void> {
-    this.waiting = undefined;
     const entries = [...this.unwritten.values()];
     while (entries.length > 0) {
       const batch = entries.splice(0, BATCH_SIZE);

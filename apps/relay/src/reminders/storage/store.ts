@@ -1,5 +1,5 @@
 import type { Instant } from '@lailo/transit';
-import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { inArray, lte, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Pool } from 'pg';
 import type { DatabaseService } from '../../database/database.service.ts';
@@ -47,9 +47,9 @@ export class Store {
     return Promise.all([this.db.select().from(reminders), this.db.select().from(messages)]);
   }
 
-  async outcomeOf(key: string): Promise<OutcomeRow | undefined> {
-    const [outcome] = await this.db.select().from(outcomes).where(eq(outcomes.key, key));
-    return outcome;
+  async outcomesOf(keys: string[]): Promise<Map<string, OutcomeRow['status']>> {
+    const found = await this.db.select().from(outcomes).where(inArray(outcomes.key, keys));
+    return new Map(found.map(({ key, status }) => [key, status]));
   }
 
   write(entries: readonly Entry[]): Promise<void> {
