@@ -11,8 +11,6 @@ async function chooseStop(app, index) {
   await expect(app.sheet).toBeHidden();
 }
 
-const day = (app, name) => app.page.getByRole('checkbox', { name });
-
 test("gives a city bus's headways, estimated beyond the first stop", async ({ app, page }) => {
   await openTimetable(app, 'route/TPE16111?dir=0&stop=TPE15250');
   await expect(app.button('查詢站，臺北車站(忠孝)')).toBeVisible();
@@ -28,19 +26,20 @@ test("gives a city bus's headways, estimated beyond the first stop", async ({ ap
 });
 
 test("lists a coach's trips with their variants, and opens one", async ({ app, page }) => {
-  await openTimetable(app, 'route/THB1571?dir=1');
-  await chooseStop(app, 0);
-  await expect(app.button(/^08:\d\d，下一班$/)).toBeVisible();
+  await openTimetable(app, 'route/THB1916?dir=1');
+  await expect(app.button('查詢站，臺北轉運站')).toBeVisible();
+  await expect(app.button(/^08:\d\d.*，下一班$/)).toBeVisible();
 
-  await day(app, /週日|週末/).click();
-  await expect(app.button(/^\d\d:\d\d，1571A/).first()).toBeVisible();
+  await page.getByRole('checkbox', { name: /週日|週末|每天/ }).click();
+  const otherVariants = app.button(/^\d\d:\d\d，1916/);
+  await expect(otherVariants.first()).toBeVisible();
   await page.getByRole('switch', { name: '也顯示其他走法' }).click();
-  await expect(app.button(/^\d\d:\d\d，1571A/)).toHaveCount(0);
+  await expect(otherVariants).toHaveCount(0);
 
   const first = app.button(/^\d\d:\d\d$/).first();
   const leaves = await first.getAttribute('aria-label');
   await first.click();
-  await expect(app.button(`市府轉運站，僅上車，${leaves}`)).toBeVisible();
+  await expect(app.button(`臺北轉運站，僅上車，${leaves}`)).toBeVisible();
 });
 
 test('says so where a city publishes no timetable', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { boundsAround, type Town } from '@lailo/transit';
+import { boundsAround } from '@lailo/transit';
 import {
   closenessTo,
   PLACE_KINDS,
@@ -16,17 +16,18 @@ export type PlaceStops = Map<CoachStop, { nextDoor: boolean }>;
 
 const WITHIN = { nextDoor: false };
 
-export function stopsOf(place: CoachPlace, stops: CoachStop[], towns: Town[]): PlaceStops {
+export async function stopsOf(bundle: Bundle, place: CoachPlace): Promise<PlaceStops> {
+  const { all, byCity, byTown } = await coachStops(bundle);
   if (place.kind === 'city' || place.kind === 'town') {
-    const townId = townOf(place, towns)?.id;
-    const within = stops.filter(({ stop }) =>
-      place.kind === 'city' ? stop.city === place.city : stop.townId === townId,
-    );
-    return new Map(within.map((each) => [each, WITHIN]));
+    const within =
+      place.kind === 'city'
+        ? byCity.get(place.city)
+        : byTown.get(townOf(place, await allTowns(bundle))?.id);
+    return new Map(within?.map((each) => [each, WITHIN]));
   }
   const { south, north } = boundsAround(place, PLACE_METRES);
   const found: PlaceStops = new Map();
-  for (const each of stops.filter(({ stop }) => stop.lat >= south && stop.lat <= north)) {
+  for (const each of all.filter(({ stop }) => stop.lat >= south && stop.lat <= north)) {
     const closeness = closenessTo(place, each.stop);
     if (closeness) found.set(each, { nextDoor: closeness === 'nextDoor' });
   }
@@ -38,8 +39,7 @@ export async function stopsOfPair(
   bundle: Bundle,
   pair: CoachPair,
 ): Promise<Record<keyof CoachPair, PlaceStops>> {
-  const [stops, towns] = await Promise.all([coachStops(bundle), allTowns(bundle)]);
-  const ends = { from: stopsOf(pair.from, stops, towns), to: stopsOf(pair.to, stops, towns) };
+  const ends = { from: await stopsOf(bundle, pair.from), to: await stopsOf(bundle, pair.to) };
   const claim = (end: keyof CoachPair, stop: CoachStop): number =>
     ends[end].get(stop)?.nextDoor ? -1 : PLACE_KINDS.indexOf(pair[end].kind);
 

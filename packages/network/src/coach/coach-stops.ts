@@ -1,4 +1,4 @@
-import { BOARDINGS, type Boarding, type Stop } from '@lailo/transit';
+import { BOARDINGS, groupBy, type Boarding, type CityCode, type Stop } from '@lailo/transit';
 import { canAlight, canBoard } from '@lailo/transit/coach';
 import { oncePerBundle } from '../driver.ts';
 import { unpackDeltas } from '../packing.ts';
@@ -17,8 +17,14 @@ export interface CoachStop {
   routeKeys: Set<number>;
 }
 
+interface CoachStops {
+  all: CoachStop[];
+  byCity: Map<CityCode, CoachStop[]>;
+  byTown: Map<Stop['townId'] | undefined, CoachStop[]>;
+}
+
 /** Every stop that a coach calls at. The bundle has no index by city or town, so this is one. */
-export const coachStops = oncePerBundle(async (bundle): Promise<CoachStop[]> => {
+export const coachStops = oncePerBundle(async (bundle): Promise<CoachStops> => {
   type Row = Pick<PatternRow, 'route_key' | 'stop_keys' | 'boardings'> & { key: number };
   const patterns = await bundle.all<Row>(
     `SELECT key, route_key, stop_keys, boardings FROM patterns
@@ -36,11 +42,16 @@ export const coachStops = oncePerBundle(async (bundle): Promise<CoachStop[]> => 
     });
   }
   const stops = await stopsByKey(bundle, served.keys());
-  return [...served].map(([key, { calls, routeKeys }]) => ({
+  const all = [...served].map(([key, { calls, routeKeys }]) => ({
     stop: stops.get(key)!,
     calls,
     routeKeys,
   }));
+  return {
+    all,
+    byCity: groupBy(all, ({ stop }) => stop.city),
+    byTown: groupBy(all, ({ stop }) => stop.townId),
+  };
 });
 
 /** Tells the calls at which someone who boarded at one of `stops` can alight. */

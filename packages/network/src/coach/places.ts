@@ -15,10 +15,8 @@ import { allCities, allTowns } from '../reference.ts';
 import { stopsOf } from './catchments.ts';
 import { coachStops, reachableFrom, type CoachStop } from './coach-stops.ts';
 
-type Members = [CoachStop, ...CoachStop[]];
-
-function listPlace(kind: CoachPlace['kind'], name: Name, members: Members): ListedPlace {
-  const { city, townId, lat, lon } = members[0].stop;
+function listPlace(kind: CoachPlace['kind'], name: Name, members: CoachStop[]): ListedPlace {
+  const { city, townId, lat, lon } = members[0]!.stop;
   return {
     place: { kind, city, name, lat, lon },
     townId: kind === 'city' || kind === 'town' ? null : townId,
@@ -42,8 +40,7 @@ function listNamesakes(namesakes: CoachStop[]): ListedPlace[] {
 
 /** The cities and counties that coaches call at, north to south. */
 export const coachCities = oncePerBundle(async (bundle): Promise<ListedPlace[]> => {
-  const [stops, cities] = await Promise.all([coachStops(bundle), allCities(bundle)]);
-  const byCity = groupBy(stops, ({ stop }) => stop.city);
+  const [{ byCity }, cities] = await Promise.all([coachStops(bundle), allCities(bundle)]);
   return cities.flatMap(({ code, name }) => {
     const members = byCity.get(code);
     return members ? listPlace('city', name, members) : [];
@@ -52,8 +49,8 @@ export const coachCities = oncePerBundle(async (bundle): Promise<ListedPlace[]> 
 
 /** The other cities and counties that a coach goes to directly, north to south. */
 export async function citiesReachedFrom(bundle: Bundle, from: CoachPlace): Promise<CoachPlace[]> {
-  const [stops, towns] = await Promise.all([coachStops(bundle), allTowns(bundle)]);
-  const isReachable = reachableFrom(stopsOf(from, stops, towns).keys());
+  const { all: stops } = await coachStops(bundle);
+  const isReachable = reachableFrom((await stopsOf(bundle, from)).keys());
   const reached = new Set(
     stops.filter(({ calls }) => calls.some(isReachable)).map(({ stop }) => stop.city),
   );
@@ -80,8 +77,7 @@ export interface CoachPlaces {
 
 /** Everywhere that a coach journey can start or end. */
 export const coachPlaces = oncePerBundle(async (bundle): Promise<CoachPlaces> => {
-  const [stops, towns] = await Promise.all([coachStops(bundle), allTowns(bundle)]);
-  const byTown = groupBy(stops, ({ stop }) => stop.townId);
+  const [{ all: stops, byTown }, towns] = await Promise.all([coachStops(bundle), allTowns(bundle)]);
   const servedTowns = towns.flatMap(({ id, name }) => {
     const members = byTown.get(id);
     return members ? listPlace('town', name, members) : [];

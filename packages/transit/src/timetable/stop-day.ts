@@ -31,6 +31,16 @@ export function isTimetabled(
   return patterns.some((pattern) => pattern.direction === direction && timed.has(pattern.id));
 }
 
+/** The same call in another pattern. Variants can leave a terminal from different sides of it. */
+function counterpartOf({ pattern, call }: Way, other: Pattern): Call | undefined {
+  const atSite = ({ calls }: Pattern): Call[] =>
+    calls.filter(({ stop }) => stop.siteId === call.stop.siteId);
+  const candidates = atSite(other);
+  return candidates.length === 1 && atSite(pattern).length === 1
+    ? candidates[0]
+    : candidates.find(({ stop, visit }) => stop.id === call.stop.id && visit === call.visit);
+}
+
 /** `chosen`, then the direction's other patterns that a rider could board at the same stop. */
 export function waysThrough(chosen: Way, patterns: readonly Pattern[]): Way[] {
   const endsHere = ({ pattern, call }: Way): boolean => call.order === pattern.calls.length;
@@ -38,9 +48,7 @@ export function waysThrough(chosen: Way, patterns: readonly Pattern[]): Way[] {
     if (pattern.id === chosen.pattern.id || pattern.direction !== chosen.pattern.direction) {
       return [];
     }
-    const call = pattern.calls.find(
-      ({ stop, visit }) => stop.id === chosen.call.stop.id && visit === chosen.call.visit,
-    );
+    const call = counterpartOf(chosen, pattern);
     return call ? [{ pattern, call }] : [];
   });
   return [chosen, ...others.filter((way) => endsHere(way) === endsHere(chosen))];
