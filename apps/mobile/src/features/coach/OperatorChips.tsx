@@ -2,7 +2,6 @@ import { operatorsOf, type Corridor } from '@lailo/transit/coach';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
 import { Chip, ChipBar, ScreenControls } from '../../kit/index.ts';
-import { wordOperator } from '../timetable/wording.ts';
 
 interface OperatorChipsProps {
   corridor: Corridor;
@@ -30,7 +29,7 @@ export function OperatorChips({
         {operators.map((operator) => (
           <Chip
             key={operator.id}
-            label={wordOperator(words, operator).replace(/(客運| Bus)$/, '')}
+            label={words.say(operator.name).replace(/(客運| Bus)$/, '')}
             selected={operator.id === operatorId}
             onPress={() => onChange(operator.id === operatorId ? undefined : operator.id)}
           />

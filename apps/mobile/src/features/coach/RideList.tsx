@@ -1,7 +1,7 @@
 import type { LocalDate } from '@lailo/transit';
 import type { BoardEntry, CoachPair, Corridor } from '@lailo/transit/coach';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inline, LiveBanner, PullToRefresh, Stack, useListPadding } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
@@ -38,15 +38,6 @@ export function RideList({
   const remaining = entries.filter(({ left }) => !left);
   const items: Item[] = [...(unfolded ? earlier : []), NOW, ...remaining];
 
-  // Unfolding shows the latest to have left, as the rider may be on one of them.
-  const list = useRef<FlashListRef<Item>>(null);
-  const showNow = useEffectEvent(() =>
-    unfolded
-      ? list.current?.scrollToIndex({ index: earlier.length, viewPosition: 0.8 })
-      : list.current?.scrollToTop(),
-  );
-  useEffect(() => void showNow(), [unfolded]);
-
   const nowLine = (
     <Inline wrap style={styles.now}>
       {earlier.length > 0 && (
@@ -67,7 +58,9 @@ export function RideList({
         <LiveBanner live={live} />
       </View>
       <FlashList
-        ref={list}
+        // Unfolding starts at the latest to have left, as the rider may be on one of them.
+        key={String(unfolded)}
+        initialScrollIndex={unfolded ? Math.max(0, earlier.length - 2) : 0}
         data={items}
         keyExtractor={(item) => (item === NOW ? NOW : item.ride.id)}
         getItemType={(item) => (item === NOW ? NOW : 'ride')}

@@ -1,7 +1,6 @@
 import { addDays, dateOf, type Instant, type LocalDate } from '@lailo/transit';
 import type { CoachPair, Leg } from '@lailo/transit/coach';
 import type { Words } from '../../i18n/useWords.ts';
-import { wordOperator } from '../timetable/wording.ts';
 
 /** Today or tomorrow, and undefined after that. Past midnight, yesterday's service is tonight's. */
 export function wordNearDay({ t }: Words, date: LocalDate, now: Instant): string | undefined {
@@ -16,9 +15,7 @@ export function wordDay(words: Words, date: LocalDate, now: Instant): string {
 }
 
 export function wordOperators(words: Words, { operators }: Leg): string {
-  return operators
-    .map((operator) => wordOperator(words, operator))
-    .join(words.t('common.listComma'));
+  return operators.map((operator) => words.say(operator.name)).join(words.t('common.listComma'));
 }
 
 export function wordPair({ say }: Words, { from, to }: CoachPair): { from: string; to: string } {

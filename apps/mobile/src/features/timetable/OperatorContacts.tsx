@@ -5,11 +5,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
 import { Card, IconButton, openOutside, Row, SectionTitle, Stack } from '../../kit/index.ts';
-import { wordOperator } from './wording.ts';
 
 function ContactRow({ operator }: { operator: Operator }): ReactElement {
   const words = useWords();
-  const name = wordOperator(words, operator);
+  const name = words.say(operator.name);
   const links = [
     { key: 'call', glyph: Phone, url: phoneLink(operator) },
     { key: 'site', glyph: Globe, url: siteLink(operator) },

@@ -3,7 +3,6 @@ import type { Quote } from '@lailo/transit/coach';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
 import { Card, Row, SectionTitle, Stack, Text } from '../../kit/index.ts';
-import { wordOperator } from './wording.ts';
 
 interface QuoteCardProps {
   quote: Quote;
@@ -18,7 +17,7 @@ export function QuoteCard({ quote, operator }: QuoteCardProps): ReactElement {
   const basis = quote.approximate ? 'about' : 'exact';
   return (
     <Stack space="sm">
-      {operator && <SectionTitle>{wordOperator(words, operator)}</SectionTitle>}
+      {operator && <SectionTitle>{words.say(operator.name)}</SectionTitle>}
       <Card>
         {quote.fares.map(({ rider, kind, terms, price }, index) => (
           <Row

@@ -1,10 +1,5 @@
-import { formatClock, type HeadwayBand, type Instant, type Operator } from '@lailo/transit';
+import { formatClock, type HeadwayBand, type Instant } from '@lailo/transit';
 import type { Words } from '../../i18n/useWords.ts';
-
-/** Without the "Co., Ltd." of most English names. */
-export function wordOperator({ say }: Words, operator: Operator): string {
-  return say(operator.name).replace(/,?\s*Co\.?,?\s*Ltd\.?$/i, '');
-}
 
 /** 4–6 */
 export function minutesApart({ minMinutes, maxMinutes }: HeadwayBand): string {
