@@ -21,8 +21,8 @@ const RIDERS: Record<number, Ticket['rider']> = {
 /** Passes and books of tickets aren't the price of a ride. */
 const KINDS: Record<number, Ticket['kind']> = { 1: 'single', 2: 'return', 3: 'card' };
 
-/** In a name such as 半票_不分時段_三排座, these say nothing that the fare's class doesn't. */
-const PLAIN_TERMS = ['', '全票', '半票', '不分時段'];
+/** In a name such as 半票_不分時段_三排座, these say nothing that its class and type don't. */
+const PLAIN_TERMS = ['', '全票', '半票', '電子票證', '不分時段'];
 
 const fare = z
   .object({ FareName: maybe(text), TicketType: z.int(), FareClass: z.int(), Price: z.number() })
