@@ -1,12 +1,14 @@
 import { formatClock, type HeadwayBand, type Instant } from '@lailo/transit';
 import type { Words } from '../../i18n/useWords.ts';
 
+type Headway = Pick<HeadwayBand, 'minMinutes' | 'maxMinutes'>;
+
 /** 4–6 */
-export function minutesApart({ minMinutes, maxMinutes }: HeadwayBand): string {
+export function minutesApart({ minMinutes, maxMinutes }: Headway): string {
   return [...new Set([minMinutes, maxMinutes])].join('–');
 }
 
-export function wordHeadway({ t }: Words, band: HeadwayBand): string {
+export function wordHeadway({ t }: Words, band: Headway): string {
   return t('timetable.every', { minutes: minutesApart(band) });
 }
 
