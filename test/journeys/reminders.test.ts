@@ -112,7 +112,8 @@ test('an alighting reminder follows the confirmed plate', async ({ app, control 
 
   await order(app, control.passStop({ ...AT_MAIN_STATION, plate }));
   const { patterns } = await control.route(ROUTE_307);
-  const { stopId } = patterns[0].stops.find(({ name }) => name === '捷運南京復興站');
+  const { stops } = patterns.find(({ buses }) => buses.some((bus) => bus.plate === plate));
+  const { stopId } = stops.find(({ name }) => name === '捷運南京復興站');
   await expect(notifications(app)).toHaveCount(0);
   await order(app, control.setEta({ routeId: ROUTE_307, stopId, plate, seconds: 70 }));
   await expect(notifications(app)).toHaveText([/捷運南京復興站.*請準備下車。$/]);

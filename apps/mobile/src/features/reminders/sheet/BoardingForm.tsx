@@ -24,6 +24,8 @@ interface BoardingFormProps {
   place: Place;
   eta: Eta | undefined;
   departure: Instant | undefined;
+  /** Until the ETA is in, the next bus may be too near for the lead on show. */
+  loading: boolean;
 }
 
 function ruledOut(
@@ -42,7 +44,7 @@ function wordBasis({ t }: Words, arrival: ArrivalDisplay, departure?: Instant): 
   return t(arrival.kind === 'scheduled' ? 'reminders.byTimetable' : 'reminders.noEstimate');
 }
 
-export function BoardingForm({ place, eta, departure }: BoardingFormProps): ReactElement {
+export function BoardingForm({ place, eta, departure, loading }: BoardingFormProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const now = useClock((instant) => instant);
@@ -87,7 +89,7 @@ export function BoardingForm({ place, eta, departure }: BoardingFormProps): Reac
       )}
       <Confirmation
         place={place}
-        disabled={!leadMin}
+        disabled={!leadMin || loading}
         wish={{
           ...wishAt(place.route, place),
           type: 'board',

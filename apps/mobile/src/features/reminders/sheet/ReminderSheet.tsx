@@ -33,7 +33,9 @@ function Forms({ place, request }: { place: Place; request: SheetRequest }): Rea
         value={type}
         onChange={(chosen) => setType(chosen)}
       />
-      {type === 'board' && <BoardingForm place={place} eta={eta} departure={departure} />}
+      {type === 'board' && (
+        <BoardingForm place={place} eta={eta} departure={departure} loading={loading} />
+      )}
       {type === 'alight' && !destination && (
         <DestinationList place={place} onPick={setDestination} />
       )}
