@@ -1,6 +1,6 @@
+import { relinkFavourites } from '@lailo/network/favourites';
 import type { CoreServices } from '../../ports/index.ts';
 import { storesLoaded } from '../../storage/stored.ts';
-import { relinkFavourites } from './relink.ts';
 import { useFavourites } from './store.ts';
 
 /** Brings stored favourites up to date with the bundle, which an app update replaces. */

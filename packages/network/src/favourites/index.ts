@@ -1,4 +1,3 @@
-import { servicesAtStops, stopsById, stopsWithin, type Bundle } from '@lailo/network';
 import { groupBy, type Stop } from '@lailo/transit';
 import {
   isStillMarked,
@@ -7,6 +6,9 @@ import {
   relinkFavourite,
   type Favourite,
 } from '@lailo/transit/favourites';
+import type { Bundle } from '../driver.ts';
+import { servicesAtStops } from '../stop-services.ts';
+import { stopsById, stopsWithin } from '../stops.ts';
 
 async function findStopOf(
   bundle: Bundle,

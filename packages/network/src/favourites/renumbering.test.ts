@@ -9,7 +9,7 @@ import { openBundleFile } from '@lailo/network/node';
 import { groupBy, uniqueBy } from '@lailo/transit';
 import { markRoute, starredRoute, starredStop } from '@lailo/transit/favourites';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { relinkFavourites } from './relink.ts';
+import { relinkFavourites } from './index.ts';
 
 const OLDER = 'tdx-recordings/bus/older-static/StopOfRoute_Kaohsiung_2023-09.json.gz';
 const NEWER = 'tdx/v2/Bus/StopOfRoute/City/Kaohsiung.json.gz';
