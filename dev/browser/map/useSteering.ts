@@ -37,7 +37,7 @@ export function useSteering(map: MapLibreMap, props: MapProps): void {
     if (!held.current) return;
     held.current = false;
     const { lat, lng } = map.getCenter();
-    props.onMoved?.({ lat, lon: lng });
+    props.onMoved?.({ lat, lon: lng }, map.getZoom());
   });
 
   const onClick = useEffectEvent(({ point: { x, y }, lngLat }: MapMouseEvent) => {

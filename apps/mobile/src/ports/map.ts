@@ -45,7 +45,7 @@ export interface MapProps {
   markers?: readonly MapMarker[];
   onDotPress?(id: string): void;
   /** The rider moved the map and let go. */
-  onMoved?(centre: LatLon): void;
+  onMoved?(centre: LatLon, zoom: number): void;
 }
 
 export interface MapService {

@@ -2,7 +2,7 @@ import type { Bounds, LatLon } from '../geo.ts';
 import { isInside } from './within.ts';
 
 /** With Green Island, Orchid Island and Liuqiu. */
-export const MAIN_ISLAND: Bounds = { south: 21.85, north: 25.35, west: 120, east: 122.05 };
+const MAIN_ISLAND: Bounds = { south: 21.85, north: 25.35, west: 120, east: 122.05 };
 
 // One box around them all would take in Xiamen and Fuzhou.
 const OUTLYING_ISLANDS: Record<string, Bounds> = {

@@ -1,4 +1,3 @@
-import type { LatLon } from '@lailo/transit';
 import { Camera, CameraGestureObserver, MapView, MarkerView, type MapState } from '@rnmapbox/maps';
 import { useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,7 +20,7 @@ export function MapboxMap({ hasToken, ...props }: MapProps & { hasToken: boolean
   const streets = useStreetStyle(hasToken);
   const animationDuration = useReducedMotion() ? 0 : GLIDE_MS;
   const lens = useRef<ComponentRef<typeof Camera>>(null);
-  const draggedTo = useRef<LatLon>(undefined);
+  const draggedTo = useRef<MapState['properties']>(undefined);
   const stop = useMemo(() => cameraStop(camera, top, bottom), [camera, top, bottom]);
 
   useEffect(() => {
@@ -31,15 +30,13 @@ export function MapboxMap({ hasToken, ...props }: MapProps & { hasToken: boolean
   }, [stop, animationDuration]);
 
   function noteCamera({ gestures, properties }: MapState): void {
-    if (gestures.isGestureActive || draggedTo.current) {
-      draggedTo.current = fromPosition(properties.center);
-    }
+    if (gestures.isGestureActive || draggedTo.current) draggedTo.current = properties;
   }
 
   function reportMove(): void {
-    const centre = draggedTo.current;
+    const rest = draggedTo.current;
     draggedTo.current = undefined;
-    if (centre) props.onMoved?.(centre);
+    if (rest) props.onMoved?.(fromPosition(rest.center), rest.zoom);
   }
 
   return (

@@ -101,7 +101,10 @@ test("reports where a rider's fling comes to rest, and none of its own moves", (
   const onMoved = jest.fn();
   show({ onMoved });
   const move = (center, isGestureActive) =>
-    propsOf(MapView).onCameraChanged({ properties: { center }, gestures: { isGestureActive } });
+    propsOf(MapView).onCameraChanged({
+      properties: { center, zoom: 16 },
+      gestures: { isGestureActive },
+    });
 
   move([121, 24], false);
   propsOf(CameraGestureObserver).onMapSteady();
@@ -109,7 +112,7 @@ test("reports where a rider's fling comes to rest, and none of its own moves", (
   move([121.2, 24], false);
   expect(onMoved).not.toHaveBeenCalled();
   propsOf(CameraGestureObserver).onMapSteady();
-  expect(onMoved.mock.calls).toEqual([[{ lat: 24, lon: 121.2 }]]);
+  expect(onMoved.mock.calls).toEqual([[{ lat: 24, lon: 121.2 }, 16]]);
 });
 
 test('a touch that covers two dots presses the nearer', () => {

@@ -52,7 +52,7 @@ export const BikeCard = memo(function BikeCard({ entry }: { entry: BikeEntry }):
         <Inline wrap style={styles.figures}>
           {figures.map(({ glyph, colour, label, value }) => (
             <Inline key={label} space="xs">
-              <Icon glyph={glyph} size={18} colour={colour === 'text' ? 'soon' : colour} />
+              <Icon glyph={glyph} size={15} colour={colour === 'text' ? 'soon' : colour} />
               <Text variant="time" colour={colour}>
                 {value}
               </Text>

@@ -45,6 +45,7 @@ export function MapAndList({
       <NearbyMap
         viewpoint={viewpoint}
         nearby={nearby}
+        height={height}
         inset={{ top: CHIPS_HEIGHT, bottom: covered }}
         selected={selection.key}
         onSelect={(key) => {

@@ -1,32 +1,37 @@
 import { allCities } from '@lailo/network';
-import { boundsAround } from '@lailo/transit';
-import { MAIN_ISLAND, spreadOut } from '@lailo/transit/nearby';
+import type { LatLon } from '@lailo/transit';
 import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useDevice } from '../../hooks/useDevice.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import type { MapArea, MapCamera, MapMarker } from '../../ports/map.ts';
+import type { MapArea, MapMarker } from '../../ports/map.ts';
 import { usePreferences } from '../../storage/preferences.ts';
-import { usePalette } from '../../theme/index.ts';
+import { gap, usePalette } from '../../theme/index.ts';
+import { roomyEntries, zoomToFit } from './map-scale.ts';
 import { CentreMarker, EntryMarker, RiderMarker } from './markers.tsx';
 import type { Nearby } from './useNearby.ts';
 import type { Viewpoint } from './useViewpoint.ts';
 
+const WHOLE_ISLAND = { centre: { lat: 23.7, lon: 121 }, zoom: 5.5 };
 const CITY_ZOOM = 12.5;
-/** The map keeps a margin of its own, which the rim of the circle may use. */
-const FRAMED_SHARE = 0.85;
-/** Markers closer than this share of the radius would cover each other, and stay dots. */
-const CROWDED_SHARE = 0.2;
+/** On a short screen the circle runs under the chips and the sheet rather than shrink further. */
+const SMALLEST_CIRCLE = 220;
 const DOT_COLOURS = { stop: 'brand', station: 'rail', bikes: 'sign' } as const;
 
-function useCamera(area: MapArea | undefined, { pin }: Viewpoint): MapCamera {
+function useCamera(
+  area: MapArea | undefined,
+  { pin }: Viewpoint,
+  room: number,
+): { centre: LatLon; zoom: number } {
   const code = usePreferences((preferences) => preferences.city);
   const city = useBundled(allCities, [])?.find((each) => each.code === code);
+  const across = Math.max(SMALLEST_CIRCLE, Math.min(room, useWindowDimensions().width) - gap.md);
   const framed = useMemo(() => {
-    if (area) return { bounds: boundsAround(area.centre, area.metres * FRAMED_SHARE) };
-    return city ? { centre: city, zoom: CITY_ZOOM } : { bounds: MAIN_ISLAND };
-  }, [area, city]);
-  return pin?.byHand ? pin : framed;
+    if (area) return { centre: area.centre, zoom: zoomToFit(2 * area.metres, across) };
+    return city ? { centre: city, zoom: CITY_ZOOM } : WHOLE_ISLAND;
+  }, [area, city, across]);
+  return pin?.leftAt ?? framed;
 }
 
 interface NearbyMapProps {
@@ -34,6 +39,7 @@ interface NearbyMapProps {
   nearby: Nearby;
   selected: string | undefined;
   onSelect(key: string): void;
+  height: number;
   inset: { top: number; bottom: number };
 }
 
@@ -42,12 +48,14 @@ export function NearbyMap({
   nearby: { surroundings, entries },
   selected,
   onSelect,
+  height,
   inset,
 }: NearbyMapProps): ReactElement {
   const { map } = useDevice();
   const palette = usePalette();
   const { t, say } = useWords();
   const { pin, rider } = viewpoint;
+  const camera = useCamera(surroundings, viewpoint, height - inset.top - inset.bottom);
 
   const dots = useMemo(
     () =>
@@ -62,10 +70,7 @@ export function NearbyMap({
   );
 
   const markers = useMemo(() => {
-    const byImportance = (['bikes', 'station', 'stop'] as const).flatMap((kind) =>
-      entries.filter((entry) => entry.kind === kind),
-    );
-    const roomy = spreadOut(byImportance, (surroundings?.metres ?? 0) * CROWDED_SHARE);
+    const roomy = roomyEntries(entries, camera.zoom);
     const drawn: MapMarker[] = [
       ...roomy.filter(({ key }) => key !== selected).reverse(),
       ...entries.filter(({ key }) => key === selected),
@@ -79,12 +84,12 @@ export function NearbyMap({
     if (pin) drawn.push({ id: 'centre', ...pin.centre, view: <CentreMarker /> });
     if (rider) drawn.push({ id: 'rider', ...rider, view: <RiderMarker /> });
     return drawn;
-  }, [entries, surroundings, selected, pin, rider]);
+  }, [entries, camera.zoom, selected, pin, rider]);
 
   return (
     <map.View
       label={t('nearby.map')}
-      camera={useCamera(surroundings, viewpoint)}
+      camera={camera}
       inset={inset}
       area={surroundings}
       dots={dots}

@@ -14,8 +14,8 @@ export type Obstacle = 'askable' | 'denied' | 'unavailable' | 'locating' | 'abro
 interface Pin {
   centre: LatLon;
   name?: string;
-  /** They moved the map there, and it stays as they left it. */
-  byHand?: boolean;
+  /** A map that they moved there stays as they left it. */
+  leftAt?: { centre: LatLon; zoom: number } | undefined;
 }
 
 export interface Viewpoint {
@@ -26,7 +26,7 @@ export interface Viewpoint {
   /** Set only while there is no centre. */
   obstacle: Obstacle | undefined;
   goTo(place: NamedPoint): void;
-  moveTo(centre: LatLon): void;
+  moveTo(centre: LatLon, zoom: number): void;
   /** Lets the map fit what it shows again. */
   reframe(): void;
   followRider(): void;
@@ -65,8 +65,8 @@ export function useViewpoint(asked: NamedPoint | undefined): Viewpoint {
     rider,
     obstacle: centre ? undefined : obstacle,
     goTo,
-    moveTo: (moved) => setPin({ centre: moved, byHand: true }),
-    reframe: () => setPin((last) => last && { ...last, byHand: false }),
+    moveTo: (moved, zoom) => setPin({ centre: moved, leftAt: { centre: moved, zoom } }),
+    reframe: () => setPin((last) => last && { ...last, leftAt: undefined }),
     followRider: () => setPin(undefined),
   };
 }
