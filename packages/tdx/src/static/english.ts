@@ -6,6 +6,8 @@ const LONGEST_INITIALS = 5;
 /** Null for the stray letter or digit that some records hold in place of a name. */
 export function tidyEnglish(name: string): string | null {
   if (name.length === 1) return null;
+  // TRA tells its namesakes apart as Zhongli_Taoyuan and Zhongli_Yilan.
+  if (/^[A-Z][a-z]+_[A-Z][a-z]+$/.test(name)) return `${name.replace('_', ' (')})`;
   if (name.length <= LONGEST_INITIALS || /[a-z\p{Script=Han}]/u.test(name)) return name;
   return name.replace(/\b[A-Z]{2,}\b/g, (word) =>
     INITIALS.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),

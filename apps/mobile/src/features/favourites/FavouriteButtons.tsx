@@ -18,8 +18,15 @@ import { IconButton } from '../../kit/index.ts';
 import { useFavourites } from './store.ts';
 import { useFavouriteActions } from './useFavouriteActions.ts';
 
-function StarButton({ starred, done }: { starred: Starred; done: string }): ReactElement {
-  const { t } = useWords();
+interface StarButtonProps {
+  starred: Starred;
+  done: string;
+  /** Tells it from the screen's other stars. */
+  subject?: string | undefined;
+}
+
+function StarButton({ starred, done, subject }: StarButtonProps): ReactElement {
+  const { t, sentence } = useWords();
   const { edit, remove } = useFavouriteActions();
   const favourite = useFavourites((list) => findFavourite(list, starred));
   return (
@@ -27,7 +34,7 @@ function StarButton({ starred, done }: { starred: Starred; done: string }): Reac
       glyph={Star}
       fill={favourite && 'sign'}
       colour={favourite ? 'soon' : 'text'}
-      label={t(favourite ? 'favourites.unstar' : 'favourites.star')}
+      label={sentence(subject, t(favourite ? 'favourites.unstar' : 'favourites.star'))}
       onPress={() =>
         favourite ? remove(favourite) : edit(addFavourite, { ...starred, id: randomUUID() }, done)
       }
@@ -35,8 +42,20 @@ function StarButton({ starred, done }: { starred: Starred; done: string }): Reac
   );
 }
 
-export function FavouriteStopButton({ stop }: { stop: Stop }): ReactElement {
-  return <StarButton starred={starredStop(stop)} done={useWords().t('favourites.starred')} />;
+export function FavouriteStopButton({
+  stop,
+  subject,
+}: {
+  stop: Stop;
+  subject?: string;
+}): ReactElement {
+  return (
+    <StarButton
+      subject={subject}
+      starred={starredStop(stop)}
+      done={useWords().t('favourites.starred')}
+    />
+  );
 }
 
 interface FavouriteRouteButtonProps {

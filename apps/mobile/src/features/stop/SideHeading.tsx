@@ -21,7 +21,7 @@ export function SideHeading({ side }: { side: Side }): ReactElement {
       </Text>
       <Leader />
       <Caption>{words.t('stop.away', { distance: words.distance(side.metres) })}</Caption>
-      <FavouriteStopButton stop={side.stop} />
+      <FavouriteStopButton stop={side.stop} subject={wordSide(words, side)} />
     </Inline>
   );
 }

@@ -9,14 +9,14 @@ import { useArmedAt } from '../store.ts';
 import { AlightingForm } from './AlightingForm.tsx';
 import { BoardingForm } from './BoardingForm.tsx';
 import { DestinationList } from './DestinationList.tsx';
-import { callIdOf, etaAt, readPlace, type Destination, type Place } from './place.ts';
+import { callIdOf, etaOfPlace, readPlace, type Destination, type Place } from './place.ts';
 import { SheetHeading } from './SheetHeading.tsx';
 
 function Forms({ place, request }: { place: Place; request: SheetRequest }): ReactElement {
   const { t } = useWords();
   const { departure } = request;
   const etas = useRouteEtas(request.routeId, request.direction);
-  const eta = etaAt(place, etas.data);
+  const eta = etaOfPlace(place, etas.data);
   const loading = etas.status === 'loading';
 
   const endsHere = !!useArmedAt(callIdOf(place), 'alight') || place.destinations.length === 0;

@@ -1,6 +1,6 @@
 import { findRoute, findStop, patternsOfRoute, type Bundle } from '@lailo/network';
 import { uniqueBy, type Call, type Eta, type Pattern, type Route } from '@lailo/transit';
-import { callIn } from '@lailo/transit/reminders';
+import { callIn, etaAt, placeOn } from '@lailo/transit/reminders';
 import type { CallId, Wish } from '../agent/state.ts';
 import type { SheetRequest } from '../open-sheet.ts';
 
@@ -59,9 +59,12 @@ export async function readPlace(bundle: Bundle, request: SheetRequest): Promise<
   return { route, patterns, pattern, call, destinations, suggested };
 }
 
-export function etaAt({ patterns, call }: Place, etas: readonly Eta[] = []): Eta | undefined {
-  const poles = patterns.map((pattern) => callIn(pattern, call)?.stopId);
-  return etas.find(({ stopId, visit = 1 }) => poles.includes(stopId) && visit === call.visit);
+export function etaOfPlace(
+  { patterns, pattern, call }: Place,
+  etas: readonly Eta[] = [],
+): Eta | undefined {
+  const place = placeOn(patterns, pattern.direction, call);
+  return place && etaAt(place, etas);
 }
 
 export function callIdOf({ pattern, call }: PatternCall): CallId {
