@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './support/chromium.ts';
+import { chromiumOptions } from '@lailo/dev/stack/chromium.ts';
 
 export default defineConfig({
-  globalSetup: './support/serve-app.ts',
+  globalSetup: '../dev/stack/serve-app.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   reporter: 'list',

@@ -1,4 +1,10 @@
-import { displayArrival, minutesToFollowing, type Eta, type StopService } from '@lailo/transit';
+import {
+  displayArrival,
+  minutesToFollowing,
+  type ArrivalDisplay,
+  type Eta,
+  type StopService,
+} from '@lailo/transit';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import { useClock } from '../../hooks/useClock.ts';
@@ -15,17 +21,28 @@ interface ServiceRowProps {
 }
 
 /** A route at a stop with its next arrival. It opens the route at that stop. */
-export const ServiceRow = memo(function ServiceRow({
+export function ServiceRow({ eta, ...row }: ServiceRowProps): ReactElement {
+  const arrival = useClock((now) => displayArrival(eta, now));
+  const following = useClock((now) => minutesToFollowing(eta, now));
+  return <DrawnRow {...row} arrival={arrival} following={following} />;
+}
+
+interface DrawnRowProps extends Omit<ServiceRowProps, 'eta'> {
+  arrival: ArrivalDisplay;
+  following: number | undefined;
+}
+
+// Redrawn only when it reads differently.
+const DrawnRow = memo(function DrawnRow({
   service,
-  eta,
+  arrival,
+  following,
   loading,
   Action,
-}: ServiceRowProps): ReactElement {
+}: DrawnRowProps): ReactElement {
   const words = useWords();
   const { t, say } = words;
   const { navigate } = useNavigation();
-  const arrival = useClock((now) => displayArrival(eta, now));
-  const following = useClock((now) => minutesToFollowing(eta, now));
 
   const { route, direction, patternId, stopId, visit, boarding, terminates } = service;
   const title = terminates

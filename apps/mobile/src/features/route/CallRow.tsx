@@ -1,4 +1,4 @@
-import { displayArrival, type Call } from '@lailo/transit';
+import { displayArrival, type ArrivalDisplay, type Call } from '@lailo/transit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../hooks/useClock.ts';
@@ -22,14 +22,22 @@ import type { DiagramRow } from './useRouteDiagram.ts';
 /** `TRTC-BL12` is signed as BL12. */
 const stationCode = (call: Call): string => call.stopId.slice(call.stopId.lastIndexOf('-') + 1);
 
-export const CallRow = memo(function CallRow(
-  row: DiagramRow & { onPress(call: Call): void },
+interface CallRowProps extends DiagramRow {
+  onPress(call: Call): void;
+}
+
+/** Each refresh brings a new ETA, but the row is redrawn only when it reads differently. */
+export function CallRow({ eta, ...row }: CallRowProps): ReactElement {
+  return <DrawnRow {...row} arrival={useClock((now) => displayArrival(eta, now))} />;
+}
+
+const DrawnRow = memo(function DrawnRow(
+  row: Omit<CallRowProps, 'eta'> & { arrival: ArrivalDisplay },
 ): ReactElement {
-  const { route, pattern, call, colour, selected } = row;
+  const { route, pattern, call, colour, selected, arrival } = row;
   const styles = useStyles();
   const words = useWords();
   const { t, say } = words;
-  const arrival = useClock((now) => displayArrival(row.eta, now));
 
   const isMetro = route.mode === 'metro';
   const [first, last] = [call.order === 1, call.order === pattern.calls.length];

@@ -2,7 +2,7 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function chromiumOptions() {
+export function chromiumOptions(): { executablePath: string; args: string[] } {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);

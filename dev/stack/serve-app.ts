@@ -3,8 +3,9 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { execa } from 'execa';
 import sirv from 'sirv';
+import { ROOT } from './paths.ts';
 
-const DEV = join(import.meta.dirname, '../../dev');
+const DEV = join(ROOT, 'dev');
 
 /** Builds the production web app and serves it at `APP_URL`, unless that already names one. */
 export default async function serveApp(): Promise<() => void> {
