@@ -52,6 +52,8 @@ export class PlannerPool implements OnApplicationShutdown {
       workerData: this.settings.BUNDLE_PATH,
       minThreads: 1,
       maxThreads: 1,
+      // A thread that blocks between plans never gets to tidy its heap.
+      atomics: 'disabled',
       // Without a limit the heap keeps what loading the network left behind.
       resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 },
     }).on('error', (error: Error) => this.logger.error(error.name)));

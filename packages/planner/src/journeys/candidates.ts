@@ -2,6 +2,7 @@ import { minBy, uniqueBy } from '@lailo/transit';
 import { goalAt } from '../search/goal.ts';
 import type { Finding, Raptor } from '../search/raptor.ts';
 import { EARLIEST, LITTLE_WALKING, ORDINARY, ridingOnly, type Taste } from '../search/taste.ts';
+import { MAX_RIDES } from '../search/trail.ts';
 import type { Minute } from '../timetable/lane.ts';
 import { burdenOf, withoutNeedlessRides } from './burden.ts';
 import { journeyBy, waitsOutTheNight, type Enquiry, type Journey } from './journey.ts';
@@ -9,18 +10,19 @@ import { minutesAboard } from './ride.ts';
 
 const LONGEST_PLAIN_WALK = 45;
 const FINDINGS_PER_ROUND = 6;
-/** Past this a trip crosses the country, and each further search would take in all of it. */
-const LOCAL_MINUTES = 180;
+/** With more, each search for variety would take in the whole country. */
+const VARIETY_RIDES = 4;
 /** How much later than the earliest a journey may end: these minutes, and a share of its length. */
 const LATENESS = { minutes: 30, share: 0.25 };
 
 function tastesUnlike({ stages }: Journey): Taste[] {
   const mainRoute = minBy(stages, ({ ride }) => -minutesAboard(ride))?.ride.course.route;
+  const takesMetro = stages.some(({ ride }) => ride.course.route.mode === 'metro');
   return [
     LITTLE_WALKING,
     ridingOnly(({ mode }) => mode === 'metro'),
-    ridingOnly(({ mode }) => mode !== 'metro'),
     ridingOnly((route) => route !== mainRoute),
+    ...(takesMetro ? [ridingOnly(({ mode }) => mode !== 'metro')] : []),
   ];
 }
 
@@ -33,21 +35,25 @@ export function findCandidates(raptor: Raptor, enquiry: Enquiry): Journey[] {
   const routesOf = ({ hops }: Finding): string =>
     hops.map((hop) => courses[hop.course]!.route.id).join();
 
-  const find = (taste: Taste, arriveBy: Minute): Journey[] =>
+  const find = (taste: Taste, arriveBy: Minute, maxRides: number): Journey[] =>
     raptor
-      .search({ timetable, starts, goal, departure, arriveBy, taste })
+      .search({ timetable, starts, goal, departure, arriveBy, maxRides, taste })
       .flatMap((findings) => uniqueBy(findings, routesOf).slice(0, FINDINGS_PER_ROUND))
       .map(({ hops }) => withoutNeedlessRides(enquiry, journeyBy(enquiry, hops)!))
       .filter((journey) => !waitsOutTheNight(enquiry, journey));
 
-  const candidates = find(EARLIEST, Infinity);
+  const candidates = find(EARLIEST, Infinity, MAX_RIDES);
   const walk = journeyBy(enquiry, [])!;
   if (walk.lastWalk <= LONGEST_PLAIN_WALK) candidates.push(walk);
   if (candidates.length === 0) return [];
 
   const minutes = Math.min(...candidates.map((journey) => journey.arrival)) - departure;
   const arriveBy = departure + minutes * (1 + LATENESS.share) + LATENESS.minutes;
-  candidates.push(...find(ORDINARY, arriveBy));
-  const others = minutes <= LOCAL_MINUTES ? tastesUnlike(minBy(candidates, burdenOf)!) : [];
-  return [...candidates, ...others.flatMap((taste) => find(taste, arriveBy))];
+  const mostRides = Math.max(1, ...candidates.map(({ stages }) => stages.length));
+  candidates.push(...find(ORDINARY, arriveBy, mostRides));
+
+  const best = minBy(candidates, burdenOf)!;
+  const oneMore = best.stages.length + 1;
+  if (oneMore > VARIETY_RIDES) return candidates;
+  return [...candidates, ...tastesUnlike(best).flatMap((taste) => find(taste, arriveBy, oneMore))];
 }

@@ -13,7 +13,7 @@ const LEEWAY_SHARE = 0.35;
 
 function hasAnEdge(journey: Journey, over: Journey): boolean {
   const extraRides = journey.stages.length - over.stages.length;
-  const worth = WORTH_MINUTES * (1 + extraRides / 2);
+  const worth = WORTH_MINUTES * (1 + extraRides);
   return (
     extraRides < 0 ||
     journey.arrival <= over.arrival - worth ||

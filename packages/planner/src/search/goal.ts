@@ -14,38 +14,46 @@ export interface Goal {
   ridesByCourse: Uint8Array;
 }
 
+/** Raises `lastCalls` to each course's last call at a stop that is `rides` from the end. */
+function noteLastCalls({ calls }: Network, goal: Goal, rides: number, lastCalls: Int16Array): void {
+  const { first, targets, values } = calls;
+  const { ridesFromStop } = goal;
+  for (let stop = 0; stop < ridesFromStop.length; stop++) {
+    if (ridesFromStop[stop] !== rides) continue;
+    for (let link = first[stop]!, end = first[stop + 1]!; link < end; link++) {
+      if (values[link]! > lastCalls[targets[link]!]!) lastCalls[targets[link]!] = values[link]!;
+    }
+  }
+}
+
+function noteWalks({ transfers }: Network, goal: Goal, rides: number, boardedAt: Uint8Array): void {
+  const { first, targets } = transfers;
+  const { ridesFromStop } = goal;
+  for (let stop = 0; stop < boardedAt.length; stop++) {
+    if (boardedAt[stop] !== rides) continue;
+    for (let link = first[stop]!, end = first[stop + 1]!; link < end; link++) {
+      if (rides < ridesFromStop[targets[link]!]!) ridesFromStop[targets[link]!] = rides;
+    }
+  }
+}
+
 export function goalAt(network: Network, ends: readonly Link[]): Goal {
-  const { calls, transfers, courses, stops } = network;
-  const ridesFromStop = new Uint8Array(stops.length).fill(DEPTH + 1);
-  const ridesByCourse = new Uint8Array(courses.length).fill(DEPTH + 1);
-  const callsSeen = new Int16Array(courses.length);
-  const stopSeen = new Uint8Array(stops.length);
-  const queue: number[] = [];
+  const ridesFromStop = new Uint8Array(network.stops.length).fill(DEPTH + 1);
+  const ridesByCourse = new Uint8Array(network.courses.length).fill(DEPTH + 1);
+  const goal = { ends, ridesFromStop, ridesByCourse };
+  const lastCalls = new Int16Array(network.courses.length);
+  const boardedAt = new Uint8Array(network.stops.length);
 
-  function reach(stop: number, rides: number): void {
-    if (ridesFromStop[stop]! <= rides) return;
-    ridesFromStop[stop] = rides;
-    if (rides < DEPTH) queue.push(stop);
-  }
-
-  function boardAt(stop: number, rides: number): void {
-    if (stopSeen[stop]) return;
-    stopSeen[stop] = 1;
-    for (let link = transfers.first[stop]!; link < transfers.first[stop + 1]!; link++) {
-      reach(transfers.targets[link]!, rides);
+  for (const [stop] of ends) ridesFromStop[stop] = 0;
+  for (let rides = 1; rides <= DEPTH; rides++) {
+    noteLastCalls(network, goal, rides - 1, lastCalls);
+    for (let course = 0; course < lastCalls.length; course++) {
+      if (lastCalls[course] === 0) continue;
+      const { stops } = network.courses[course]!;
+      ridesByCourse[course] = Math.min(ridesByCourse[course]!, rides);
+      for (let call = lastCalls[course]! - 1; call >= 0; call--) boardedAt[stops[call]!] ||= rides;
     }
+    noteWalks(network, goal, rides, boardedAt);
   }
-
-  for (const [stop] of ends) reach(stop, 0);
-  for (const stop of queue) {
-    const rides = ridesFromStop[stop]! + 1;
-    for (let link = calls.first[stop]!; link < calls.first[stop + 1]!; link++) {
-      const course = calls.targets[link]!;
-      if (rides < ridesByCourse[course]!) ridesByCourse[course] = rides;
-      while (callsSeen[course]! < calls.values[link]!) {
-        boardAt(courses[course]!.stops[callsSeen[course]!++]!, rides);
-      }
-    }
-  }
-  return { ends, ridesFromStop, ridesByCourse };
+  return goal;
 }

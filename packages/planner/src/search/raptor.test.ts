@@ -2,7 +2,7 @@ import { distanceMetres } from '@lailo/transit';
 import { walkMinutes } from '@lailo/transit/plan';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { EARLIEST, Raptor, goalAt, timetableOn } from '../index.ts';
+import { EARLIEST, MAX_RIDES, Raptor, goalAt, timetableOn } from '../index.ts';
 import { DAILY, THURSDAY, line, networkOf, stopAt } from '../testing/town.ts';
 
 const STOPS = 24;
@@ -92,7 +92,7 @@ function dijkstra(lines, stops, origin, destination, departure) {
   while (queue.length > 0) {
     const { stop, rides, time } = queue.sort((a, b) => b.time - a.time).pop();
     if (time >= best) break;
-    if (rides === 6 || settled.has(`${stop.id} ${rides}`)) continue;
+    if (rides === MAX_RIDES || settled.has(`${stop.id} ${rides}`)) continue;
     settled.add(`${stop.id} ${rides}`);
     for (const each of lines) {
       const { calls } = each.pattern;
@@ -125,6 +125,7 @@ test('the earliest arrival equals that of a plain Dijkstra', { timeout: 60_000 }
         goal: goalAt(network, network.around(stops[to])),
         departure,
         arriveBy: Infinity,
+        maxRides: MAX_RIDES,
         taste: EARLIEST,
       });
       ridesNeeded.add(rounds.findLastIndex((findings) => findings.length > 0) + 1);

@@ -6,7 +6,7 @@ import { Frontier } from './frontier.ts';
 import type { Goal } from './goal.ts';
 import { marginOf } from './margins.ts';
 import type { Taste } from './taste.ts';
-import { MAX_RIDES, Trail, type Hop } from './trail.ts';
+import { Trail, type Hop } from './trail.ts';
 
 export interface Search {
   timetable: Timetable;
@@ -15,6 +15,8 @@ export interface Search {
   goal: Goal;
   departure: Minute;
   arriveBy: Minute;
+  /** At most `MAX_RIDES`. */
+  maxRides: number;
   taste: Taste;
 }
 
@@ -39,6 +41,8 @@ export class Raptor {
   private readonly walkedFrom: Int32Array;
   private readonly firstCalls: Int16Array;
   private readonly trail: Trail;
+  /** No way that costs this much is worth following. */
+  private bound = Infinity;
 
   constructor(network: Network) {
     const stops = network.stops.length;
@@ -52,7 +56,7 @@ export class Raptor {
 
   /** For each number of rides from one up, the ways that fewer rides don't beat, best first. */
   search(search: Search): Finding[][] {
-    const { timetable, starts, goal, departure, taste } = search;
+    const { timetable, starts, goal, departure, maxRides, taste } = search;
     const { alighted, waiting, firstCalls } = this;
     alighted.clear();
     waiting.clear();
@@ -61,20 +65,20 @@ export class Raptor {
     }
 
     const rounds: Finding[][] = [];
-    let bound = Infinity;
-    for (let round = 0; round < MAX_RIDES && waiting.improved.length > 0; round++) {
+    this.bound = Infinity;
+    for (let round = 0; round < maxRides && waiting.improved.length > 0; round++) {
       this.markCourses();
       alighted.startRound();
       for (let course = 0; course < firstCalls.length; course++) {
-        if (firstCalls[course] === UNMARKED || round + goal.ridesByCourse[course]! > MAX_RIDES)
+        if (firstCalls[course] === UNMARKED || round + goal.ridesByCourse[course]! > maxRides)
           continue;
-        for (const lane of timetable.lanes[course]!) this.ride(search, round, course, lane, bound);
+        for (const lane of timetable.lanes[course]!) this.ride(search, round, course, lane);
       }
-      const findings = this.finish(search, round, bound);
+      const findings = this.finish(search, round);
       rounds.push(findings);
-      if (findings[0]) bound = Math.min(bound, findings[0].cost + taste.slack);
+      if (findings[0]) this.bound = Math.min(this.bound, findings[0].cost + taste.slack);
       waiting.startRound();
-      this.walk(search, round, bound);
+      this.walk(taste);
     }
     return rounds;
   }
@@ -83,7 +87,9 @@ export class Raptor {
     const { first, targets: courses, values: calls } = this.network.calls;
     const { firstCalls } = this;
     firstCalls.fill(UNMARKED);
-    for (const stop of this.waiting.improved) {
+    const { improved } = this.waiting;
+    for (let index = 0; index < improved.length; index++) {
+      const stop = improved[index]!;
       for (let link = first[stop]!, end = first[stop + 1]!; link < end; link++) {
         const course = courses[link]!;
         if (calls[link]! < firstCalls[course]!) firstCalls[course] = calls[link]!;
@@ -91,13 +97,19 @@ export class Raptor {
     }
   }
 
-  private ride(search: Search, round: number, number: number, lane: Lane, bound: number): void {
+  private ride(search: Search, round: number, number: number, lane: Lane): void {
     const course = this.network.courses[number]!;
     const boarding = search.taste.boarding(course);
     if (boarding === Infinity) return;
-    const { alighted, trail } = this;
+    const { alighted, bound } = this;
     const { fresh, costs, times } = this.waiting;
     const { stops, rules } = course;
+    const {
+      arriveBy,
+      goal: { ridesFromStop },
+    } = search;
+    const alightedCosts = alighted.costs;
+    const ridesLeft = search.maxRides - round - 1;
     const margin = marginOf(course, round === 0);
 
     let run = NO_RUN;
@@ -108,11 +120,19 @@ export class Raptor {
       let onBoard = bound;
       if (run !== NO_RUN) {
         const time = lane.timeAt(run, call);
-        if (time + minded >= bound || time > search.arriveBy) run = NO_RUN;
+        if (time + minded >= bound || time > arriveBy) run = NO_RUN;
         else onBoard = time + minded;
-        if (run !== NO_RUN && onBoard < alighted.costs[stop]! && rules[call]! & MAY_ALIGHT) {
+        const isBetter = run !== NO_RUN && onBoard < alightedCosts[stop]!;
+        if (isBetter && ridesFromStop[stop]! <= ridesLeft && rules[call]! & MAY_ALIGHT) {
           alighted.improve(stop, time, onBoard);
-          trail.note(round, stop, number, boardedAt, call, this.walkedFrom[stops[boardedAt]!]!);
+          this.trail.note(
+            round,
+            stop,
+            number,
+            boardedAt,
+            call,
+            this.walkedFrom[stops[boardedAt]!]!,
+          );
         }
       }
 
@@ -127,28 +147,31 @@ export class Raptor {
     }
   }
 
-  private walk({ goal, taste: { walking } }: Search, round: number, bound: number): void {
+  private walk({ walking }: Taste): void {
     const { first, targets, values: minutes } = this.network.transfers;
-    const { alighted, waiting, walkedFrom } = this;
-    for (const from of alighted.improved) {
+    const { alighted, waiting, walkedFrom, bound } = this;
+    const { improved } = alighted;
+    const { costs } = waiting;
+    for (let index = 0; index < improved.length; index++) {
+      const from = improved[index]!;
       const costHere = alighted.costs[from]!;
-      if (costHere >= bound || round + goal.ridesFromStop[from]! >= MAX_RIDES) continue;
+      if (costHere >= bound) continue;
       for (let link = first[from]!, end = first[from + 1]!; link < end; link++) {
         const to = targets[link]!;
         const cost = costHere + minutes[link]! * (1 + walking);
-        if (cost >= waiting.costs[to]! || cost >= bound) continue;
+        if (cost >= costs[to]! || cost >= bound) continue;
         waiting.improve(to, alighted.times[from]! + minutes[link]!, cost);
         walkedFrom[to] = from;
       }
     }
   }
 
-  private finish({ goal, taste }: Search, round: number, bound: number): Finding[] {
+  private finish({ goal, taste }: Search, round: number): Finding[] {
     const { fresh, costs, times } = this.alighted;
     return goal.ends
       .flatMap(([stop, minutes]) => {
         const cost = costs[stop]! + minutes * (1 + taste.walking);
-        if (!fresh[stop] || cost >= bound) return [];
+        if (!fresh[stop] || cost >= this.bound) return [];
         return { hops: this.trail.hopsTo(round, stop), arrival: times[stop]! + minutes, cost };
       })
       .sort((a, b) => a.cost - b.cost);

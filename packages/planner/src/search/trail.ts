@@ -11,14 +11,16 @@ const FIELDS = 4;
 
 /** For each round and stop, the ride that got there and the stop where the ride before it ended. */
 export class Trail {
+  private readonly stops: number;
   private readonly entries: Int32Array;
 
   constructor(stops: number) {
+    this.stops = stops;
     this.entries = new Int32Array(stops * MAX_RIDES * FIELDS);
   }
 
   note(round: number, stop: number, course: number, from: number, to: number, via: number): void {
-    const at = (stop * MAX_RIDES + round) * FIELDS;
+    const at = (round * this.stops + stop) * FIELDS;
     this.entries[at] = course;
     this.entries[at + 1] = from;
     this.entries[at + 2] = to;
@@ -27,7 +29,7 @@ export class Trail {
 
   hopsTo(round: number, stop: number): Hop[] {
     if (round < 0) return [];
-    const [course, from, to, via] = this.entries.subarray((stop * MAX_RIDES + round) * FIELDS);
+    const [course, from, to, via] = this.entries.subarray((round * this.stops + stop) * FIELDS);
     return [...this.hopsTo(round - 1, via!), { course: course!, from: from!, to: to! }];
   }
 }

@@ -42,9 +42,9 @@ export const plan: typeof zhHant = {
   lastService: 'Last service',
   or: 'or',
   onFoot: 'All on foot',
-  direct: 'no transfers',
-  transfers_one: '{{count}} transfer',
-  transfers_other: '{{count}} transfers',
+  direct: 'no\u00a0transfers',
+  transfers_one: '{{count}}\u00a0transfer',
+  transfers_other: '{{count}}\u00a0transfers',
   boarding: {
     every: 'From {{stop}}, every {{minutes}} min',
     scheduled: 'From {{stop}}, scheduled {{time}}',

@@ -45,7 +45,7 @@ export const plan = {
     estimated: '{{stop}} 上車，預估 {{time}}',
     assumed: '{{stop}} 上車，候車時間為推估',
   },
-  liveIn: '即時：{{route}} 再 {{minutes}} 分到站',
+  liveIn: '即時：{{route}} 還有 {{minutes}} 分鐘到站',
   liveArriving: '即時：{{route}} 進站中',
   map: '行程地圖',
   walk: '步行 {{duration}}',

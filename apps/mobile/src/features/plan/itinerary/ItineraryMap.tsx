@@ -12,6 +12,7 @@ import type { MapProps } from '../../../ports/map.ts';
 import { corner, gap, themed, usePalette } from '../../../theme/index.ts';
 import { colourOfLeg } from './colours.ts';
 
+const STREET_ZOOM = 13.5;
 const ROOM_FOR_PIN = { top: gap.sm };
 
 export function ItineraryMap({ legs }: { legs: Leg[] }): ReactElement {
@@ -40,6 +41,7 @@ export function ItineraryMap({ legs }: { legs: Leg[] }): ReactElement {
         label: say(leg.from.name),
         colour: colourOfLeg(isRide(leg) ? leg : (legs[index - 1] ?? leg), palette),
       })),
+      labelsFromZoom: STREET_ZOOM,
       markers: [{ id: 'destination', lat, lon, anchor: 'bottom', view: pin }],
     };
   }, [legs, palette, paths, say]);

@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Caption, Card, Inline, Leader, Tag, Text, Touchable } from '../../../kit/index.ts';
-import { gap } from '../../../theme/index.ts';
+import { gap, typeScale } from '../../../theme/index.ts';
 import { speakLeg, wordBoarding, wordLiveBus, wordSpan, wordTransfers } from '../wording.ts';
 import { LegStrip } from './LegStrip.tsx';
 
@@ -61,14 +61,23 @@ export function ItineraryCard({
   return (
     <Card>
       <Touchable testID="itinerary" aria-label={label} onPress={onPress} style={styles.card}>
-        <Inline wrap>
-          <Text variant="time">{total}</Text>
-          {merit && (
-            <Tag tone={merit === 'fastest' ? 'brand' : 'plain'} label={t(`plan.merits.${merit}`)} />
-          )}
-          {!!last && <Tag tone="lastBus" label={last} />}
-          <Leader />
-          <Text bold>{span}</Text>
+        <Inline style={styles.top}>
+          <Inline wrap style={styles.total}>
+            <Text variant="time">{total}</Text>
+            {merit && (
+              <Tag
+                tone={merit === 'fastest' ? 'brand' : 'plain'}
+                label={t(`plan.merits.${merit}`)}
+              />
+            )}
+            {!!last && <Tag tone="lastBus" label={last} />}
+          </Inline>
+          <Inline style={styles.span}>
+            <Leader />
+            <Text bold maxFontSizeMultiplier={1.4}>
+              {span}
+            </Text>
+          </Inline>
         </Inline>
         <LegStrip legs={legs} />
         <Caption>
@@ -87,4 +96,9 @@ export function ItineraryCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: gap.sm, padding: gap.md } });
+const styles = StyleSheet.create({
+  card: { gap: gap.sm, padding: gap.md },
+  top: { alignItems: 'flex-start' },
+  total: { flexShrink: 1 },
+  span: { flexGrow: 1, minHeight: typeScale.time.lineHeight },
+});
