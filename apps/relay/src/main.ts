@@ -1,5 +1,6 @@
 import { readSettings } from './config/settings.ts';
 import { createRelay } from './create-relay.ts';
+import { PlannerPool } from './plan/planner-pool.ts';
 
 try {
   const settings = readSettings(process.env);
@@ -7,6 +8,7 @@ try {
   relay.enableShutdownHooks();
   await relay.listen(settings.PORT, '0.0.0.0');
   console.log(`The relay is listening on ${await relay.getUrl()}`);
+  await relay.get(PlannerPool).warm();
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

@@ -48,7 +48,8 @@ export class PlannerPool implements OnApplicationShutdown {
   private started(): Piscina<TripQuery | null, Itinerary[]> {
     return (this.pool ??= new Piscina({
       filename: new URL('./plan.worker.ts', import.meta.url).href,
-      execArgv: ['--import', '@swc-node/register/esm-register'],
+      // The relay's own loader, which decorators need, would take 70 MB more in this thread.
+      execArgv: ['--import', 'tsx'],
       workerData: this.settings.BUNDLE_PATH,
       minThreads: 1,
       maxThreads: 1,

@@ -11,6 +11,8 @@ interface PickerFrameProps {
   title: string;
   searchLabel: string;
   query: string;
+  /** For a picker where most riders type. */
+  autoFocus?: boolean;
   onQuery(query: string): void;
   onClose(): void;
   /** The choices, in a `ScreenScroll` or a list. */
@@ -22,6 +24,7 @@ export function PickerFrame({
   title,
   searchLabel,
   query,
+  autoFocus = false,
   onQuery,
   onClose,
   children,
@@ -50,7 +53,8 @@ export function PickerFrame({
               label={searchLabel}
               value={query}
               onChangeText={onQuery}
-              maxLength={60}
+              autoFocus={autoFocus}
+              maxLength={120}
               returnKeyType="search"
             />
           </ScreenControls>

@@ -21,6 +21,7 @@ export function EndPicker({ end, onChoose, onClose }: EndPickerProps): ReactElem
       title={t(`plan.choose.${end}`)}
       searchLabel={t('plan.search')}
       query={query}
+      autoFocus
       onQuery={setQuery}
       onClose={onClose}
     >
