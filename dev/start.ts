@@ -1,5 +1,6 @@
 import './stack/env-file.ts';
 import { formatClock } from '@lailo/transit';
+import { seedSnapshotAddresses } from './stack/addresses.ts';
 import { planDev, type DevPlan } from './stack/dev-plan.ts';
 import { createDatabase, nationalSnapshotDir, startStack } from './stack/index.ts';
 import { requireFreePorts } from './stack/ports.ts';
@@ -31,6 +32,10 @@ async function run(signal: AbortSignal): Promise<void> {
     settings: { ...plan.settings, DATABASE_URL: database.url },
   });
   try {
+    if (nationalSnapshotDir) {
+      const seeding = { databaseUrl: database.url, onProgress: console.log, signal };
+      await seedSnapshotAddresses(nationalSnapshotDir, seeding);
+    }
     // Building the bundle has left the clock behind.
     if (!plan.morning) stack.clock.set(Date.now());
     const app = await startWebApp(plan.ports.APP_PORT, stack.simulatorUrl, signal);

@@ -74,7 +74,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     let closing: Promise<void> | undefined;
     const stopRelay = (): Promise<void> => (closing ??= relay.close());
     teardown.push(stopRelay);
-    await seedAddresses({ databaseUrl, snapshotDir: network.snapshotDir });
+    await seedAddresses(databaseUrl);
 
     const relayUrl = await relay.getUrl();
     config.relayUrl = relayUrl;
