@@ -6,6 +6,7 @@ import pTimeout from 'p-timeout';
 import { Linking } from 'react-native';
 import type { LocalNotification } from '../../ports/notifications.ts';
 import type { Permission } from '../../ports/permission.ts';
+import { createLiveActivity } from '../surfaces/ios/live-activity.ts';
 import type { PlatformServices } from './index.ts';
 import { createTaps } from './taps.ts';
 
@@ -17,17 +18,19 @@ function toPermission({ granted, canAskAgain }: Notifications.PermissionResponse
   return canAskAgain ? 'askable' : 'denied';
 }
 
-async function register(): Promise<Channel> {
-  const [{ data: token }, environment] = await Promise.all([
-    pTimeout(Notifications.getDevicePushTokenAsync(), { milliseconds: TOKEN_TIMEOUT }),
-    getIosPushNotificationServiceEnvironmentAsync(),
-  ]);
+async function channelOf(token: string): Promise<Channel> {
+  const environment = await getIosPushNotificationServiceEnvironmentAsync();
   // A build from the App Store has no provisioning profile to name its environment.
   return {
     kind: 'apns',
     token,
     environment: environment === 'development' ? 'sandbox' : 'production',
   };
+}
+
+async function register(): Promise<Channel> {
+  const asking = Notifications.getDevicePushTokenAsync();
+  return channelOf((await pTimeout(asking, { milliseconds: TOKEN_TIMEOUT })).data);
 }
 
 async function post(
@@ -64,6 +67,7 @@ export function createPlatformServices(): PlatformServices {
 
   return {
     register,
+    countdown: createLiveActivity(channelOf),
     notifications: {
       permission: () => Notifications.getPermissionsAsync().then(toPermission),
       requestPermission: () =>

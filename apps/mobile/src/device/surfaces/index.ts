@@ -1,8 +1,23 @@
-import type { CoreServices, Device } from '../../ports/index.ts';
+import { Platform } from 'react-native';
+import type { CoreServices } from '../../ports/index.ts';
 import type { SurfaceServices } from '../../ports/surfaces.ts';
 
-export function createSurfaceServices(_core: CoreServices): SurfaceServices {
-  return {};
+interface PlatformSurfaces {
+  createSurfaces(core: CoreServices): SurfaceServices;
+  serve(surfaces: SurfaceServices): void;
 }
 
-export function serveSurfacesInBackground(_device: Device): void {}
+/* eslint-disable @typescript-eslint/no-require-imports -- each links only its own native modules */
+function loadPlatform(): PlatformSurfaces {
+  return Platform.OS === 'ios' ? require('./ios/index.ts') : require('./android/index.tsx');
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+export function createSurfaceServices(core: CoreServices): SurfaceServices {
+  return loadPlatform().createSurfaces(core);
+}
+
+/** Answers the Android widget and the Apple Watch, which wake the app without opening it. */
+export function serveSurfacesInBackground(surfaces: SurfaceServices): void {
+  loadPlatform().serve(surfaces);
+}

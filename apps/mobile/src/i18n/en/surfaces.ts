@@ -1,3 +1,22 @@
 import type { surfaces as zhHant } from '../zh-Hant/surfaces.ts';
 
-export const surfaces: typeof zhHant = {};
+export const surfaces: typeof zhHant = {
+  updated: 'Updated {{time}}',
+  noTimes: 'No live times yet',
+  stopGone: 'Stop or route has changed',
+  countdown: {
+    getOff: 'Get off here',
+    arrived: 'Arrived',
+    stopped: 'Ended',
+    stale: 'no recent update',
+  },
+  system: {
+    widgetName: 'Pinned stops',
+    widgetSummary: 'See when the next bus is due without opening the app.',
+    noPins: 'Tap the pin on any stop to see its arrivals here.',
+    favourites: 'Favourites',
+    noFavourites: 'Star a stop or route on your iPhone to see it here.',
+    refresh: 'Refresh',
+    outOfReach: 'Can’t reach your iPhone. Keep it nearby.',
+  },
+};

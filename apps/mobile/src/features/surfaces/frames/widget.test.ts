@@ -1,0 +1,110 @@
+import { widgetTimelineSchema } from '@lailo/contract/surfaces';
+import { formatClock, MINUTE } from '@lailo/transit';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { boardOf, etaOf, NOW } from '../testing/board.ts';
+import { WIDGET_METRICS, widgetFrame } from './widget-frame.ts';
+import { widgetTimeline } from './widget-timeline.ts';
+
+const SMALL = { width: 158, height: 158 };
+const MEDIUM = { width: 338, height: 158 };
+const LARGE = { width: 338, height: 354 };
+const MANY_ROUTES = Array.from({ length: 30 }, (_, index) => `${index}`);
+
+function play(etas, routes) {
+  const timeline = widgetTimeline(boardOf('A', routes), etas, MEDIUM, NOW);
+  return widgetTimelineSchema.parse(timeline).frames.map(({ from, lines, ...frame }) => ({
+    ...frame,
+    at: formatClock(from * 1000),
+    rows: lines[0][0].rows,
+    reads: lines[0][0].rows.map(({ badge, time }) => `${badge.text} ${time.text}`).join(', '),
+  }));
+}
+
+describe('over time', () => {
+  it('puts the soonest first, and replaces a bus that has gone with the one after it', () => {
+    const etas = [etaOf('307', 120, { following: { seconds: 600 } }), etaOf('18', 300)];
+    expect(play(etas, ['18', '307']).map(({ at, reads }) => [at, reads])).toEqual([
+      ['08:00', '307 08:02, 18 08:05'],
+      ['08:03', '18 08:05, 307 08:10'],
+      ['08:06', '307 08:10, 18 —'],
+      ['08:11', '18 —, 307 —'],
+      ['08:20', '18 —, 307 —'],
+    ]);
+  });
+
+  it('turns grey once a refresh was missed, and keeps the time of the update', () => {
+    const [fresh, stale] = play([etaOf('307', 1500)]);
+    expect(fresh).toMatchObject({ stale: false, rows: [{ time: { ink: 'brand' } }] });
+    expect(stale).toMatchObject({
+      at: '08:20',
+      stale: true,
+      footer: 'Updated 08:00',
+      rows: [{ time: { text: '08:25', ink: 'muted' } }],
+    });
+  });
+
+  it('greys an estimate that was already old when it was fetched', () => {
+    const [first] = play([etaOf('307', 600, { updatedAt: '2027-01-07T07:57:00+08:00' })]);
+    expect(first.rows[0].time).toMatchObject({ text: '08:07', ink: 'muted' });
+  });
+
+  it('says in words what is scheduled, the last bus or not running', () => {
+    const scheduled = { at: '2027-01-07T08:30:00+08:00', estimated: false, last: true };
+    const etas = [
+      etaOf('1', null, { status: 'noService', reason: 'dayOff' }),
+      etaOf('2', null, { status: 'notDeparted', scheduled }),
+    ];
+    expect(play(etas, ['1', '2'])[0].rows).toMatchObject([
+      { mark: 'lastBus · scheduled', time: { text: '08:30' } },
+      { time: { text: 'dayOff' } },
+    ]);
+  });
+
+  it('reloads in 15 minutes, or in 5 after a failed fetch', () => {
+    const wait = (etas) => widgetTimeline(boardOf('A'), etas, SMALL, NOW).reloadAt * 1000 - NOW;
+    expect([wait([]), wait(undefined)]).toEqual([15 * MINUTE, 5 * MINUTE]);
+    expect(play(undefined)).toMatchObject([{ footer: 'No times', reads: '307 —' }]);
+  });
+});
+
+describe('in each size', () => {
+  const frameOf = (pins, size) => widgetFrame(boardOf(pins, MANY_ROUTES), undefined, size, NOW);
+
+  it.each([
+    ['ABCD', SMALL, 'A4'],
+    ['A', MEDIUM, 'A4'],
+    ['AB', MEDIUM, 'A4 B4'],
+    ['ABC', MEDIUM, 'A1 B1 / C1'],
+    ['ABCD', MEDIUM, 'A1 B1 / C1 D1'],
+    ['ABCD', { width: 292, height: 141 }, 'A1 B1 / C1 D1'],
+    ['A', LARGE, 'A11'],
+    ['ABCD', LARGE, 'A2 / B2 / C2 / D2'],
+  ])('lays %s out in %o as %s', (pins, size, expected) => {
+    const lines = frameOf(pins, size).lines.map((line) =>
+      line.map(({ name, rows }) => name + rows.length).join(' '),
+    );
+    expect(lines.join(' / ')).toBe(expected);
+  });
+
+  it('never holds more than fits, however Android’s is resized', () => {
+    const { padding, heading, row, gap, footer } = WIDGET_METRICS;
+    const side = fc.integer({ min: 110, max: 700 });
+    const fits = (pins, width, height) => {
+      const { lines } = frameOf('ABCD'.slice(0, pins), { width, height });
+      const needed = lines.reduce((sum, [stop]) => sum + heading + stop.rows.length * row + gap, 0);
+      expect(lines[0][0].rows.length).toBeGreaterThan(0);
+      expect(needed - gap + footer + 2 * padding).toBeLessThanOrEqual(height);
+    };
+    fc.assert(fc.property(fc.integer({ min: 1, max: 4 }), side, side, fits), { seed: 8 });
+  });
+
+  it('opens the one stop on show wherever it is tapped', () => {
+    expect(frameOf('AB', SMALL).url).toBe('lailo://stop/A');
+    expect(frameOf('AB', LARGE).url).toBe('lailo://favourites');
+  });
+
+  it('says how to add a pin when there is none', () => {
+    expect(frameOf('', MEDIUM)).toMatchObject({ notice: 'Pin a stop', lines: [] });
+  });
+});
