@@ -1,14 +1,30 @@
 // Lets this file and its plugins import TypeScript.
 import 'tsx/cjs';
+import { join } from 'node:path';
+import { LINK_SCHEME } from '@lailo/contract';
 import type { ExpoConfig } from 'expo/config';
 import { locales, LOCATION_PURPOSE } from './plugins/locales.ts';
+import { blockedPermissions, privacyManifests } from './plugins/privacy.ts';
+import { assertReleasable } from './plugins/release-guard.ts';
+import { appGroupOf } from './src/device/surfaces/names.ts';
+import { darkPalette, lightPalette } from './src/theme/palette.ts';
 
 const APP_ID = 'tw.lailo.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+
+// Expo reads this file in that mode whenever Xcode or Gradle bundles a release.
+if (process.env.NODE_ENV === 'production') {
+  assertReleasable({
+    bundlePath: join(__dirname, 'assets/network.db'),
+    relayUrl: process.env.EXPO_PUBLIC_RELAY_URL,
+    googleClientId: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID,
+  });
+}
 
 const config: ExpoConfig = {
   name: '來囉 Lailo',
   slug: 'lailo',
-  scheme: 'lailo',
+  scheme: LINK_SCHEME,
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -17,19 +33,33 @@ const config: ExpoConfig = {
   locales,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    ...(process.env.APPLE_TEAM_ID && { appleTeamId: process.env.APPLE_TEAM_ID }),
     supportsTablet: true,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.security.application-groups': [appGroupOf(APP_ID)] },
+    infoPlist: { NSSupportsLiveActivities: true, NSSupportsLiveActivitiesFrequentUpdates: true },
+    privacyManifests,
   },
   android: {
     package: APP_ID,
+    // Where Google sends the rider back after they allow sync.
+    scheme: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    blockedPermissions,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
-      backgroundColor: '#0B6B57',
+      backgroundColor: lightPalette.brand,
     },
   },
   plugins: [
     './plugins/with-reminders.ts',
+    './plugins/with-android-widget.ts',
+    './plugins/with-apple-targets.ts',
+    ['expo-secure-store', { faceIDPermission: false }],
+    'react-native-cloud-storage',
     'expo-sqlite',
     'expo-localization',
     '@rnmapbox/maps',
@@ -39,6 +69,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE.zh,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     [
@@ -46,8 +77,8 @@ const config: ExpoConfig = {
       {
         image: './assets/splash.png',
         imageWidth: 120,
-        backgroundColor: '#F7F4EC',
-        dark: { image: './assets/splash.png', backgroundColor: '#141917' },
+        backgroundColor: lightPalette.background,
+        dark: { image: './assets/splash.png', backgroundColor: darkPalette.background },
       },
     ],
   ],

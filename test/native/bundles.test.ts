@@ -1,54 +1,58 @@
-import { existsSync } from 'node:fs';
-import { copyFile, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { prepareNetwork } from '@lailo/dev/stack/index.ts';
-import { execa } from 'execa';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { copyApp } from './app-copy.ts';
 
-const MOBILE = join(import.meta.dirname, '../../apps/mobile');
-const NETWORK = join(MOBILE, 'assets/network.db');
-const expo = execa({
-  cwd: MOBILE,
-  preferLocal: true,
-  env: {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_PUBLIC_RELAY_URL: 'https://relay.test',
-    NODE_ENV: 'production',
-  },
-});
-
-const borrowsSample = !existsSync(NETWORK);
-let output;
-
-beforeAll(async () => {
-  if (borrowsSample) await copyFile((await prepareNetwork()).bundlePath, NETWORK);
-  output = await mkdtemp(join(tmpdir(), 'lailo-export-'));
-  await expo`expo export --platform ios --platform android --source-maps --output-dir ${output}`;
-}, 1_200_000);
-
-afterAll(async () => {
-  if (borrowsSample) await rm(NETWORK, { force: true });
-  await rm(output, { recursive: true });
-});
-
-test.each(['ios', 'android'])(
-  'the %s bundle has the real adapters and no stand-in',
-  async (platform) => {
-    const folder = join(output, '_expo/static/js', platform);
-    const map = (await readdir(folder)).find((file) => file.endsWith('.map'));
-    const { sources } = JSON.parse(await readFile(join(folder, map), 'utf8'));
-
-    expect(sources).toContain('/apps/mobile/src/device/index.ts');
-    expect(
-      sources.filter((path) => /^\/(dev|test)\/|\/testing\/|maplibre-gl|sql\.js/.test(path)),
-    ).toEqual([]);
-  },
+/** Neither Hermes, React Native nor Expo can be relied on for these. */
+const NOT_ON_A_PHONE = new RegExp(
+  [
+    /\.(toSorted|isSubsetOf|isSupersetOf|symmetricDifference|toBase64|toHex)\(/,
+    /\b((Object|Map)\.groupBy|Array\.fromAsync|AbortSignal\.(timeout|any)|Iterator\.from)\(/,
+    /\.(keys|values|entries)\(\)\.(map|filter|find|some|every|flatMap|take|toArray)\(/,
+    /\bIntl\.(Segmenter|ListFormat|RelativeTimeFormat|DisplayNames|DurationFormat)/,
+    /(?<![\w.-])(crypto|document|localStorage|sessionStorage|Buffer)\.[a-z]/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
 );
 
-test('both native projects can be generated', async () => {
-  await expo`expo prebuild --no-install --clean`;
-  expect(existsSync(join(MOBILE, 'ios/Podfile'))).toBe(true);
-  expect(existsSync(join(MOBILE, 'android/app/build.gradle'))).toBe(true);
-}, 300_000);
+let app;
+
+beforeAll(async () => {
+  app = await copyApp();
+  await app.shipBundle('tdx');
+  await app.configure('https://relay.test');
+  await app.run`expo export --platform ios --platform android --source-maps`;
+}, 1_200_000);
+
+afterAll(() => app?.remove());
+
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  let files;
+
+  beforeAll(async () => {
+    const folder = join('dist/_expo/static/js', platform);
+    const map = (await readdir(join(app.root, folder))).find((file) => file.endsWith('.map'));
+    const { sources, sourcesContent } = JSON.parse(await app.read(join(folder, map)));
+    files = sources.map((path, index) => ({ path, text: sourcesContent[index] }));
+  });
+
+  const pathsLike = (pattern) => files.map(({ path }) => path).filter((path) => pattern.test(path));
+
+  test('has the real adapters and no stand-in', () => {
+    expect(pathsLike(/\/src\/device\/index\.ts$/)).toHaveLength(1);
+    expect(pathsLike(/^\/(dev|test)\/|\/testing\/|maplibre-gl|sql\.js/)).toEqual([]);
+  });
+
+  test('ships the network', async () => {
+    const { fileMetadata } = JSON.parse(await app.read('dist/metadata.json'));
+    expect(fileMetadata[platform].assets.filter(({ ext }) => ext === 'db')).toHaveLength(1);
+  });
+
+  test('has no code of ours that needs a browser or Node', () => {
+    const ours = files.filter(({ path }) => /^\/(apps|packages)\/(?!.*node_modules)/.test(path));
+    expect(ours.length).toBeGreaterThan(100);
+    const uses = ours.map(({ path, text }) => [path, NOT_ON_A_PHONE.exec(text)?.[0]]);
+    expect(uses.filter(([, use]) => use)).toEqual([]);
+  });
+});

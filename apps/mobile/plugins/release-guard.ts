@@ -1,0 +1,38 @@
+import Database from 'better-sqlite3';
+
+export interface Release {
+  bundlePath: string;
+  relayUrl: string | undefined;
+  googleClientId: string | undefined;
+}
+
+function faultOfBundle(path: string): string | undefined {
+  let database: Database.Database | undefined;
+  try {
+    // Expo evaluates its config synchronously, which rules out the app's own queries.
+    database = new Database(path, { readonly: true, fileMustExist: true });
+    const source = database.prepare('SELECT source FROM bundle').pluck().get();
+    return source === 'tdx' ? undefined : `holds the ${source} network and not TDX's`;
+  } catch (error) {
+    return `can't be read (${(error as Error).message})`;
+  } finally {
+    database?.close();
+  }
+}
+
+/** Throws with everything that keeps this build from being given to riders. */
+export function assertReleasable({ bundlePath, relayUrl = '', googleClientId }: Release): void {
+  const bundleFault = faultOfBundle(bundlePath);
+  const faults = [
+    bundleFault && `${bundlePath} ${bundleFault}. Run data:fetch and data:build.`,
+    // Both systems refuse plain HTTP in a release.
+    !(URL.canParse(relayUrl) && relayUrl.startsWith('https://')) &&
+      'EXPO_PUBLIC_RELAY_URL must be the https:// address of the relay.',
+    !googleClientId && 'EXPO_PUBLIC_GOOGLE_CLIENT_ID must be set, for sync on Android.',
+  ].filter(Boolean);
+  if (faults.length > 0) {
+    throw new Error(
+      ['This build is not fit for release (docs/release.md):', ...faults].join('\n- '),
+    );
+  }
+}
