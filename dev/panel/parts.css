@@ -7,6 +7,10 @@
   background: var(--card);
 }
 
+.dev-pages {
+  padding: 4px;
+}
+
 .dev-card header {
   display: flex;
   justify-content: space-between;
@@ -70,6 +74,10 @@
 
 .dev-choice button {
   flex: 1;
+}
+
+.dev-pages .dev-choice button {
+  flex: auto;
 }
 
 .dev-choice [aria-pressed='true'] {

@@ -1,5 +1,6 @@
 import { LINK_SCHEME, formatLink, type Link } from '@lailo/contract';
 import { usePhone, type Phone } from '../browser/phone.ts';
+import { usePayloads } from '../browser/surfaces/payloads.ts';
 
 export const PHONE_FRAME = 'lailo-phone';
 const WIDE_WINDOW = 900;
@@ -28,5 +29,10 @@ export function openInPhone(link: Link): void {
   phoneWindow()?.location.assign(formatLink(link).replace(`${LINK_SCHEME}:/`, ''));
 }
 
-// The app changes the phone too, when it asks for a permission.
-if (showsPanel) window.addEventListener('storage', () => void usePhone.persist.rehydrate());
+// The app in the frame writes to both stores: permissions that it asked for, and what it shows.
+if (showsPanel) {
+  window.addEventListener('storage', () => {
+    void usePhone.persist.rehydrate();
+    void usePayloads.persist.rehydrate();
+  });
+}

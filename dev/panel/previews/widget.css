@@ -1,0 +1,66 @@
+.dev-widgets {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+  width: 338px;
+}
+
+.dev-widgets > .dev-card {
+  flex: 1;
+  align-content: center;
+  padding: 0 8px;
+  border: 0;
+  background: none;
+}
+
+.dev-widget {
+  display: flex;
+  flex-direction: column;
+  border-radius: 22px;
+  background: var(--card);
+  box-shadow: 0 2px 10px var(--shadow);
+  text-align: end;
+}
+
+.dev-widget small {
+  font-size: 10px;
+  line-height: 16px;
+}
+
+.dev-widget-lines {
+  display: grid;
+  flex: 1;
+  grid-auto-rows: 1fr;
+}
+
+.dev-widget-lines > div {
+  display: flex;
+  gap: 16px;
+  min-width: 0;
+}
+
+.dev-widget-stop {
+  display: grid;
+  flex: 1;
+  grid-template-columns: 100%;
+  align-content: start;
+  text-align: start;
+}
+
+.dev-widget-stop span.dev-grow:not(:empty) {
+  padding: 0 2px 0 6px;
+  font-size: 12px;
+}
+
+.dev-widget-stop .dev-clipped {
+  margin: 0 3px 0 2px;
+}
+
+.dev-widget-notice {
+  display: grid;
+  flex: 1;
+  place-content: center;
+  place-items: center;
+  gap: 8px;
+  line-height: 18px;
+}
