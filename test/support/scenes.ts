@@ -27,7 +27,7 @@ async function openSheet(app) {
 }
 
 async function planRecentTrip(app, { plan }) {
-  await tap(app, plan.fromPlace.replace('{{place}}', plan.here));
+  await app.text(plan.fromPlace.replace('{{place}}', plan.here)).click();
   await row(app, 'itinerary').waitFor();
 }
 
