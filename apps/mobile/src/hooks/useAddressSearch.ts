@@ -1,6 +1,8 @@
 import { MAX_ADDRESS_LENGTH, type AddressMatch } from '@lailo/contract/geocode';
+import { groupBy, type CityCode } from '@lailo/transit';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
+import { usePreferences } from '../storage/preferences.ts';
 import { useConnected } from './useConnected.ts';
 import { useDevice } from './useDevice.ts';
 
@@ -15,10 +17,19 @@ export interface AddressSearch {
   retry(): void;
 }
 
+/** Many towns have a 中正路, and the relay is never told which the rider is in. */
+function ownCityFirst(matches: AddressMatch[], city: CityCode): AddressMatch[] {
+  const namesakes = groupBy(matches, ({ kind, name, label }) => `${kind} ${name ?? label}`);
+  return [...namesakes.values()].flatMap((group) =>
+    group.sort((a, b) => Number(b.city === city) - Number(a.city === city)),
+  );
+}
+
 /** Addresses and landmarks for what the rider is typing, asked for once they pause. */
 export function useAddressSearch(text: string): AddressSearch {
   const { trips } = useDevice();
   const connected = useConnected();
+  const city = usePreferences((preferences) => preferences.city);
   const typed = text.trim();
   const [settled] = useDebounce(typed, TYPING_PAUSE);
   const searchable = typed.length >= SHORTEST_TEXT && typed.length <= MAX_ADDRESS_LENGTH;
@@ -35,5 +46,5 @@ export function useAddressSearch(text: string): AddressSearch {
   if (!searchable) return { status: 'idle', matches: [], retry };
   const loading = isFetching || settled !== typed;
   if (!connected || (isError && !loading)) return { status: 'unreachable', matches: [], retry };
-  return { status: loading ? 'loading' : 'ready', matches: data ?? [], retry };
+  return { status: loading ? 'loading' : 'ready', matches: ownCityFirst(data ?? [], city), retry };
 }

@@ -1,9 +1,7 @@
 import { searchNetwork, type SearchGroup } from '@lailo/network/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Button, EmptyState } from '../../kit/index.ts';
 import { usePreferences } from '../../storage/preferences.ts';
 import { hitsIn } from './hit.ts';
 import { HitList } from './HitList.tsx';
@@ -16,8 +14,13 @@ interface Expansion {
   rows: Partial<Record<SearchGroup, number>>;
 }
 
+interface NetworkResultsProps {
+  text: string;
+  whenEmpty: ReactNode;
+}
+
 /** The routes, stops and stations that match. They come from the bundle, so work offline. */
-export function NetworkResults({ text, onClear }: { text: string; onClear(): void }): ReactNode {
+export function NetworkResults({ text, whenEmpty }: NetworkResultsProps): ReactNode {
   const { t } = useWords();
   const city = usePreferences((preferences) => preferences.city);
   const [expansion, setExpansion] = useState<Expansion>();
@@ -26,13 +29,7 @@ export function NetworkResults({ text, onClear }: { text: string; onClear(): voi
   const limit = Math.max(ROWS.best, ...Object.values(expanded)) + 1;
   const results = useBundled(searchNetwork, [text, { city, limit }], { keepPrevious: true });
 
-  if (results?.groups.length === 0) {
-    return (
-      <EmptyState glyph={SearchX} message={t('search.nothingFound', { text })}>
-        <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
-      </EmptyState>
-    );
-  }
+  if (results?.groups.length === 0) return whenEmpty;
   return results?.groups.map((group, index) => {
     const hits = hitsIn(results, group);
     const rows = expanded[group] ?? (index === 0 ? ROWS.best : ROWS.other);

@@ -14,8 +14,8 @@ import {
   useListPadding,
 } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
-import { NetworkResults } from './NetworkResults.tsx';
 import { RecentSearches } from './RecentSearches.tsx';
+import { Results } from './Results.tsx';
 import { RouteKeypad } from './RouteKeypad.tsx';
 
 const MOST_CHARACTERS = 100;
@@ -70,7 +70,7 @@ export function SearchScreen(): ReactElement {
         contentContainerStyle={[styles.list, padding]}
       >
         {query ? (
-          <NetworkResults text={query} onClear={() => setText('')} />
+          <Results text={query} onClear={() => setText('')} />
         ) : (
           <>
             <ChipBar>

@@ -5,12 +5,11 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
 import TramFront from 'lucide-react-native/icons/tram-front';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePlaceNames } from '../../hooks/usePlaceNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Icon, Row } from '../../kit/index.ts';
-import { corner, gap, themed } from '../../theme/index.ts';
+import { Row } from '../../kit/index.ts';
 import { SavePlaceButton } from '../places/SavePlaceButton.tsx';
+import { ResultSign } from './ResultSign.tsx';
 
 const GLYPHS = { bus: BusFront, metro: TrainFrontTunnel, tra: TramFront, thsr: TrainFront };
 
@@ -21,7 +20,6 @@ interface StopResultProps {
 
 /** A bus stop or a station. */
 export function StopResult({ place, onOpen }: StopResultProps): ReactElement {
-  const styles = useStyles();
   const { t, say, dotted, sentence } = useWords();
   const { navigate } = useNavigation();
   const district = usePlaceNames().district(place);
@@ -38,11 +36,7 @@ export function StopResult({ place, onOpen }: StopResultProps): ReactElement {
 
   return (
     <Row
-      leading={
-        <View style={styles.sign}>
-          <Icon glyph={GLYPHS[kind]} colour="brand" />
-        </View>
-      }
+      leading={<ResultSign glyph={GLYPHS[kind]} />}
       title={name}
       caption={dotted(mode, district)}
       aria-label={sentence(name, mode, district)}
@@ -51,7 +45,3 @@ export function StopResult({ place, onOpen }: StopResultProps): ReactElement {
     />
   );
 }
-
-const useStyles = themed((palette) => ({
-  sign: { padding: gap.sm, borderRadius: corner.round, backgroundColor: palette.brandTint },
-}));

@@ -2,12 +2,18 @@ import type { search as zhHant } from '../zh-Hant/search.ts';
 
 export const search: typeof zhHant = {
   field: 'Route, stop or address',
-  groups: { routes: 'Routes', stops: 'Stops', stations: 'Stations' },
-  more: { routes: 'More routes', stops: 'More stops', stations: 'More stations' },
+  groups: { routes: 'Routes', stops: 'Stops', stations: 'Stations', places: 'Places' },
+  more: {
+    routes: 'More routes',
+    stops: 'More stops',
+    stations: 'More stations',
+    places: 'More places',
+  },
+  nearestNumber: 'Nearest number',
   circular: '{{place}} loop',
   invitation:
     'Type a route number or a stop to find any bus, coach, metro or train in Taiwan, even offline.',
-  nothingFound: 'No route, stop or station matches “{{text}}”. Try a shorter search.',
+  nothingFound: 'No route, stop or place matches “{{text}}”. Try a shorter search.',
   startOver: 'Start over',
   recent: 'Recent',
   clearRecent: 'Clear history',

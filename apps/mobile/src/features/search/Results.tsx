@@ -1,0 +1,27 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useAddressSearch } from '../../hooks/useAddressSearch.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { Button, EmptyState } from '../../kit/index.ts';
+import { NetworkResults } from './NetworkResults.tsx';
+import { PlaceResults } from './PlaceResults.tsx';
+import { isRouteNumber } from './route-number.ts';
+
+/** Places come last, so that their late arrival moves no other row. */
+export function Results({ text, onClear }: { text: string; onClear(): void }): ReactElement {
+  const { t } = useWords();
+  const places = useAddressSearch(isRouteNumber(text) ? '' : text);
+  const showsPlaces =
+    places.status === 'ready' ? places.matches.length > 0 : places.status !== 'idle';
+  const nothingFound = (
+    <EmptyState glyph={SearchX} message={t('search.nothingFound', { text })}>
+      <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
+    </EmptyState>
+  );
+  return (
+    <>
+      <NetworkResults text={text} whenEmpty={!showsPlaces && nothingFound} />
+      {showsPlaces && <PlaceResults text={text} search={places} />}
+    </>
+  );
+}
