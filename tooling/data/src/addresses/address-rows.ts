@@ -8,7 +8,7 @@ import {
   type Listing,
 } from '@lailo/transit/addresses';
 import { CITIES } from '../places/cities.ts';
-import type { Cells } from './columns.ts';
+import { numberIn, type Cells } from './columns.ts';
 import { positionOf } from './coordinates.ts';
 
 export interface AddressPoint {
@@ -17,6 +17,8 @@ export interface AddressPoint {
   position: LatLon;
 }
 
+/** Past Kinmen's Wuqiu, the furthest town from its county's centre, but short of a wrong meridian. */
+const COUNTY_RADIUS_METRES = 150_000;
 const TOWNS_BY_NAME = groupBy(TOWNS, ({ name }) => nameKey(name));
 
 /** Keelung's file names its districts and not itself, and Taipei has a 中正區 too. */
@@ -29,11 +31,13 @@ function townNamed(name: string, x: number, y: number): AddressTown | undefined 
 
 /** The row's address, or what is wrong with it. */
 export function readAddressRow(cell: Cells): AddressPoint | string {
-  const [x, y] = [Number(cell('x')), Number(cell('y'))];
-  const town = townOfCode(Number(cell('town'))) ?? townNamed(cell('town'), x, y);
+  const [x, y] = [numberIn(cell('x')), numberIn(cell('y'))];
+  const town = townOfCode(numberIn(cell('town'))) ?? townNamed(cell('town'), x, y);
   if (!town) return `"${cell('town')}" is no district's code or name`;
   const position = positionOf(x, y, town.city);
-  if (!position) return `"${cell('x')}", "${cell('y')}" is no point in Taiwan`;
+  if (!position || distanceMetres(position, CITIES[town.city]) > COUNTY_RADIUS_METRES) {
+    return `"${cell('x')}", "${cell('y')}" is no point in ${town.cityName}`;
+  }
 
   const text =
     cell('address') ||

@@ -21,6 +21,11 @@ const COLUMNS = Object.keys(HEADINGS) as Column[];
 /** A row's value in a column, which is empty where the file lacks that column. */
 export type Cells = (column: Column) => string;
 
+/** An empty cell is no number, though `Number` reads it as 0. */
+export function numberIn(cell: string): number {
+  return cell ? Number(cell.normalize('NFKC')) : NaN;
+}
+
 export interface Layout {
   lists: 'addresses' | 'landmarks';
   cellsOf(row: string[]): Cells;

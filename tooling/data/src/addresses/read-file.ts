@@ -1,6 +1,6 @@
 import type { Landmark } from '@lailo/transit/addresses';
 import { readAddressRow, type AddressPoint } from './address-rows.ts';
-import { layoutOf, type Layout } from './columns.ts';
+import { layoutOf, numberIn, type Layout } from './columns.ts';
 import { jsonOf, plainNameOf, rowsOf } from './files.ts';
 import { landmarkFileSchema, readLandmarkRecord } from './landmark-records.ts';
 import { postalListSchema, type PostalList } from './postal-list.ts';
@@ -26,8 +26,8 @@ async function* readCsv(file: string, encoding: string, tally: Tally): AsyncGene
       const landmark = readLandmarkRecord({
         name: cell('landmark'),
         places: [cell('county') + cell('town'), cell('address')],
-        x: Number(cell('x')),
-        y: Number(cell('y')),
+        x: numberIn(cell('x')),
+        y: numberIn(cell('y')),
       });
       if (tally.accepts(landmark, number)) yield { landmark };
     }
