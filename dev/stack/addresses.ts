@@ -2,7 +2,7 @@ import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { importAddresses, type AddressImport } from '@lailo/data/addresses';
 import pg from 'pg';
-import { fingerprint } from './fingerprint.ts';
+import { fingerprint, fingerprintCode } from './fingerprint.ts';
 import { ROOT } from './paths.ts';
 
 const SAMPLE = join(ROOT, 'dev/sample/addresses');
@@ -32,7 +32,7 @@ export function countyFilesOf(snapshotDir: string): string[] {
   return filesIn(join(snapshotDir, 'geo/addresses'), /^(?!area-codes).*\.csv(\.gz)?$/);
 }
 
-/** Imports a snapshot's addresses into a migrated database, unless it holds these very files. */
+/** Imports a snapshot's addresses into a migrated database, unless it holds them already. */
 export async function seedSnapshotAddresses(
   snapshotDir: string,
   options: Omit<AddressImport, 'files'>,
@@ -43,7 +43,8 @@ export async function seedSnapshotAddresses(
     ...filesIn(join(snapshotDir, 'geo'), /^road-names/),
   ];
   const { databaseUrl } = options;
-  const stamp = fingerprint(...all.map((file) => `${file} ${statSync(file).mtimeMs}`));
+  const importer = await fingerprintCode('importAddresses', '@lailo/data/addresses');
+  const stamp = fingerprint(importer, ...all.map((file) => `${file} ${statSync(file).mtimeMs}`));
   const held = await ask(
     databaseUrl,
     "SELECT obj_description('address_doors'::regclass, 'pg_class')",

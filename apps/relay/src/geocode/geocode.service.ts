@@ -7,6 +7,7 @@ import {
   chooseWays,
   isEnglish,
   isExact,
+  nameKey,
   readAddress,
   readEnglish,
   readLandmark,
@@ -42,24 +43,25 @@ export class GeocodeService {
     );
     const ways = chooseWays(await this.register.ways(readings), readings);
     const doors = await this.doorsOn(ways.filter(({ reading }) => reading.door));
+    // Without its 號, the number may be part of a name, as in 華山1914.
     if (doors.some(isExact) && text.includes('號')) return doorMatches(doors, postal);
 
-    const names = readLandmark(text);
+    const names = ways.some(({ reading }) => reading.english) ? [] : readLandmark(text);
     const [landmarks, completions] = await Promise.all([
       this.register.landmarks(names),
       ways.length === 0 ? this.completeRoads(readings) : [],
     ]);
-    const { named, containing, abbreviated } = chooseLandmarks(landmarks, names);
+    const { named, likely, loose } = chooseLandmarks(landmarks, names);
     const roads = ways.filter(({ reading }) => !reading.door);
     const matches = [
       ...named.map(landmarkMatch),
       ...doorMatches(doors, postal),
       ...roadMatches(roads, postal),
-      ...containing.slice(0, MOST.landmarks).map(landmarkMatch),
+      ...likely.slice(0, MOST.landmarks).map(landmarkMatch),
       ...roadMatches(completions, postal),
-      ...(ways.length + named.length === 0 ? abbreviated.map(landmarkMatch) : []),
+      ...(ways.length + named.length === 0 ? loose.map(landmarkMatch) : []),
     ];
-    return uniqueBy(matches, ({ label }) => label);
+    return uniqueBy(matches, ({ label }) => nameKey(label));
   }
 
   private async read(text: string): Promise<Question> {
