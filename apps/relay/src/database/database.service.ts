@@ -1,16 +1,9 @@
-import { userInfo } from 'node:os';
-import { fileURLToPath } from 'node:url';
 import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SETTINGS } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
-
-const MIGRATIONS_FOLDER = fileURLToPath(new URL('../../migrations', import.meta.url));
-
-// As psql does. pg looks only at $USER, which containers and services often lack.
-pg.defaults.user ??= userInfo().username;
+import { migrateDatabase } from './migrate.ts';
 
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
@@ -31,21 +24,8 @@ export class DatabaseService implements OnApplicationShutdown {
     this.db = drizzle(this.pool, { casing: 'snake_case' });
   }
 
-  /** Relays that start together take turns. */
-  async migrate(): Promise<void> {
-    const client = await this.pool.connect().catch((cause: NodeJS.ErrnoException) => {
-      throw new Error(
-        `DATABASE_URL: PostgreSQL does not answer (${cause.message || cause.code}).`,
-        { cause },
-      );
-    });
-    try {
-      await client.query("SELECT pg_advisory_lock(hashtext('lailo.migrations'))");
-      await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
-    } finally {
-      // Closing the connection gives up the lock.
-      client.release(true);
-    }
+  migrate(): Promise<void> {
+    return migrateDatabase(this.pool);
   }
 
   async onApplicationShutdown(): Promise<void> {
