@@ -28,7 +28,7 @@ export async function streetsIn(bundle: Bundle, bounds: Bounds): Promise<MapLine
        SELECT routes.id, line_colour AS colour, min(shape_key) AS shape_key
        FROM patterns JOIN routes ON routes.key = route_key
        WHERE shape_key IS NOT NULL AND patterns.key IN (
-         SELECT pattern_key FROM stops JOIN stop_patterns ON stop_key = stops.key
+         SELECT pattern_key FROM stops JOIN stop_services ON stop_key = stops.key
          WHERE lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?)
        GROUP BY route_key ORDER BY colour IS NULL, route_key * 7919 % 1009 LIMIT ${MOST_ROUTES}
      ) ON shapes.key = shape_key`,

@@ -50,8 +50,11 @@ CREATE TABLE patterns (
   run_seconds BLOB NOT NULL, pole_ids TEXT NOT NULL
 );
 CREATE INDEX patterns_by_route ON patterns (route_key);
-CREATE TABLE stop_patterns (
-  stop_key INTEGER, pattern_key INTEGER, PRIMARY KEY (stop_key, pattern_key)
+-- Each visit of a route direction to a stop, as a call of the main pattern that makes it.
+CREATE TABLE stop_services (
+  stop_key INTEGER, pattern_key INTEGER, call_order INTEGER,
+  visit INTEGER NOT NULL, boarding INTEGER NOT NULL, terminates INTEGER NOT NULL,
+  pole_id TEXT NOT NULL, PRIMARY KEY (stop_key, pattern_key, call_order)
 ) WITHOUT ROWID;
 CREATE TABLE shapes (key INTEGER PRIMARY KEY, points BLOB NOT NULL);
 

@@ -41,26 +41,17 @@ export function stopsByKey(bundle: Bundle, keys: Iterable<number>): Promise<Map<
   return stopsWhere(bundle, `stops.key IN ${JSON_LIST}`, [JSON.stringify([...keys])]);
 }
 
-/** The key of the stop that each pole belongs to. Unknown ids are left out. */
-export async function stopKeysById(
-  bundle: Bundle,
-  ids: readonly string[],
-): Promise<Map<string, number>> {
-  const poles = await bundle.all<{ id: string; stop_key: number }>(
-    `SELECT * FROM poles WHERE id IN ${JSON_LIST}`,
-    [JSON.stringify(ids)],
-  );
-  return new Map(poles.map((pole) => [pole.id, pole.stop_key]));
-}
-
 /** The whole stop that each pole's id stands for. Unknown ids are left out. */
 export async function stopsById(
   bundle: Bundle,
   ids: readonly string[],
 ): Promise<Map<string, Stop>> {
-  const keys = await stopKeysById(bundle, ids);
-  const stops = await stopsByKey(bundle, keys.values());
-  return new Map([...keys].map(([id, key]) => [id, stops.get(key)!]));
+  const poles = await bundle.all<{ id: string; stop_key: number }>(
+    `SELECT * FROM poles WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(ids)],
+  );
+  const stops = await stopsByKey(bundle, new Set(poles.map((pole) => pole.stop_key)));
+  return new Map(poles.map((pole) => [pole.id, stops.get(pole.stop_key)!]));
 }
 
 export async function findStop(bundle: Bundle, id: string): Promise<Stop | null> {

@@ -21,30 +21,13 @@ export interface Surroundings {
   entries: (StopEntry | StationEntry)[];
 }
 
-type ServicesByStop = Map<string, readonly StopService[]>;
-
-const lastServices = new WeakMap<Bundle, ServicesByStop>();
-
-/** A step or a nudge of the map keeps most stops, so only the new ones are read. */
-async function servicesByStop(bundle: Bundle, stopIds: string[]): Promise<ServicesByStop> {
-  const known = lastServices.get(bundle);
-  const missing = stopIds.filter((id) => !known?.has(id));
-  const services = missing.length > 0 ? await servicesAtStops(bundle, missing) : [];
-  const read = groupBy(services, ({ stop }) => stop.id);
-  const byStop = new Map(stopIds.map((id) => [id, known?.get(id) ?? read.get(id) ?? []]));
-  lastServices.set(bundle, byStop);
-  return byStop;
-}
-
 async function search(bundle: Bundle, centre: LatLon, radius: number): Promise<Surroundings> {
   const [stops, stations] = await Promise.all([
     stopsWithin(bundle, centre, radius),
     stationsWithin(bundle, centre, radius),
   ]);
-  const services = await servicesByStop(
-    bundle,
-    stops.map(({ stop }) => stop.id),
-  );
+  const stopIds = stops.map(({ stop }) => stop.id);
+  const services = groupBy(await servicesAtStops(bundle, stopIds), ({ stop }) => stop.id);
   const at = ({ id }: { id: string }): readonly StopService[] => services.get(id) ?? [];
   const entries = nearestFirst([
     ...stops

@@ -45,7 +45,7 @@ export function stopEntries({ database }: Build): SearchEntry[] {
     .prepare<[], NamedRow & { key: number; city: CityCode }>(
       `SELECT min(stops.key) AS key, city, sites.name_zh, sites.name_en
        FROM sites JOIN stops ON site_key = sites.key
-       JOIN stop_patterns ON stop_key = stops.key JOIN patterns ON patterns.key = pattern_key
+       JOIN stop_services ON stop_key = stops.key JOIN patterns ON patterns.key = pattern_key
        WHERE kind = 'bus' GROUP BY sites.key ORDER BY count(DISTINCT route_key) DESC, sites.key`,
     )
     .all()

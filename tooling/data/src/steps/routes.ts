@@ -1,11 +1,12 @@
 import { packDeltas, packShape } from '@lailo/network';
 import { BOARDINGS } from '@lailo/transit';
 import { inserter, interner, lookUp, nameColumns, type Step } from './step.ts';
+import { stopServiceRows } from './stop-services.ts';
 
 export const writeRoutes: Step = ({ network, database }) => {
   const insertRoute = inserter(database, 'routes');
   const insertPattern = inserter(database, 'patterns');
-  const insertStopPattern = inserter(database, 'stop_patterns');
+  const insertStopService = inserter(database, 'stop_services');
   const shapeKeyOf = interner(database, 'shapes', 'points');
   const stopKeyOf = lookUp<number>(database, 'SELECT stop_key FROM poles WHERE id = ?');
 
@@ -22,9 +23,9 @@ export const writeRoutes: Step = ({ network, database }) => {
       line_code: route.line?.code ?? null,
       line_colour: route.line?.colour ?? null,
     });
-    for (const { calls, course, ...pattern } of route.patterns) {
+    const written = route.patterns.map(({ calls, course, ...pattern }) => {
       const stopKeys = calls.map((call) => stopKeyOf(call.pole.id));
-      const patternKey = insertPattern({
+      const key = insertPattern({
         id: pattern.id,
         route_key: routeKey,
         direction: pattern.direction,
@@ -40,9 +41,8 @@ export const writeRoutes: Step = ({ network, database }) => {
         run_seconds: packDeltas(pattern.runSeconds),
         pole_ids: calls.map((call) => call.pole.id).join(),
       });
-      for (const stopKey of new Set(stopKeys)) {
-        insertStopPattern({ stop_key: stopKey, pattern_key: patternKey });
-      }
-    }
+      return { key, direction: pattern.direction, calls, stopKeys };
+    });
+    stopServiceRows(written).forEach(insertStopService);
   }
 };

@@ -14,7 +14,7 @@ export interface Build {
 /** Fills some of the bundle's tables. */
 export type Step = (build: Build) => void;
 
-type Row = Record<string, SqlValue | Uint8Array>;
+export type Row = Record<string, SqlValue | Uint8Array>;
 
 /** Adds rows that all have the same columns to a table, and returns the key of each. */
 export function inserter(database: Database, table: string): (row: Row) => number {
