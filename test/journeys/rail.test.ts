@@ -94,9 +94,12 @@ test('shows a cancellation and an alert, and calls no unreported train on time',
   await expect(app.sheet).toContainText('單線雙向行車');
 });
 
-test('offers a change to a branch line, and opens the second train', async ({ app, page }) => {
+test('offers a change to a branch line with its fare, and opens the second train', async ({
+  app,
+  page,
+}) => {
   await openPair(app, { kind: 'tra', from: '1000', to: '7332' });
-  await expect(rows(page).first()).toContainText('轉乘 1 次');
+  await expect(rows(page).first()).toContainText(/轉乘 1 次.*\$\d+/);
   await app
     .button(/^在.+轉 \d\d:\d\d 的區間 \d+ 次・等 \d+ 分$/)
     .first()

@@ -3,6 +3,7 @@ import {
   railPairSchema,
   stationBoardSchema,
   stationQuerySchema,
+  tariffsSchema,
   trainDetailSchema,
   trainQuerySchema,
 } from '@lailo/contract/rail';
@@ -19,6 +20,7 @@ class PairQuery extends createZodDto(railPairSchema) {}
 class TrainQuery extends createZodDto(trainQuerySchema) {}
 class StationQuery extends createZodDto(stationQuerySchema) {}
 class PairTimetable extends createZodDto(pairTimetableSchema) {}
+class RailTariffs extends createZodDto(tariffsSchema) {}
 class TrainDetail extends createZodDto(trainDetailSchema) {}
 class StationBoard extends createZodDto(stationBoardSchema) {}
 
@@ -35,6 +37,13 @@ export class RailController {
   @ApiOkResponse({ type: PairTimetable })
   pair(@Query() query: PairQuery, @Res() reply: FastifyReply): Promise<void> {
     return this.answer(reply, () => this.rail.pair(query));
+  }
+
+  @Get('fares')
+  @ApiOperation({ summary: 'The fares between two stations, by type of train and way round' })
+  @ApiOkResponse({ type: RailTariffs })
+  fares(@Query() query: PairQuery, @Res() reply: FastifyReply): Promise<void> {
+    return this.answer(reply, () => this.rail.fares(query));
   }
 
   @Get('train')

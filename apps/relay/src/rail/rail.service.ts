@@ -11,6 +11,7 @@ import {
   type RailPair,
   type Railway,
   type StationBoard,
+  type Tariff,
   type TrainDetail,
 } from '@lailo/transit/rail';
 import { Inject, Injectable } from '@nestjs/common';
@@ -38,6 +39,10 @@ export class RailService {
       this.tariffs.between(pair),
     ]);
     return pairTimetable(railway, pair, tariffs);
+  }
+
+  async fares(query: RailPair): Promise<Tariff[]> {
+    return this.tariffs.between(await this.knownPair(query));
   }
 
   async station({ kind, stationId }: StationQuery): Promise<StationBoard> {

@@ -1,4 +1,9 @@
-import { pairTimetableSchema, stationBoardSchema, trainDetailSchema } from '@lailo/contract/rail';
+import {
+  pairTimetableSchema,
+  stationBoardSchema,
+  tariffsSchema,
+  trainDetailSchema,
+} from '@lailo/contract/rail';
 import { MINUTE } from '@lailo/transit';
 import { describe, expect, test } from 'vitest';
 import { ownStack, PATIENTLY, sharedStack } from '../testing/stack.ts';
@@ -19,6 +24,7 @@ describe('on a weekday morning', () => {
     ['/rail?kind=tra&from=1001&to=1000', 'same_place'],
     ['/rail?kind=thsr&from=1000&to=3300', 'unknown_id'],
     ['/rail?kind=metro&from=1000&to=3300', 'invalid_request'],
+    ['/rail/fares?kind=tra&from=1000&to=9999', 'unknown_id'],
     ['/rail/station?kind=tra&stationId=9999', 'unknown_id'],
   ])('refuses %s without asking TDX', async (path, code) => {
     const before = await callsTo(stack, 'Rail');
@@ -31,6 +37,8 @@ describe('on a weekday morning', () => {
     await Promise.all([...paths, '/rail?kind=tra&from=1001&to=3300'].map(stack.json));
     expect(await callsTo(stack, 'TRA/DailyTrainTimetable')).toBe(1);
     expect(await callsTo(stack, 'TrainLiveBoard')).toBe(1);
+    const tariffs = tariffsSchema.parse(await stack.json('/rail/fares?kind=tra&from=1000&to=3300'));
+    expect(tariffs).toContainEqual(expect.objectContaining({ to: '3300', type: 'tzeChiang' }));
     expect(await callsTo(stack, 'TRA/ODFare')).toBe(3);
   });
 

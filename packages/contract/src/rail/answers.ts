@@ -7,8 +7,10 @@ import {
   RAIL_LINES,
   SEAT_STATUSES,
   TRAIN_TYPES,
+  WAYS,
   type PairTimetable,
   type StationBoard,
+  type Tariff,
   type TrainDetail,
 } from '@lailo/transit/rail';
 import { z } from 'zod';
@@ -17,6 +19,9 @@ import { timestampSchema } from '../fields.ts';
 
 const clock = z.iso.time({ precision: -1 });
 const line = z.enum(RAIL_LINES).optional();
+const way = z.enum(WAYS).optional();
+// A newer relay may know a type that this app doesn't.
+const type = z.enum(TRAIN_TYPES).catch('other');
 const seatStatus = z.enum(SEAT_STATUSES).optional();
 const seats = z.object({ standard: seatStatus, business: seatStatus }).optional();
 const fare = z.object({ cabin: z.enum(CABINS), passenger: z.enum(PASSENGERS), price: z.number() });
@@ -25,8 +30,7 @@ const summary = z.object({
   kind: z.enum(RAIL_KINDS),
   trainNo: z.string(),
   date: z.iso.date(),
-  // A newer relay may know a type that this app doesn't.
-  type: z.enum(TRAIN_TYPES).catch('other'),
+  type,
   chartered: z.boolean(),
   terminus: z.string(),
   facilities: z.array(z.enum(FACILITIES)),
@@ -46,6 +50,7 @@ const ride = departure.extend({
   dep: clock,
   arr: clock,
   arrivesAt: timestampSchema,
+  way,
   fare: z.number().optional(),
   seats,
 });
@@ -64,6 +69,10 @@ export const pairTimetableSchema = answer.extend({
   connections: z.array(connection),
   fallbacks: z.array(connection.extend({ filters: z.array(z.enum(FILTER_NAMES)) })),
 }) satisfies z.ZodType<PairTimetable>;
+
+export const tariffsSchema = z.array(
+  z.object({ from: z.string(), to: z.string(), type, way, fares: z.array(fare) }),
+) satisfies z.ZodType<Tariff[]>;
 
 export const stationBoardSchema = answer.extend({
   north: z.array(departure),

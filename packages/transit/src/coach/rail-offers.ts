@@ -1,11 +1,11 @@
 import { minBy } from '../collections.ts';
 import { distanceMetres } from '../geo.ts';
 import type { RailKind, Station, Town } from '../network.ts';
+import { RAIL_KINDS } from '../rail/train.ts';
 import { foldText } from '../text.ts';
 import { placeNameKey, townOf, type CoachPair, type CoachPlace } from './places.ts';
 
 const WALK_METRES = 1000;
-const RAIL_KINDS: RailKind[] = ['tra', 'thsr'];
 
 export interface RailOffer {
   kind: RailKind;

@@ -2,7 +2,7 @@ import type { ServiceAlert } from '../live.ts';
 import type { LocalDate } from '../time.ts';
 import type { Fare } from './fares.ts';
 import type { Seats } from './seats.ts';
-import type { RailLine, TrainFilter, TrainSummary } from './train.ts';
+import type { RailLine, TrainFilter, TrainSummary, Way } from './train.ts';
 
 /** A train leaving one station. Its times are the timetable's. */
 export interface RailDeparture extends TrainSummary {
@@ -23,6 +23,8 @@ export interface RailTrain extends RailDeparture {
   dep: string;
   arr: string;
   arrivesAt: string;
+  /** Only for a ride so long that it could have gone either way round. */
+  way?: Way | undefined;
   /** An adult's single in a standard car. */
   fare?: number | undefined;
   seats?: Seats | undefined;

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections.ts';
 import type { RailKind } from '../network.ts';
-import { HOUR, MINUTE, type Instant } from '../time.ts';
+import { HOUR, MINUTE } from '../time.ts';
+import { indexLeavingFrom, lastLegsTo, type LastLeg } from './last-legs.ts';
 import { rideOn, type Ride, type Timetable, type Visit } from './timetable.ts';
 import {
   FILTER_NAMES,
@@ -24,48 +25,39 @@ export interface Change {
   second: Ride;
 }
 
-/** The first of a station's visits to leave at `time` or later. */
-function indexLeavingFrom(visits: readonly Visit[], time: Instant): number {
-  let [low, high] = [0, visits.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (visits[middle]!.call.departure < time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** The change from one departure that arrives first. */
 function bestChange(
-  timetable: Timetable,
   { train, index: board }: Visit,
-  arrivals: ReadonlyMap<Train, Visit>,
+  lastLegs: ReadonlyMap<string, LastLeg[]>,
   { kind, from, to }: RailPair,
 ): Change | undefined {
-  let best: Change | undefined;
-  let [bestArrival, bestWait] = [Infinity, 0];
+  let best: { alight: number; leg: LastLeg; wait: number } | undefined;
+  let bestArrival = Infinity;
+  const leastWait = SAFE_CHANGE[kind];
 
   for (let alight = board + 1; alight < train.calls.length; alight++) {
     const { stationId, arrival, cancelled } = train.calls[alight]!;
     if (cancelled || stationId === to || stationId === from || arrival >= bestArrival) break;
 
-    const visits = timetable.visitsAt(stationId);
-    for (let at = indexLeavingFrom(visits, arrival + SAFE_CHANGE[kind]); at < visits.length; at++) {
-      const onward = visits[at]!;
-      const wait = onward.call.departure - arrival;
-      if (wait > LONGEST_WAIT || onward.call.departure >= bestArrival) break;
+    const legs = lastLegs.get(stationId) ?? [];
+    for (let at = indexLeavingFrom(legs, arrival + leastWait); at < legs.length; at++) {
+      const leg = legs[at]!;
+      const { end, departure } = leg;
+      if (end.call.arrival > bestArrival) break;
 
-      const end = arrivals.get(onward.train);
-      if (!end || end.index <= onward.index || onward.train === train) continue;
-      if (end.call.arrival > bestArrival) continue;
-      if (end.call.arrival === bestArrival && wait < bestWait + ROOMIER_BY) continue;
-      const second = rideOn(onward.train, onward.index, end.index);
-      if (second.cancelled) continue;
-      best = { first: rideOn(train, board, alight), second };
-      [bestArrival, bestWait] = [second.arrival, wait];
+      const wait = departure - arrival;
+      if (wait < leastWait || wait > LONGEST_WAIT || end.train === train) continue;
+      if (best && end.call.arrival === bestArrival && wait < best.wait + ROOMIER_BY) continue;
+      best = { alight, leg, wait };
+      bestArrival = end.call.arrival;
     }
   }
-  return best;
+  if (!best) return undefined;
+  const { alight, leg } = best;
+  return {
+    first: rideOn(train, board, alight),
+    second: rideOn(leg.end.train, leg.board, leg.end.index),
+  };
 }
 
 /** Journeys with one change that nothing leaving as late can match, in order of departure. */
@@ -77,15 +69,13 @@ export function findChanges(
 ): Change[] {
   const isWanted = ({ summary }: Train): boolean => !summary.chartered && suits(summary);
   const isOpen = ({ train, call }: Visit): boolean => isWanted(train) && !call.cancelled;
-  const ends = timetable.visitsAt(pair.to).filter(isOpen);
-  if (ends.length === 0) return [];
-  const arrivals = new Map(ends.map((visit) => [visit.train, visit]));
+  const lastLegs = lastLegsTo(timetable.visitsAt(pair.to).filter(isOpen));
   const rivals = direct.filter((ride) => !ride.cancelled && isWanted(ride.train));
 
   const latestFirst = timetable
     .visitsAt(pair.from)
     .filter(isOpen)
-    .flatMap((start) => bestChange(timetable, start, arrivals, pair) ?? [])
+    .flatMap((start) => bestChange(start, lastLegs, pair) ?? [])
     .sort((a, b) => b.first.departure - a.first.departure || a.second.arrival - b.second.arrival);
 
   const changes: Change[] = [];

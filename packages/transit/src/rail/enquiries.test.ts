@@ -81,6 +81,12 @@ test('a board sorts trains by the station’s own signs, without those that end 
   expect(boardAt('4400')).toMatchObject({ north: [], south: [] });
 });
 
+test('a ride is cancelled once the board at its destination says so', () => {
+  const platforms = new Map([['111', [{ stationId: '3300', cancelled: true }]]]);
+  const isCancelled = (to) => ask([west], '1000', to, { platforms }).trains[0].cancelled;
+  expect(['1210', '3300'].map(isCancelled)).toEqual([false, true]);
+});
+
 test('a train is placed by its report, or else by the timetable', () => {
   const detailAt = (time, reports) =>
     trainDetail(railway([west], { time, reports }), west, undefined, []);

@@ -7,7 +7,7 @@ import type {
   TrainDetail,
 } from './answers.ts';
 import { findChanges, findFallbacks, type Change } from './changes.ts';
-import { faresOfRide, type Tariff } from './fares.ts';
+import { faresFor, wayOfRide, type Tariff } from './fares.ts';
 import {
   describeDeparture,
   describeRailway,
@@ -89,7 +89,7 @@ export function trainDetail(
     ride: ride && {
       board: ride.board,
       alight: ride.alight,
-      fares: faresOfRide(ride, tariffs),
+      fares: faresFor({ way: wayOfRide(ride), ...train.summary }, tariffs),
       seats: liveSeats(railway, ride),
     },
   };

@@ -1,7 +1,7 @@
 import { minBy } from '../collections.ts';
 import { turnOf, wayOf } from './ring.ts';
 import { callsOfRide, type Ride } from './timetable.ts';
-import type { TrainType, Way } from './train.ts';
+import type { TrainSummary, TrainType, Way } from './train.ts';
 
 export const CABINS = ['standard', 'business', 'unreserved'] as const;
 export const PASSENGERS = ['adult', 'child', 'senior', 'disabled', 'concession'] as const;
@@ -18,8 +18,13 @@ export interface Tariff {
   from: string;
   to: string;
   type: TrainType;
-  way: Way | undefined;
+  way?: Way | undefined;
   fares: Fare[];
+}
+
+/** What decides which tariff a ride is charged by. */
+export interface FareBasis extends Pick<TrainSummary, 'type' | 'chartered'> {
+  way?: Way | undefined;
 }
 
 const CHARGED_AS: Partial<Record<TrainType, TrainType>> = {
@@ -36,16 +41,21 @@ export function adultFare(fares: readonly Fare[]): number | undefined {
   return fares.find(({ cabin, passenger }) => cabin === 'standard' && passenger === 'adult')?.price;
 }
 
-/** Picks from the tariffs of the ride's two stations. Empty where none is for this train. */
-export function faresOfRide(ride: Ride, tariffs: readonly Tariff[]): Fare[] {
-  const { type, chartered } = ride.train.summary;
-  if (chartered) return [];
-  const ofType = tariffs.filter((tariff) => tariff.type === (CHARGED_AS[type] ?? type));
+export function chargedAs(type: TrainType): TrainType {
+  return CHARGED_AS[type] ?? type;
+}
+
+/** Undefined for a short ride: on a branch, or from coast to mountain, "clockwise" means little. */
+export function wayOfRide(ride: Ride): Way | undefined {
   const calls = callsOfRide(ride);
-  // On a branch, or from the coast line to the mountain line, "clockwise" means little.
-  if (Math.abs(turnOf(calls)) < SHORT_TURN) {
-    return minBy(ofType, ({ fares }) => adultFare(fares) ?? Infinity)?.fares ?? [];
-  }
-  const way = wayOf(calls);
-  return ofType.find((tariff) => tariff.way === way)?.fares ?? [];
+  return Math.abs(turnOf(calls)) < SHORT_TURN ? undefined : wayOf(calls);
+}
+
+/** Picks from the tariffs between two stations. Empty where none is for this train. */
+export function faresFor({ type, chartered, way }: FareBasis, tariffs: readonly Tariff[]): Fare[] {
+  if (chartered) return [];
+  const fitting = tariffs.filter(
+    (tariff) => tariff.type === chargedAs(type) && (!way || tariff.way === way),
+  );
+  return minBy(fitting, ({ fares }) => adultFare(fares) ?? Infinity)?.fares ?? [];
 }

@@ -9,6 +9,7 @@ export { lineOf, wayOf } from './ring.ts';
 export * from './seats.ts';
 export * from './standing.ts';
 export * from './stations.ts';
+export * from './tickets.ts';
 export * from './timetable.ts';
 export * from './train.ts';
 export * from './whereabouts.ts';

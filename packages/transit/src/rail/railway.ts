@@ -1,7 +1,7 @@
 import { dateOf, formatClock, toTaipeiIso, type Instant } from '../time.ts';
 import { alertsFor, type RailNotice } from './alerts.ts';
 import type { RailAnswer, RailDeparture, RailTrain, TrainProgress } from './answers.ts';
-import { adultFare, faresOfRide, type Tariff } from './fares.ts';
+import { adultFare, faresFor, wayOfRide, type Tariff } from './fares.ts';
 import { isRunningAround, progressOf, type PlatformReport, type TrainReport } from './progress.ts';
 import { hasChoiceOfLine } from './ring.ts';
 import { seatsOfRide, type Seats, type SeatsByLeg } from './seats.ts';
@@ -75,14 +75,17 @@ export function describeDeparture(railway: Railway, ride: Ride): RailDeparture {
 export function describeRide(railway: Railway, ride: Ride, tariffs: readonly Tariff[]): RailTrain {
   const { train, board, alight } = ride;
   const departure = describeDeparture(railway, ride);
+  const end = train.calls[alight]!;
+  const way = wayOfRide(ride);
   return Object.assign(departure, {
-    cancelled: departure.cancelled || ride.cancelled,
+    cancelled: departure.cancelled || ride.cancelled || liveCall(railway, train, end).cancelled,
     originStation: train.calls[board]!.stationId,
-    destStation: train.calls[alight]!.stationId,
+    destStation: end.stationId,
     dep: formatClock(ride.departure),
     arr: formatClock(ride.arrival),
     arrivesAt: toTaipeiIso(ride.arrival),
-    fare: adultFare(faresOfRide(ride, tariffs)),
+    way,
+    fare: adultFare(faresFor({ way, ...train.summary }, tariffs)),
     seats: liveSeats(railway, ride),
   });
 }

@@ -26,7 +26,8 @@ export const RAIL_LINES = ['mountain', 'coast', 'chengzhui'] as const;
 export type RailLine = (typeof RAIL_LINES)[number];
 
 /** Round the island. Clockwise is north on the west coast and south on the east. */
-export type Way = 'clockwise' | 'anticlockwise';
+export const WAYS = ['clockwise', 'anticlockwise'] as const;
+export type Way = (typeof WAYS)[number];
 
 export interface RailPair {
   kind: RailKind;

@@ -15,6 +15,7 @@ import { TrainName } from '../TrainName.tsx';
 import { useStationNames } from '../useStations.ts';
 import { colourOfTimes, seatMarks, wordCountdown, wordPrice, wordTrain } from '../wording.ts';
 import { journeyMarks, wordBoarding, wordChange } from './journey-wording.ts';
+import { useFare } from './useFare.ts';
 
 export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactElement {
   const { train, change, cancelled, left } = journey;
@@ -22,6 +23,7 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
   const { t } = words;
   const nameOf = useStationNames();
   const { navigate } = useNavigation();
+  const price = useFare(journey);
   const moment = useClock((now) => ({
     countdown: wordCountdown(words, journey, now),
     leavesTomorrow: dateOf(journey.expectedAt) > dateOf(now),
@@ -34,7 +36,7 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
   const departure = formatClock(journey.expectedAt);
   const arrival = formatClock(journey.expectedArrival);
   const duration = words.duration(journey.minutes);
-  const fare = train.fare === undefined ? undefined : wordPrice(words, train.fare);
+  const fare = price === undefined ? undefined : wordPrice(words, price);
   const label = words.sentence(
     wordTrain(words, train),
     t('rail.departs', { time: departure }),
