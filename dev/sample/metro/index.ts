@@ -81,7 +81,7 @@ function resourcesOf(code: string): Record<string, object[]> {
     Frequency: outbound.flatMap(frequencyRecords),
     FirstLastTimetable: uniqueBy(
       workings.flatMap(firstLastRecords),
-      (record) => `${record.StationID} ${record.TripHeadSign}`,
+      (record) => `${record.StationID} ${record.TripHeadSign} ${record.TrainType}`,
     ),
     LineTransfer: transferRecords(system),
   };

@@ -38,6 +38,7 @@ export function frequencyRecords({ keys: { Direction, ...keys }, line }: Working
 
 /** Trains start the day from several stations at once, so none waits long for its first. */
 const FIRST_TRAINS_APART = 8;
+const EXPRESS_TRAIN_TYPE = 2;
 
 function headsignOf({ keys, origin, terminus }: Working): string {
   if (origin.id !== terminus.id) return `往${terminus.name.Zh_tw}`;
@@ -45,7 +46,7 @@ function headsignOf({ keys, origin, terminus }: Working): string {
 }
 
 export function firstLastRecords(working: Working): Record<string, unknown>[] {
-  const { line, calls, terminus } = working;
+  const { line, keys, calls, terminus } = working;
   const { first, last } = hoursOf(line.headways);
   return calls.slice(0, -1).map(({ id, name, minutes }) => ({
     LineNo: line.id,
@@ -55,6 +56,7 @@ export function firstLastRecords(working: Working): Record<string, unknown>[] {
     TripHeadSign: headsignOf(working),
     DestinationStaionID: terminus.id,
     DestinationStationName: terminus.name,
+    TrainType: line.expresses.includes(keys.RouteID) ? EXPRESS_TRAIN_TYPE : 0,
     FirstTrainTime: formatMinutes(first + (minutes % FIRST_TRAINS_APART)),
     LastTrainTime: formatMinutes(last + minutes),
     ServiceDay: { ...serviceDay('daily', Boolean), NationalHolidays: true },

@@ -30,6 +30,7 @@ const lineSchema = z
     colour: z.string(),
     headways: headwaysSchema,
     routes: z.record(z.string(), z.string()),
+    expresses: z.array(z.string()).default([]),
     stations: z.string().transform((text) => linesOf(text).map(wordsOf).map(readStation)),
   })
   .transform(({ routes, ...line }) => ({

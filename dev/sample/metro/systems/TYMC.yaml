@@ -5,7 +5,8 @@ lines:
     headways: lightRail
     routes:
       A-1: A1-A22
-      A-2: A1-A13
+      A-2: A1 A3 A8 A12 A13
+    expresses: [A-2]
     stations: |
       A1 25.04869,121.51428 台北車站 Taipei Main Station
       A2 25.05480,121.48273 三重站 Sanchong Station

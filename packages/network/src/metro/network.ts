@@ -8,5 +8,9 @@ export const metroNetwork = oncePerBundle(async (bundle): Promise<MetroNetwork> 
   const routes = await routesWhere(bundle, "mode = 'metro'");
   const keys = JSON.stringify([...routes.keys()]);
   const patterns = await patternsWhere(bundle, `route_key IN ${JSON_LIST}`, [keys]);
-  return metroNetworkOf(routes.values(), patterns);
+  const express = await bundle.all<{ id: string }>(
+    'SELECT DISTINCT pole_id AS id FROM metro_trains WHERE express',
+  );
+  const expressIds = express.map(({ id }) => id);
+  return metroNetworkOf(routes.values(), patterns, expressIds);
 });

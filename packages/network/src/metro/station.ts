@@ -45,9 +45,14 @@ async function trainsFrom(bundle: Bundle, platforms: readonly Platform[]): Promi
   }));
 }
 
-/** The whole station that any of its platforms' ids stands for. */
+/** The whole station that any of its platforms' ids stands for, with that platform first. */
 export async function findMetroStation(bundle: Bundle, id: string): Promise<MetroStation | null> {
   const [stop, { platformsAt }] = await Promise.all([findStop(bundle, id), metroNetwork(bundle)]);
   const platforms = stop && platformsAt.get(stop.id);
-  return platforms ? { stop, platforms, trains: await trainsFrom(bundle, platforms) } : null;
+  if (!platforms) return null;
+  return {
+    stop,
+    platforms: [...platforms].sort((a, b) => Number(b.id === id) - Number(a.id === id)),
+    trains: await trainsFrom(bundle, platforms),
+  };
 }

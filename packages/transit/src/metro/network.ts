@@ -22,6 +22,8 @@ export interface Platform {
   code: string;
   line: MetroLine;
   stop: Stop;
+  /** Expresses call here. */
+  express: boolean;
 }
 
 export interface LineCourses {
@@ -41,12 +43,22 @@ export function stationCode(platformId: string): string {
   return platformId.slice(platformId.lastIndexOf('-') + 1);
 }
 
-function coursesOf(line: MetroLine, patterns: readonly Pattern[]): Platform[][] {
+function coursesOf(
+  line: MetroLine,
+  patterns: readonly Pattern[],
+  expressIds: readonly string[],
+): Platform[][] {
   const reached = new Set<string>();
   return patterns
     .filter(({ routeId, direction }) => routeId === line.id && direction === 0)
     .map(({ calls }) =>
-      calls.map(({ stopId: id, stop }) => ({ id, code: stationCode(id), line, stop })),
+      calls.map(({ stopId: id, stop }) => ({
+        id,
+        code: stationCode(id),
+        line,
+        stop,
+        express: expressIds.includes(id),
+      })),
     )
     .filter((course) => {
       const before = reached.size;
@@ -58,12 +70,13 @@ function coursesOf(line: MetroLine, patterns: readonly Pattern[]): Platform[][] 
 export function metroNetworkOf(
   routes: Iterable<Route>,
   patterns: readonly Pattern[],
+  expressIds: readonly string[],
 ): MetroNetwork {
   const lines = [...routes].flatMap(({ id, name, line: livery, operators }) => {
     const systemId = METRO_SYSTEM_IDS.find((each) => each === operators[0]?.id);
     if (!livery || !systemId) return [];
     const line = { id, systemId, name, ...livery };
-    return [{ line, courses: coursesOf(line, patterns) }];
+    return [{ line, courses: coursesOf(line, patterns, expressIds) }];
   });
   return { lines, platformsAt: groupBy(platformsOf(lines), ({ stop }) => stop.id) };
 }

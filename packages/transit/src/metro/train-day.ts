@@ -7,7 +7,7 @@ import { addDays } from '../time.ts';
 /** Metros publish no special days, so any week stands for all. */
 const PLAIN_MONDAY = '2001-01-01';
 /** Trains further apart than this are caught by the timetable, not by turning up. */
-const LONGEST_HEADWAY_MINUTES = 30;
+export const LONGEST_HEADWAY_MINUTES = 30;
 /** The share of a day's gaps, at each extreme, that are too odd to quote. */
 const ODD_GAPS = 0.1;
 

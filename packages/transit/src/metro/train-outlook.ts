@@ -1,6 +1,6 @@
 import { serviceDateOf } from '../service-days.ts';
 import { instantAt, MINUTE, type Instant } from '../time.ts';
-import { headwayBetween, type Headway, type Trains } from './train-day.ts';
+import { headwayBetween, LONGEST_HEADWAY_MINUTES, type Headway, type Trains } from './train-day.ts';
 
 const LAST_TRAIN_WARNING_MINUTES = 30;
 const TRAINS_AHEAD = 4;
@@ -16,19 +16,24 @@ export type TrainOutlook =
       minutesToLast: number | null;
     };
 
+function headwayAt(minutes: number, { departures, bands }: Trains): Headway | null {
+  const coming = departures.filter((each) => each >= minutes).slice(0, TRAINS_AHEAD);
+  const [next] = coming;
+  if (!next) return bands.find(({ start, end }) => start <= minutes && minutes < end) ?? null;
+  return next - minutes <= LONGEST_HEADWAY_MINUTES ? headwayBetween(coming) : null;
+}
+
 /** Where today's trains stand at `now`. */
 export function trainOutlook(trains: Trains, now: Instant): TrainOutlook {
-  const { first, last, departures, bands } = trains;
+  const { first, last, departures } = trains;
   const minutes = Math.floor((now - instantAt(serviceDateOf(now))) / MINUTE);
   if (minutes < first) return { state: 'notStarted' };
   if (minutes > last) return { state: 'ended' };
 
-  const coming = departures.filter((each) => each >= minutes).slice(0, TRAINS_AHEAD);
-  const band = bands.find(({ start, end }) => start <= minutes && minutes < end);
   return {
     state: 'running',
-    next: coming[0] ?? null,
-    headway: departures.length > 0 ? headwayBetween(coming) : (band ?? null),
+    next: departures.find((each) => each >= minutes) ?? null,
+    headway: headwayAt(minutes, trains),
     minutesToLast: last - minutes <= LAST_TRAIN_WARNING_MINUTES ? last - minutes : null,
   };
 }

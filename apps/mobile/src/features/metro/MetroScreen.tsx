@@ -1,3 +1,76 @@
-export function MetroScreen(): null {
-  return null;
+import { metroNetwork, systemsWithOfficialMap } from '@lailo/network/metro';
+import { METRO_SYSTEM_IDS, systemOfCity, type MetroSystemId } from '@lailo/transit/metro';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useBundled } from '../../hooks/useBundled.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import {
+  Chip,
+  ChipBar,
+  Header,
+  Screen,
+  ScreenControls,
+  Segmented,
+  TravelChips,
+} from '../../kit/index.ts';
+import { usePreferences } from '../../storage/preferences.ts';
+import { gap } from '../../theme/index.ts';
+import { METRO_VIEWS, SystemView, type MetroView } from './SystemView.tsx';
+
+const TITLE_WIDTH = 108;
+
+export function MetroScreen(): ReactElement {
+  const { t } = useWords();
+  const { width, fontScale } = useWindowDimensions();
+  const network = useBundled(metroNetwork, []);
+  const mapped = useBundled(systemsWithOfficialMap, []);
+  const city = usePreferences((preferences) => preferences.city);
+  const [chosenSystem, chooseSystem] = useState<MetroSystemId>();
+  const [chosenView, chooseView] = useState<MetroView>('official');
+
+  const systemId = chosenSystem ?? systemOfCity(city);
+  const views = METRO_VIEWS.filter((view) => view !== 'official' || mapped?.includes(systemId));
+  const view = views.includes(chosenView) ? chosenView : 'diagram';
+  return (
+    <Screen>
+      <Header tab title={t('common.tabs.Metro')}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={[styles.travel, { maxWidth: width - TITLE_WIDTH * fontScale }]}
+          contentContainerStyle={styles.chips}
+        >
+          <TravelChips />
+        </ScrollView>
+      </Header>
+      <ScreenControls>
+        <ChipBar>
+          {METRO_SYSTEM_IDS.map((id) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={t(`metro.systems.${id}`)}
+              selected={id === systemId}
+              onPress={() => chooseSystem(id)}
+            />
+          ))}
+        </ChipBar>
+        {mapped && (
+          <Segmented<MetroView>
+            options={views.map((value) => ({ value, label: t(`metro.views.${value}`) }))}
+            value={view}
+            onChange={chooseView}
+          />
+        )}
+      </ScreenControls>
+      {network && mapped && (
+        <SystemView key={systemId} network={network} systemId={systemId} view={view} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  travel: { flexGrow: 0, marginRight: -gap.xs },
+  chips: { gap: gap.xs, paddingRight: gap.lg },
+});

@@ -1,3 +1,39 @@
 import type { metro as zhHant } from '../zh-Hant/metro.ts';
 
-export const metro: typeof zhHant = {};
+export const metro: typeof zhHant = {
+  systems: {
+    TRTC: 'Taipei',
+    NTMC: 'New Taipei',
+    TYMC: 'Taoyuan Airport',
+    TMRT: 'Taichung',
+    KRTC: 'Kaohsiung',
+  },
+  views: { official: 'Official map', diagram: 'Diagram', list: 'Stations' },
+  officialMap: 'Official map of {{system}} Metro',
+  diagram: 'Diagram of {{system}} Metro. Its stations are also listed under Stations.',
+  tapElsewhere: 'For a station’s times, use Diagram or Stations',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showNearest: 'Go to the nearest station',
+  nearest: 'Nearest',
+  express: 'Express',
+  stations: '{{total}} stations',
+  branch: '{{place}} branch',
+  changeFor: 'change for {{lines}}',
+  seeLine: 'See the line',
+  noLines: 'This system isn’t in the current data yet.',
+  station: {
+    title: 'Metro station',
+    gone: 'This station can’t be found. It may have been renamed or closed.',
+    today: 'Today',
+    first: 'First',
+    last: 'Last',
+    next: 'Due {{time}}',
+    lastIn: 'Last train in {{minutes}} min',
+    lastNow: 'Last train leaving',
+    notStarted: 'Not running yet',
+    ended: 'Last train has left',
+    noTimes: 'The operator publishes no times for this day.',
+    note: 'Times are from the operator’s timetable, not live.',
+  },
+};

@@ -5,7 +5,7 @@ import { centreOf, distanceToBox, enclose, grow, segmentsOf } from './geometry.t
 import type { Box, Point, Segment } from './geometry.ts';
 import { labelMarks, type DiagramStation } from './labels.ts';
 import { layLines, type LineTitle, type Track } from './lines.ts';
-import { marksOf } from './marks.ts';
+import { boxesOf, marksOf } from './marks.ts';
 import { GRID } from './notation.ts';
 import { PLANS } from './plans.ts';
 
@@ -39,7 +39,10 @@ export function layOutDiagram(network: MetroNetwork, systemId: MetroSystemId): D
   const segments = [...tracks.flatMap(({ path }) => segmentsOf(path)), ...walks];
   const stations = labelMarks(marksOf(spots, network), segments, titleBoxes);
 
-  const boxes = [...titleBoxes, ...stations.flatMap(({ box, label }) => [box, label])];
+  const boxes = [
+    ...titleBoxes,
+    ...stations.flatMap((station) => [...boxesOf(station), station.label]),
+  ];
   const bounds = grow(enclose([...boxes, ...segments.flat()]), MARGIN);
   return { bounds, hub: places.get(plan.hub) ?? centreOf(bounds), tracks, walks, titles, stations };
 }

@@ -1,13 +1,15 @@
 import { boxAround, centreOf, enclose, grow, lineMeets, overlap } from './geometry.ts';
-import type { Box, Segment, Size } from './geometry.ts';
+import type { Box, Segment } from './geometry.ts';
 import { letter, type Lettering } from './lettering.ts';
-import { TRACK_WIDTH, type Mark } from './marks.ts';
+import { boxesOf, TRACK_WIDTH, type Mark } from './marks.ts';
 import { SIDES, type Side } from './notation.ts';
 
-const GAP = 5;
+const GAP = { x: 6, y: 5 };
+/** At a corner a name sits beside its mark, raised or lowered just enough to clear the line. */
+const CORNER_GAPS = { plain: { x: 6, y: -18 }, interchange: { x: 4, y: -8 } };
 const CLEARANCE = 1;
-/** On a slope, a name tucks in over its badge's round end. */
-const TUCK = 6;
+/** The width at which an English name is broken in two. */
+const ROOM = { narrow: 88, wide: 190 };
 const ALIGNMENTS = { '-1': 'end', 0: 'middle', 1: 'start' } as const;
 
 export interface Label extends Lettering, Box {
@@ -18,18 +20,24 @@ export interface DiagramStation extends Mark {
   label: Label;
 }
 
-function boxBeside({ box, badges }: Mark, side: Side, size: Size): Box {
+function labelBeside({ stop, box, badges }: Mark, side: Side, room: number): Label {
   const { x, y } = SIDES[side];
-  const atCorner = { x: badges.length > 1 ? 2 : -TUCK, y: badges.length > 1 ? -2 * GAP : 2 };
-  const gap = x && y ? atCorner : { x: GAP, y: GAP };
+  const lettering = letter(stop.name, room);
+  const gap = x && y ? CORNER_GAPS[badges.length > 1 ? 'interchange' : 'plain'] : GAP;
   const centre = centreOf(box);
-  return boxAround(
-    {
-      x: centre.x + x * ((box.width + size.width) / 2 + gap.x),
-      y: centre.y + y * ((box.height + size.height) / 2 + gap.y),
-    },
-    size,
-  );
+  const at = {
+    x: centre.x + x * ((box.width + lettering.width) / 2 + gap.x),
+    y: centre.y + y * ((box.height + lettering.height) / 2 + gap.y),
+  };
+  return { ...lettering, ...boxAround(at, lettering), align: ALIGNMENTS[x] };
+}
+
+/** Best first. A name that runs away from its line has room to stay unbroken. */
+function* choicesFor(mark: Mark): Generator<Label> {
+  if (SIDES[mark.side].x && mark.badges.length === 1) yield labelBeside(mark, mark.side, ROOM.wide);
+  for (const side of [mark.side, ...(Object.keys(SIDES) as Side[])]) {
+    yield labelBeside(mark, side, ROOM.narrow);
+  }
 }
 
 /** Puts each name on its planned side or, if something is in the way, on the first clear one. */
@@ -38,7 +46,7 @@ export function labelMarks(
   segments: readonly Segment[],
   titles: readonly Box[],
 ): DiagramStation[] {
-  const taken = [...titles, ...marks.map(({ box }) => box)];
+  const taken = [...titles, ...marks.flatMap(boxesOf)];
   const lines = segments.map((segment) => ({ segment, extent: enclose(segment) }));
   function isClear(box: Box): boolean {
     const [padded, wide] = [grow(box, CLEARANCE), grow(box, CLEARANCE + TRACK_WIDTH / 2)];
@@ -48,12 +56,14 @@ export function labelMarks(
     );
   }
 
+  function labelOf(mark: Mark): Label {
+    for (const label of choicesFor(mark)) if (isClear(label)) return label;
+    return labelBeside(mark, mark.side, ROOM.narrow);
+  }
+
   return marks.map((mark) => {
-    const lettering = letter(mark.stop.name);
-    const sides = [mark.side, ...(Object.keys(SIDES) as Side[])];
-    const side = sides.find((each) => isClear(boxBeside(mark, each, lettering))) ?? mark.side;
-    const box = boxBeside(mark, side, lettering);
-    taken.push(box);
-    return { ...mark, label: { ...lettering, ...box, align: ALIGNMENTS[SIDES[side].x] } };
+    const label = labelOf(mark);
+    taken.push(label);
+    return { ...mark, label };
   });
 }

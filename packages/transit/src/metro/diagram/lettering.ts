@@ -1,14 +1,13 @@
 import type { Name } from '../../text.ts';
 import type { Size } from './geometry.ts';
 
+/** A name takes its `secondSize` when it is not in the rider's language. */
 export const LETTERING = {
-  zh: { size: 14, leading: 17 },
-  en: { size: 10.5, leading: 12 },
+  zh: { size: 14, secondSize: 11.5, leading: 17 },
+  en: { size: 11, secondSize: 10.5, leading: 12.5 },
   code: { size: 10 },
   title: { size: 12, leading: 24 },
 } as const;
-
-const WIDEST_ENGLISH_LINE = 84;
 
 /** In ems, a little over the bold widths of the phones' system fonts. */
 function emsOf(character: string): number {
@@ -28,10 +27,11 @@ function widestOf(lines: readonly string[]): number {
   return Math.max(...lines.map((line) => textWidth(line, LETTERING.en.size)));
 }
 
-/** One line if it is short, else the two most even ones. */
-function wrapEnglish(text: string): string[] {
-  if (widestOf([text]) <= WIDEST_ENGLISH_LINE) return [text];
-  return [...text.matchAll(/[ /]|.(?=\()/g)]
+/** One line if it fits, else the two most even ones. */
+function wrapEnglish(text: string, room: number): string[] {
+  if (widestOf([text]) <= room) return [text];
+  const breaks = text.includes('(') ? /.(?=\()/g : /[ /]/g;
+  return [...text.matchAll(breaks)]
     .map(({ index }) => [text.slice(0, index + 1).trim(), text.slice(index + 1)])
     .reduce((best, lines) => (widestOf(lines) < widestOf(best) ? lines : best), [text]);
 }
@@ -41,8 +41,8 @@ export interface Lettering extends Size {
   en: string[];
 }
 
-export function letter({ zh, en }: Name): Lettering {
-  const lines = en === zh ? [] : wrapEnglish(en);
+export function letter({ zh, en }: Name, room: number): Lettering {
+  const lines = en === zh ? [] : wrapEnglish(en, room);
   return {
     zh,
     en: lines,
