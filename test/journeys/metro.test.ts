@@ -96,7 +96,7 @@ test("light rail is listed in its city's system, which has no official map", asy
 });
 
 test.describe('after midnight', () => {
-  test.use({ now: '2027-01-08T00:15:00+08:00' });
+  test.use({ now: '2027-01-08T00:10:00+08:00' });
 
   test('a station warns of its last trains', async ({ app, page }) => {
     await app.open('metro');

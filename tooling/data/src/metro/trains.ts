@@ -44,10 +44,24 @@ function wayOf(train: Departure, feed: MetroFeed, patterns: PatternDraft[]): Way
   return minBy(ways, ({ beyond }) => beyond);
 }
 
+/** Where the two sources disagree on the last train, the earlier time strands nobody. */
+function departuresOf(trains: [Departure, ...Departure[]], stated: readonly Departure[]): number[] {
+  const [{ stationId, destinationId, service }] = trains;
+  const same = stated.filter(
+    (each) =>
+      each.stationId === stationId &&
+      each.destinationId === destinationId &&
+      each.service.weekdays & service.weekdays,
+  );
+  const last = same.length > 0 ? Math.max(...same.map(minutesOf)) : Infinity;
+  const times = trains.map((train) => Math.min(minutesOf(train), last));
+  return [...new Set(times)].sort((a, b) => a - b);
+}
+
 /**
  * Each station's trains by destination and kind of day, the furthest destination of each direction
- * first. Stated first and last trains count only where there is no timetable: Kaohsiung's leave out
- * Fridays, and Taoyuan's don't tell expresses apart.
+ * first. A timetable is preferred to the stated first and last trains, of which Kaohsiung's leave
+ * out Fridays and Taoyuan's don't tell expresses apart.
  */
 export function draftTrains(
   snapshot: Snapshot,
@@ -72,7 +86,7 @@ export function draftTrains(
         snapshot.notes.push(`${poleId}: trains to ${destinationId}, which no line leads to`);
         return [];
       }
-      const departures = [...new Set(trains.map(minutesOf))].sort((a, b) => a - b);
+      const departures = departuresOf(trains, stated);
       return {
         ...way,
         poleId,
