@@ -1,0 +1,106 @@
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import * as auth from 'expo-auth-session';
+import { createDriveStore } from './drive.ts';
+import { createICloudStore } from './icloud.ts';
+
+const mockDisk = new Map();
+const mockSecrets = new Map();
+const mockPrompt = jest.fn();
+const mockCloud = {
+  files: new Map(),
+  isCloudAvailable: jest.fn(async () => true),
+  setProviderOptions: jest.fn(),
+  triggerSync: jest.fn(async () => undefined),
+  readdir: async () => [...mockCloud.files.keys()].map((path) => path.slice(1)),
+  readFile: async (path) => mockCloud.files.get(path),
+  uploadFile: async (path, local) => mockCloud.files.set(path, mockDisk.get(local)),
+};
+
+jest.mock('react-native-cloud-storage', () => ({
+  CloudStorage: function () {
+    return mockCloud;
+  },
+  CloudStorageProvider: {},
+  CloudStorageScope: {},
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: '/my cache' },
+  File: function (folder, name) {
+    const path = `${folder}/${name}`;
+    return {
+      uri: encodeURI(`file://${path}`),
+      create() {},
+      write: (text) => mockDisk.set(path, text),
+    };
+  },
+}));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockSecrets.get(key) ?? null,
+  setItemAsync: async (key, value) => mockSecrets.set(key, value),
+  deleteItemAsync: async (key) => mockSecrets.delete(key),
+}));
+jest.mock('expo-application', () => ({ applicationId: 'tw.lailo.app' }));
+jest.mock('expo-auth-session', () => ({
+  AuthRequest: function (request) {
+    return { codeVerifier: 'verifier', promptAsync: () => mockPrompt(request) };
+  },
+  exchangeCodeAsync: async ({ code, extraParams }) => ({
+    refreshToken: `${code}+${extraParams.code_verifier}`,
+  }),
+  refreshAsync: jest.fn(async ({ refreshToken }) => ({ accessToken: `for ${refreshToken}` })),
+  TokenError: function () {
+    this.code = 'invalid_grant';
+  },
+}));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockCloud.files.clear();
+  mockSecrets.clear();
+  mockPrompt.mockResolvedValue({ type: 'success', params: { code: 'code' } });
+});
+
+describe('iCloud', () => {
+  test("reads back what it wrote, and asks for files that aren't downloaded yet", async () => {
+    const store = createICloudStore();
+    mockCloud.files.set('/.other.json.icloud', '');
+    await store.write('mine.json', '住家');
+    expect(await store.readAll()).toEqual(new Map([['mine.json', '住家']]));
+    expect(mockCloud.triggerSync).toHaveBeenCalledWith('/other.json');
+  });
+
+  test('reads nothing while signed out', async () => {
+    mockCloud.isCloudAvailable.mockResolvedValueOnce(false);
+    expect(await createICloudStore().readAll()).toBeNull();
+  });
+});
+
+describe('Drive', () => {
+  test("is authorised only on connecting, and for the app's folder alone", async () => {
+    const store = createDriveStore();
+    expect(await store.readAll()).toBeNull();
+    expect(mockPrompt).not.toHaveBeenCalled();
+
+    await store.connect();
+    expect(mockPrompt.mock.calls[0][0].scopes).toEqual([
+      'https://www.googleapis.com/auth/drive.appdata',
+    ]);
+    expect(await store.readAll()).toEqual(new Map());
+    expect(mockCloud.setProviderOptions).toHaveBeenCalledWith({ accessToken: 'for code+verifier' });
+
+    await store.disconnect();
+    expect(await store.readAll()).toBeNull();
+  });
+
+  test('fails to connect when the rider backs out', async () => {
+    mockPrompt.mockResolvedValue({ type: 'dismiss' });
+    await expect(createDriveStore().connect()).rejects.toThrow('not authorised');
+  });
+
+  test('counts a revoked grant as signed out', async () => {
+    const store = createDriveStore();
+    await store.connect();
+    auth.refreshAsync.mockRejectedValueOnce(new auth.TokenError());
+    expect(await store.readAll()).toBeNull();
+  });
+});
