@@ -1,15 +1,9 @@
 import { callKey } from '@lailo/transit';
 import { useWords } from '../../i18n/useWords.ts';
 import { confirmByTouch, toast } from '../../kit/index.ts';
-import { wishSchema, type Reminder, type Wish } from './agent/state.ts';
+import { wishAgain, type Wish } from './agent/state.ts';
 import { useAgent } from './useAgent.ts';
 import { wordFailure } from './wording.ts';
-
-/** Names the awaited bus where it is known, since "the following bus" may by now be another. */
-function wishAgain(reminder: Reminder): Wish {
-  const plate = reminder.progress?.plate;
-  return { ...wishSchema.parse(reminder), ...(plate && { plate, following: undefined }) };
-}
 
 /** Cancels a reminder along with its countdown, and offers Undo. */
 export function useCancelReminder(): (id: string) => void {

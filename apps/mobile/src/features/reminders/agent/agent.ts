@@ -67,8 +67,8 @@ export class ReminderAgent {
   }
 
   private async hearHeartbeat(listed: ArmedReminder[]): Promise<void> {
-    this.countdown.confirm();
     await Promise.allSettled([
+      this.countdown.confirm(),
       this.outbox.flush(),
       ...this.reminders.armed.map((reminder) => {
         const status = listed.find(({ id }) => id === reminder.id);

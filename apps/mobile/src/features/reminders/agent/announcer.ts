@@ -23,7 +23,9 @@ function aged(fired: Fired & { at: string }, now: Instant): Outcome {
   const minutesLate = Math.max(0, Math.round((now - Date.parse(fired.at)) / MINUTE));
   const minutes = (fired.minutes ?? UNTIMED_MINUTES) - minutesLate;
   if (minutes < -1) return { state: 'expired', reason: 'passed' };
-  return { ...fired, minutes: fired.minutes && Math.max(0, minutes) };
+  // The bus has driven on, so the stops that it had left are no longer known.
+  const stops = minutesLate > 0 && (fired.stops ?? 0) > 0 ? null : fired.stops;
+  return { ...fired, stops, minutes: fired.minutes && Math.max(0, minutes) };
 }
 
 function lastEstimate({ dueAt, stops, basis, lastBus }: ArmedReminder, at: Instant): Fired {
@@ -45,8 +47,10 @@ export class Announcer {
     this.context = context;
   }
 
-  async hasRung({ id, alarmAt }: Reminder): Promise<boolean> {
-    return alarmAt !== undefined && !(await this.context.notifications.isScheduled(id));
+  /** An alarm that is gone before its time was dropped by the system, and has not rung. */
+  async hasRung({ id, alarmAt = Infinity }: Reminder): Promise<boolean> {
+    const { clock, notifications } = this.context;
+    return clock.now() >= alarmAt - ALARM_TOLERANCE && !(await notifications.isScheduled(id));
   }
 
   /** What to announce in place of an alarm that the system is holding back to save power. */
@@ -62,7 +66,8 @@ export class Announcer {
     if (!progress.fireAt) return this.clearAlarm(reminder);
     const alarmAt = Math.max(Date.parse(progress.fireAt), clock.now()) + BACKUP_DELAY;
     const notification = this.word(reminder, lastEstimate(progress, alarmAt));
-    if (!notification || Math.abs(alarmAt - (reminder.alarmAt ?? 0)) < ALARM_TOLERANCE) return;
+    const unmoved = Math.abs(alarmAt - (reminder.alarmAt ?? 0)) < ALARM_TOLERANCE;
+    if (!notification || (unmoved && (await notifications.isScheduled(reminder.id)))) return;
     await notifications.schedule(notification, alarmAt - clock.now());
     amendReminder(store, reminder.id, { alarmAt });
   }

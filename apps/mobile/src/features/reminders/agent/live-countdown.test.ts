@@ -66,3 +66,21 @@ it('ends after an hour without the relay', async () => {
   await phone.enterTunnel();
   expect(phone.cards.size).toBe(0);
 });
+
+it("sends the card's token again at the next heartbeat", async () => {
+  phone.push.failure = new Error('Timed out');
+  phone.changeCard({ type: 'channel', id: 'id1', channel: TOKEN });
+  await settled();
+  phone.push.failure = undefined;
+  phone.push.beat();
+  await settled();
+  expect(phone.push.started.at(-1).channel).toEqual(TOKEN);
+});
+
+it('is not kept alive by heartbeats once the relay has lost it', async () => {
+  phone.push.countdowns.clear();
+  phone.pass(60);
+  phone.push.beat();
+  await settled();
+  expect([phone.cards.size, phone.push.listeners.size]).toEqual([0, 0]);
+});

@@ -53,8 +53,10 @@ export class LiveCountdown {
   }
 
   /** The relay sends a countdown only when it changes, so a live stream vouches for the last. */
-  confirm(): void {
-    if (this.running) this.hear({ ...this.running, state: 'active' });
+  async confirm(): Promise<void> {
+    if (!this.running) return;
+    this.hear({ ...this.running, state: 'active' });
+    if (this.unsent || this.seemsOver()) await this.recheck();
   }
 
   follow(change: CountdownChange): void {
@@ -77,10 +79,13 @@ export class LiveCountdown {
 
   /** While the relay can't be reached, ends it by the last that was heard. */
   judgeAlone(): void {
-    if (!this.running) return;
+    if (this.seemsOver()) this.stop();
+  }
+
+  private seemsOver(): boolean {
+    if (!this.running) return false;
     const { createdAt, content } = this.running;
     const arrived = (content.dueAt ?? Infinity) * SECOND + OVERDUE;
-    const over = Math.min(arrived, Date.parse(createdAt) + COUNTDOWN_LIFE);
-    if (this.context.clock.now() >= over) this.stop();
+    return this.context.clock.now() >= Math.min(arrived, Date.parse(createdAt) + COUNTDOWN_LIFE);
   }
 }

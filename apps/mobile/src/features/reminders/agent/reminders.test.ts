@@ -87,6 +87,19 @@ describe('firing', () => {
     expect(phone.states()).toEqual([expected.length > 0 ? 'fired' : 'expired']);
   });
 
+  it.each([
+    [0, '2 stops to Taipei Main Station'],
+    [2, 'About 2 min to Taipei Main Station'],
+    [4, 'Arriving at Taipei Main Station'],
+  ])('tells an alighting rider %i minutes late: %s', async (minutes, title) => {
+    await phone.agent.reminders.arm({ ...WISH, type: 'alight', leadMin: undefined });
+    await phone.enterTunnel();
+    phone.push.fire('id1', { stops: 2 });
+    phone.pass(minutes);
+    await phone.leaveTunnel();
+    expect(titles()).toEqual([title]);
+  });
+
   it('leaves the notification to APNs, and renews its token', async () => {
     phone.push.channel = { kind: 'apns', token: 'aa', environment: 'production' };
     await arm();
@@ -121,6 +134,16 @@ describe('the backup alarm', () => {
     expect(phone.states()).toEqual(['fired']);
   });
 
+  it('is set again if the system drops it before its time', async () => {
+    await arm();
+    phone.alarms.clear();
+    phone.push.beat();
+    await settled();
+    expect([phone.states(), phone.push.cancelled]).toEqual([['armed'], []]);
+    phone.pass(8);
+    expect(titles()).toEqual(['307 arrives in 4 min']);
+  });
+
   it('is shown by the app when the system holds it back', async () => {
     await arm();
     phone.pass(7.5, { dozing: true });
@@ -149,6 +172,15 @@ describe('reconciling', () => {
     phone.push.beat();
     await settled();
     expect(phone.push.reminders.get('id1').state).toBe('armed');
+  });
+
+  it('arms it again for the same bus, and lets no second one go', async () => {
+    await phone.agent.reminders.arm({ ...WISH, following: true });
+    phone.push.beat({ plate: 'KKA-0271' });
+    await settled();
+    phone.push.reminders.clear();
+    await phone.agent.reconcile();
+    expect(phone.push.armed[1]).toMatchObject({ plate: 'KKA-0271', following: undefined });
   });
 
   it("doesn't revive one from days ago that the relay has forgotten", async () => {

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { Announcer } from './announcer.ts';
 import { amendReminder, tryAgainLater, type AgentContext } from './context.ts';
 import type { Outbox } from './outbox.ts';
-import { isArmed, targetSchema, type Reminder, type Wish } from './state.ts';
+import { isArmed, targetSchema, wishAgain, type Reminder, type Wish } from './state.ts';
 
 /** Keeps the phone's reminders in step with the relay's. */
 export class Reminders {
@@ -71,7 +71,7 @@ export class Reminders {
     await (status ? this.hear(status) : this.judgeAlone(id));
     if ((status && delivery === 'stream') || !this.findArmed(id)) return;
     const channel = await push.register();
-    await this.hear(await push.arm({ ...targetSchema.parse(reminder), id, channel }));
+    await this.hear(await push.arm({ ...targetSchema.parse(wishAgain(reminder)), id, channel }));
   }
 
   /** Without word from the relay, ends one whose time has come by the last that was heard. */

@@ -70,3 +70,9 @@ export type CallId = Pick<Target, 'routeId' | 'direction' | 'stopId' | 'visit'>;
 export function isArmed({ state }: Reminder): boolean {
   return state === 'armed';
 }
+
+/** Names the awaited bus where it is known, since "the following bus" may by now be another. */
+export function wishAgain(reminder: Reminder): Wish {
+  const plate = reminder.progress?.plate;
+  return { ...wishSchema.parse(reminder), ...(plate && { plate, following: undefined }) };
+}
