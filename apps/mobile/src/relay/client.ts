@@ -32,7 +32,7 @@ export interface RelayClient {
 interface RelayClientOptions {
   url: string;
   fetch: typeof fetch;
-  onResponse?(headers: Headers): void;
+  onResponse?(headers: Headers, elapsed: number): void;
 }
 
 function queryString(query: RelayRequest['query'] = {}): string {
@@ -47,6 +47,7 @@ export function createRelayClient({ url, fetch, onResponse }: RelayClientOptions
   return {
     url: base,
     async call(path, schema, { method = 'GET', query, body, secret, signal } = {}) {
+      const sentAt = Date.now();
       const controller = new AbortController();
       const abort = (): void => controller.abort();
       const timer = setTimeout(abort, TIMEOUT);
@@ -62,7 +63,7 @@ export function createRelayClient({ url, fetch, onResponse }: RelayClientOptions
           },
           body: body === undefined ? null : JSON.stringify(body),
         });
-        onResponse?.(response.headers);
+        onResponse?.(response.headers, Date.now() - sentAt);
         const text = await response.text();
         const answer: unknown = text === '' ? undefined : JSON.parse(text);
         if (!response.ok) throw new RelayRefusal(errorSchema.parse(answer));
