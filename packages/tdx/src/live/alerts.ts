@@ -8,21 +8,23 @@ import { instantSchema, lenient } from './fields.ts';
 const ALL_NORMAL = 1;
 const WITHOUT_ALERTS: Region[] = ['KinmenCounty', 'LienchiangCounty'];
 
-function idsOf(field: string): z.ZodType<string[]> {
-  const id = z.object({ [field]: z.string() }).transform((entry) => entry[field]!);
+const chineseName = z.object({ Zh_tw: z.string() }).transform((name) => name.Zh_tw);
+
+function listOf(field: string, text: z.ZodType<string> = z.string()): z.ZodType<string[]> {
+  const value = z.object({ [field]: text }).transform((entry) => entry[field]!);
   return z
-    .array(id.catch(''))
+    .array(value.catch(''))
     .nullish()
-    .transform((ids) => ids ?? []);
+    .transform((values) => values ?? []);
 }
 
 const scopeSchema = z.object({
-  Operators: idsOf('OperatorID'),
-  Routes: idsOf('RouteID'),
-  SubRoutes: idsOf('SubRouteID'),
-  Trips: idsOf('RouteID'),
-  Stops: idsOf('StopID'),
-  Stations: idsOf('StationID'),
+  Operators: listOf('OperatorID'),
+  Routes: listOf('RouteID'),
+  SubRoutes: listOf('SubRouteID'),
+  Trips: listOf('RouteID'),
+  Stops: listOf('StopID'),
+  Stations: listOf('StationName', chineseName),
 });
 
 const alertSchema = z

@@ -59,6 +59,13 @@ describe('alerts', () => {
     expect(alertsQuery('KinmenCounty')).toBeUndefined();
   });
 
+  it('name their stations', () => {
+    const Scope = { Stations: [{ StationID: '2072', StationName: { Zh_tw: '市議會' } }] };
+    expect(alertsQuery('Taipei').row.parse({ Title: 'x', Scope }).scope.stations).toEqual([
+      '市議會',
+    ]);
+  });
+
   it('link only to web pages', () => {
     const urlOf = (AlertURL) => alertsQuery('Taipei').row.parse({ Title: 'x', AlertURL }).alert.url;
     expect(urlOf('https://example.org/a')).toBe('https://example.org/a');

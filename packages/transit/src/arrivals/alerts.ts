@@ -2,6 +2,7 @@ import { uniqueBy } from '../collections.ts';
 import type { ServiceAlert } from '../live.ts';
 import type { Pattern, Route } from '../network.ts';
 import type { Period } from '../service-days.ts';
+import { foldText } from '../text.ts';
 import { DAY, type Instant } from '../time.ts';
 
 /** Tomorrow's detour is worth knowing about today. */
@@ -14,7 +15,7 @@ export interface AlertReport extends Period {
   alert: ServiceAlert;
   /** False for a notice that all is normal. */
   disrupts: boolean;
-  /** Ids without their region's prefix. */
+  /** Ids without their region's prefix. The bundle has none for stations, so those go by name. */
   scope: Record<'routes' | 'subRoutes' | 'stops' | 'stations' | 'operators', string[]>;
 }
 
@@ -26,7 +27,12 @@ function concerns({ scope }: AlertReport, route: Route, patterns: readonly Patte
     return names(routes, route.id) || patterns.some((each) => names(subRoutes, each.subRouteId));
   }
   if (stops.length + stations.length > 0) {
-    return patterns.some(({ calls }) => calls.some((call) => names(stops, call.stopId)));
+    const stationNames = stations.map(foldText);
+    return patterns
+      .flatMap(({ calls }) => calls)
+      .some(
+        ({ stopId, stop }) => names(stops, stopId) || stationNames.includes(foldText(stop.name.zh)),
+      );
   }
   return operators.length === 0 || route.operators.some(({ id }) => names(operators, id));
 }
