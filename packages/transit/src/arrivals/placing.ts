@@ -1,5 +1,7 @@
 import { minBy } from '../collections.ts';
-import { distanceMetres } from '../geo.ts';
+import { distanceMetres, type LatLon } from '../geo.ts';
+import type { Pattern } from '../network.ts';
+import { MINUTE, SECOND } from '../time.ts';
 import type { PatternCall, RouteLayout } from './layout.ts';
 import type { PositionReport, Report, StopEventReport } from './reports.ts';
 
@@ -7,6 +9,10 @@ const AT_STOP_METRES = 50;
 /** A bus this far from the stop that it entered has left, though no event said so. */
 const LEFT_STOP_METRES = 300;
 const OFF_ROUTE_METRES = 500;
+/** Some units go on sending positions after they have stopped sending stop events. */
+const STALLED_AFTER = 2 * MINUTE;
+/** How many times faster than its typical run a bus can be. */
+const FASTEST = 2;
 
 export interface Placing extends PatternCall {
   atStop: boolean;
@@ -17,7 +23,39 @@ function onSameTrip(a: Report, b: Report): boolean {
   return agree(a.subRouteId, b.subRouteId) && agree(a.direction, b.direction);
 }
 
-/** Places a bus by its last stop event, however old, unless it has turned round since. */
+/** At the stop beside the bus, else on the leg from `calls` that it is the least detour from. */
+function placeAlong(
+  pattern: Pattern,
+  position: LatLon,
+  calls = pattern.calls,
+): Placing | undefined {
+  const legs = calls.map((call) => {
+    const next = pattern.calls[call.order] ?? call;
+    const length = distanceMetres(call.stop, next.stop);
+    const gone = distanceMetres(call.stop, position);
+    return { call, length, gone, detour: gone + distanceMetres(position, next.stop) - length };
+  });
+  const beside = legs.find(({ gone }) => gone <= AT_STOP_METRES);
+  const plausible = legs.filter(({ detour, length }) => detour <= length + OFF_ROUTE_METRES);
+  const leg = beside ?? minBy(plausible, ({ detour }) => detour);
+  return leg && { pattern, call: leg.call, atStop: leg === beside };
+}
+
+/** Where a bus has got to if it is well past its last stop event, made `elapsed` ago. */
+function placeBeyond(
+  { pattern, call }: PatternCall,
+  position: LatLon,
+  elapsed: number,
+): Placing | undefined {
+  if (elapsed < STALLED_AFTER) return undefined;
+  const reach = call.runSeconds + (FASTEST * elapsed) / SECOND;
+  const ahead = pattern.calls.slice(call.order - 1).filter(({ runSeconds }) => runSeconds <= reach);
+  const placing = placeAlong(pattern, position, ahead);
+  // A road can swing past the next stop before it gets there.
+  return placing && placing.call.order > call.order + 1 ? placing : undefined;
+}
+
+/** Places a bus by its last stop event, unless it has since turned round or left that far behind. */
 export function placeByEvent(
   layout: RouteLayout,
   event: StopEventReport,
@@ -26,11 +64,11 @@ export function placeByEvent(
   const since = position && position.at > event.at ? position : undefined;
   const place = layout.locate(event);
   if (!place || (since && !onSameTrip(since, event))) return undefined;
+  const beyond = since && placeBeyond(place, since, since.at - event.at);
   const hasLeft = since && distanceMetres(since, place.call.stop) > LEFT_STOP_METRES;
-  return { ...place, atStop: event.atStop && !hasLeft };
+  return beyond ?? { ...place, atStop: event.atStop && !hasLeft };
 }
 
-/** Places a bus at the stop beside it, else on the leg that it is the least detour from. */
 export function placeByPosition(
   layout: RouteLayout,
   position: PositionReport,
@@ -40,16 +78,5 @@ export function placeByPosition(
     (each) => each.direction === (direction ?? each.direction),
   );
   const pattern = patterns.find((each) => each.subRouteId === subRouteId) ?? patterns[0];
-  if (!pattern) return undefined;
-
-  const legs = pattern.calls.map((call, index) => {
-    const next = pattern.calls[index + 1] ?? call;
-    const length = distanceMetres(call.stop, next.stop);
-    const gone = distanceMetres(call.stop, position);
-    return { call, length, gone, detour: gone + distanceMetres(position, next.stop) - length };
-  });
-  const beside = legs.find(({ gone }) => gone <= AT_STOP_METRES);
-  const plausible = legs.filter(({ detour, length }) => detour <= length + OFF_ROUTE_METRES);
-  const leg = beside ?? minBy(plausible, ({ detour }) => detour);
-  return leg && { pattern, call: leg.call, atStop: leg === beside };
+  return pattern && placeAlong(pattern, position);
 }

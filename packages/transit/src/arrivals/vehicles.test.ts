@@ -32,6 +32,14 @@ describe('a vehicle', () => {
     ]);
   });
 
+  it('goes by its position once its stop events have stalled, if it can have got there', () => {
+    const leftA = (clock) => event({ stopId: 'A', sequence: 10, at: at(clock) });
+    const pastC = position({ lat: 25.025 });
+    expect(read([pastC], [leftA('07:48')])).toMatchObject([{ nearStopOrder: 3, atStop: false }]);
+    expect(read([pastC], [leftA('07:57')])).toMatchObject([{ nearStopOrder: 1 }]);
+    expect(read([position()], [leftA('07:48')])).toMatchObject([{ nearStopOrder: 1 }]);
+  });
+
   it('stands at its stop when there is no position', () => {
     expect(read([], [event({ atStop: true })])).toMatchObject([
       { ...positionOf('B'), atStop: true },
