@@ -6,6 +6,8 @@ import { isCurrent, type EstimateReport, type ReportedBus } from './reports.ts';
 
 /** A row that promised a bus this long ago, and has not been renewed, is about one that has gone. */
 const GONE_AFTER = 2 * MINUTE;
+/** Estimates of one bus at different stops disagree by about this much. */
+export const SLACK = MINUTE;
 
 export interface ExpectedBus extends Omit<ReportedBus, 'seconds'> {
   due: Instant;

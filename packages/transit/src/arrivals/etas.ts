@@ -31,6 +31,7 @@ export function readEtas(
     const scene = {
       shared,
       routeNews,
+      days,
       news: routeNews.get(call)!,
       outlook: outlookAt(shared, days, fetchedAt),
       now: fetchedAt,

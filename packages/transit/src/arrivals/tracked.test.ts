@@ -85,6 +85,23 @@ describe('the last bus', () => {
     expect(statusAtC([...rows, row('B', { seconds: 240 })])).toBe('normal');
   });
 
+  it('is known on the way back while it is still on the way out', () => {
+    const patterns = [MAIN, pattern('S', 'E F', 1)];
+    const trips = [trip('07:50')];
+    const statusAtF = (rows, more = []) =>
+      etaAt('F', rows, { patterns, trips: [...trips, ...more] }).status;
+    const turning = [
+      row('D', { seconds: 60 }),
+      row('E', { seconds: 120 }),
+      row('F', { seconds: 420 }),
+    ];
+    const closed = [row('A', { state: 'ended' }), ...turning];
+    expect(statusAtF(closed)).toBe('lastBus');
+    expect(statusAtF([row('A'), ...turning])).toBe('normal');
+    expect(statusAtF([...closed, row('B', { seconds: 200 })])).toBe('normal');
+    expect(statusAtF(closed, [trip('09:00', { patternId: 'S.1' })])).toBe('normal');
+  });
+
   it('is not a late one with another behind it', () => {
     const rows = [
       row('A', { seconds: 200 }),

@@ -1,6 +1,6 @@
 import type { Eta } from '../live.ts';
-import { MINUTE, toTaipeiIso } from '../time.ts';
-import { lastLeftAt } from './neighbours.ts';
+import { MINUTE, SECOND, toTaipeiIso, type Instant } from '../time.ts';
+import { SLACK } from './call-news.ts';
 import { fitsFinal } from './outlook.ts';
 import type { StopState } from './reports.ts';
 import type { Arrival, Scene } from './scene.ts';
@@ -31,9 +31,25 @@ function nextDeparture({ shared, news, outlook, now }: Scene): Eta['scheduled'] 
   return { at: toTaipeiIso(at), estimated, last: at === outlook.final?.at };
 }
 
+/** When the latest bus left, judged from its estimate further on. Undefined if none is beyond. */
+function lastLeftAt({ shared, routeNews, now }: Scene): Instant | undefined {
+  let latest: Instant | undefined;
+  for (const { pattern, call } of shared) {
+    for (let index = call.order; index < pattern.calls.length; index++) {
+      const later = pattern.calls[index]!;
+      const bus = routeNews.get(later)?.buses[0];
+      if (!bus?.tracked || (bus.patternId ?? pattern.id) !== pattern.id) continue;
+      const left = bus.due - (later.runSeconds - call.runSeconds) * SECOND;
+      if (left <= now + SLACK) latest = Math.max(left, latest ?? left);
+      break;
+    }
+  }
+  return latest;
+}
+
 /** What to say of a call that no bus on the road is heading for. */
 export function untrackedArrival(scene: Scene): Arrival {
-  const { shared, news, routeNews, outlook, now } = scene;
+  const { news, outlook, now } = scene;
   const scheduled = nextDeparture(scene);
   const [forecast] = news.buses;
   if (forecast) {
@@ -49,7 +65,7 @@ export function untrackedArrival(scene: Scene): Arrival {
   }
 
   const phase = outlook?.phase;
-  const leftAt = lastLeftAt(shared, routeNews, now);
+  const leftAt = lastLeftAt(scene);
   const noneComing = !scheduled && (state !== 'notDeparted' || phase === 'ended');
   if (leftAt !== undefined && (now - leftAt <= JUST_LEFT || noneComing)) {
     return { seconds: null, status: 'passed', updatedAt, scheduled };
