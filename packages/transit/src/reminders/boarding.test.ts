@@ -86,6 +86,21 @@ describe('a boarding reminder', () => {
     expect(state).toMatchObject({ ...ARMED, plate: 'OURS' });
   });
 
+  it('is not ended by a bus just missed, whose plate it took for the coming one', () => {
+    const rider = ride(WISH);
+    const poll = (minute, seconds, missed) =>
+      rider.poll(minute, {
+        eta: { seconds },
+        buses: [
+          ['MISSED', missed],
+          ['OURS', 7],
+        ],
+      });
+    poll(0, 480, 10);
+    expect(poll(0.5, 460, 11)).toMatchObject({ ...ARMED, plate: 'OURS', stops: 4 });
+    expect(poll(3.2, 290, 13)).toMatchObject(fired({ basis: 'live' }));
+  });
+
   it('waits for the next bus when it is set just after one has left', () => {
     const rider = ride(WISH);
     rider.poll(0, { eta: { status: 'passed' }, buses: [['EARLIER', 11]] });

@@ -19,7 +19,17 @@ interface Evidence extends Pick<Sighting, 'etas'> {
   approach: Approach | undefined;
 }
 
+/**
+ * A plate from the vehicle feed is a guess. If that bus leaves while the stop's estimate goes on
+ * counting down, it was the one before.
+ */
+function wasMismatched({ dueAt }: Armed, bus: Coming | undefined, now: Instant): boolean {
+  if (bus?.source !== 'matched' || dueAt === null) return false;
+  return dueAt > now + SLIP && Math.abs(bus.dueAt - dueAt) <= SLIP;
+}
+
 function hasPassed(armed: Armed, { etas, eta, bus, approach }: Evidence, now: Instant): boolean {
+  if (wasMismatched(armed, bus, now)) return false;
   const stillAwaited = !!bus?.plate && bus.plate === armed.plate;
   // An estimate can name a bus that is beyond the stop on its previous lap.
   if (approach?.hasLeft) return armed.stops !== null || !stillAwaited;
