@@ -46,6 +46,8 @@ export class TokenSource {
       return this.granted;
     } catch (error) {
       this.renewAt = Date.now() + ASK_AGAIN_AFTER;
+      // A token is renewed long before it expires, so it serves until TDX refuses it.
+      if (this.granted) return this.granted;
       throw error;
     }
   }
