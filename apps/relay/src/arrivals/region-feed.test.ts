@@ -42,6 +42,12 @@ describe("a region's feed", () => {
     expect(feed.latest('R199').value).toMatchObject([{ routeId: 'R199' }]);
   });
 
+  it('costs a few calls when one caller goes through every route in turn', async () => {
+    const { ask, asked } = setUp();
+    for (const routeId of routeIds) await ask([routeId]);
+    expect(asked()).toEqual([['R0'], ['R1'], ['R2'], ['R3'], 'all']);
+  });
+
   it('asks again when the clock is set back', async () => {
     const { ask, load, clock } = setUp();
     await ask(['R0']);

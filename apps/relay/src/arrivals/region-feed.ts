@@ -41,6 +41,8 @@ export class RegionFeed<Row extends Report> {
   private readonly slots: Map<string, RouteSlot<Row>>;
   private batch: Batch<Row> | undefined;
   private roundAt: Instant | undefined;
+  /** When calls were made between rounds, for routes that weren't being watched. */
+  private extraCalls: Instant[] = [];
 
   constructor(
     private readonly source: RegionSource<Row>,
@@ -82,9 +84,10 @@ export class RegionFeed<Row extends Report> {
     const now = this.clock.now();
     const all = [...this.slots.values()];
     const watched = all.filter((slot) => asked.has(slot) || this.isWatched(slot, purpose, now));
-    const whole = this.source.wholeIsCheaper(watched.length);
+    const whole = this.wholeIsCheaper(watched.length, purpose, now);
     const newRound = whole || ageOf(this.roundAt, now) >= FRESH_FOR;
     if (newRound) this.roundAt = now;
+    else this.extraCalls.push(now);
     if (whole) return this.fill(all, this.source.load(undefined, purpose));
 
     const wanted = newRound ? watched : [...asked];
@@ -93,6 +96,13 @@ export class RegionFeed<Row extends Report> {
       const routeIds = slots.map(({ routeId }) => routeId);
       this.fill(slots, this.source.load(routeIds, purpose));
     }
+  }
+
+  /** Extra calls count too, so that going through a region route by route costs little more. */
+  private wholeIsCheaper(watched: number, purpose: Purpose, now: Instant): boolean {
+    const keptFor = FRESH_FOR * this.source.slowdown(purpose);
+    this.extraCalls = this.extraCalls.filter((at) => ageOf(at, now) < keptFor);
+    return this.source.wholeIsCheaper(watched + this.extraCalls.length * MAX_FILTER_VALUES);
   }
 
   /** When points are short, what is kept for reminders doesn't carry riders' routes along. */
