@@ -11,6 +11,8 @@ export interface Phone {
   /** An `askable` permission is granted when the app asks. */
   locationPermission: Permission;
   notificationPermission: Permission;
+  /** The link of the notification whose tap starts the app. */
+  launchedBy?: string | undefined;
 }
 
 const TAIPEI_MAIN_STATION = { lat: 25.0468, lon: 121.5172 };

@@ -60,6 +60,14 @@ test('acceptance 5: a 5-minute reminder fires once at 290 s', async ({ app, cont
   await expect(app.button(/^臺北車站\(忠孝\)，/).getByTestId('rider-stop')).toBeInViewport();
 });
 
+test('a tap that starts the app opens the route at that stop', async ({ app }) => {
+  const launchedBy = `lailo://route/${ROUTE_307}?dir=0&stop=TPE15250`;
+  await app.open('', { phone: { launchedBy, position: null } });
+  await expect(app.button(/^臺北車站\(忠孝\)，/).getByTestId('rider-stop')).toBeInViewport();
+  await app.button('返回').click();
+  await expect(app.tab('最愛')).toBeVisible();
+});
+
 test('acceptance 6: a bus that has passed expires it silently', async ({ app, control }) => {
   await openSheet(app);
   await confirm(app);

@@ -48,6 +48,8 @@ function ringDueAlarms(): void {
 
 export function createNotifications(): NotificationService {
   setInterval(ringDueAlarms, SECOND);
+  taps.report({ url: usePhone.getState().launchedBy });
+  usePhone.setState({ launchedBy: undefined });
   return {
     permission: async () => usePhone.getState().notificationPermission,
     requestPermission: async () => answerPrompt('notificationPermission'),
