@@ -109,4 +109,32 @@ test.describe('on a phone set to English', () => {
     await app.open(LINK);
     await expect(app.button(/^Taipei Main Sta.*, Arriving/).first()).toBeVisible();
   });
+
+  test('keeps the height of long rows when they turn stale', async ({ app, page, control }) => {
+    const row = page.getByRole('button').filter({ has: page.getByTestId('rider-stop') });
+    await page.setViewportSize({ width: 320, height: 640 });
+    await app.open(LINK);
+    await expect(row.getByTestId('eta')).toHaveText(/./);
+    const { height } = await row.boundingBox();
+    await control.startOutage('serverError');
+    await app.letPass(120);
+    await expect(row).toContainText(/ago/);
+    expect((await row.boundingBox()).height).toBe(height);
+  });
+});
+
+test("a coach's stops all show a time, on the route and at the stop", async ({ app, page }) => {
+  const pills = page.getByTestId('eta').filter({ visible: true });
+  await app.open('route/THB1571?dir=0', { phone: { position: null } });
+  await expect(pills.first()).toHaveText(ANY_READING);
+  for (const pill of await pills.allTextContents()) expect(pill).toMatch(ANY_READING);
+
+  await pills.first().click();
+  await app.button('此站所有路線').click();
+  await expect(
+    app
+      .button(/^1571，往 /)
+      .first()
+      .getByTestId('eta'),
+  ).toHaveText(ANY_READING);
 });

@@ -46,3 +46,25 @@ test('a row leads to its route, at this stop', async ({ app, control }) => {
   await row307(app).click();
   await expect(app.button(/^臺北車站\(忠孝\)，/).getByTestId('rider-stop')).toBeInViewport();
 });
+
+test('sorts afresh when it is opened again', async ({ app, control }) => {
+  async function openStop() {
+    await app.button(/^臺北車站\(忠孝\)，/).click();
+    await app.button('此站所有路線').click();
+  }
+  // Far down a long list, the row isn't drawn at all.
+  const top = () =>
+    row307(app).evaluateAll(([row]) => row?.getBoundingClientRect().top ?? Infinity);
+  await control.setEta({ ...AT_MAIN_STATION, seconds: 50 });
+  await app.open('route/TPE16111?dir=0&stop=TPE15250');
+  await openStop();
+  await expect(row307(app)).toContainText('進站中');
+  const before = await top();
+  await app.button('返回').click();
+
+  await control.setStatus({ ...AT_MAIN_STATION, status: 'skipped' });
+  await app.letPass(20);
+  await openStop();
+  await expect(app.button(/，往 /).first()).toBeVisible();
+  await expect.poll(top).toBeGreaterThan(before + 100);
+});

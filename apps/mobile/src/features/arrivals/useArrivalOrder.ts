@@ -25,11 +25,14 @@ export function useArrivalOrder(live: Live<Map<string, Eta>>): ArrivalOrder {
   const visible = useVisible();
   const [ranking, setRanking] = useState<Ranking>({ ranks: new Map(), held: false });
   const { ranks } = ranking;
+  // What is there at once is left from an earlier visit, and may be minutes old.
+  const [leftOver] = useState(live.data);
 
   if (live.data && live.data !== ranking.rankedFrom) {
     const fresh = [...live.data].map(([key, eta]) => [key, arrivalRank(eta, clock.now())] as const);
     const kept = ranking.held ? ranks : [];
-    setRanking({ ranks: new Map([...fresh, ...kept]), rankedFrom: live.data, held: true });
+    const held = live.data !== leftOver;
+    setRanking({ ranks: new Map([...fresh, ...kept]), rankedFrom: live.data, held });
   } else if (!visible && ranking.held) {
     setRanking({ ...ranking, held: false });
   }

@@ -46,7 +46,8 @@ const DrawnRow = memo(function DrawnRow(
     call.boarding !== 'both' && t(`common.boarding.${call.boarding}`),
     row.otherVariant && t('route.nextIs', { variant: say(row.otherVariant) }),
   ];
-  const caption = words.dotted(...notes, wordStaleness(words, arrival));
+  const caption = words.dotted(...notes);
+  const age = wordStaleness(words, arrival);
   const label = words.sentence(
     say(call.stop.name),
     isMetro ? stationCode(call) : speakArrival(words, arrival),
@@ -67,11 +68,12 @@ const DrawnRow = memo(function DrawnRow(
         below={last ? undefined : colour}
         selected={selected}
       />
-      <Stack grow style={styles.words}>
+      <Stack grow style={!age && styles.words}>
         <Text bold={selected} style={styles.name}>
           {say(call.stop.name)}
         </Text>
         {!!caption && <Caption>{caption}</Caption>}
+        {!!age && <Caption numberOfLines={1}>{age}</Caption>}
       </Stack>
       {arrival.lastBus && row.tagsLastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
       <ReminderTag
@@ -95,6 +97,7 @@ const useStyles = themed((palette) => ({
   },
   // See-through, since a bus on the row's edge can lie under it.
   highlight: { ...StyleSheet.absoluteFill, backgroundColor: palette.soon, opacity: 0.1 },
+  // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
   words: { paddingVertical: 9 },
   name: { lineHeight: 20 },
 }));

@@ -67,7 +67,13 @@ export function RouteDetail({
             navigate('Timetable', { routeId: route.id, patternId, order: diagram.riderCall?.order })
           }
         />
-        <FavouriteRouteButton route={route} direction={direction} stop={diagram.openingCall.stop} />
+        {diagram.live && (
+          <FavouriteRouteButton
+            route={route}
+            direction={direction}
+            stop={diagram.openingCall.stop}
+          />
+        )}
       </Header>
       <ScreenControls>
         <WayPicker patterns={patterns} variant={variant} onChoose={onChoose} />
