@@ -50,7 +50,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   test('has no code of ours that needs a browser or Node', () => {
-    const ours = files.filter(({ path }) => /^\/(apps|packages)\/(?!.*node_modules)/.test(path));
+    const ours = files.filter(({ path }) => !path.includes('node_modules'));
     expect(ours.length).toBeGreaterThan(100);
     const uses = ours.map(({ path, text }) => [path, NOT_ON_A_PHONE.exec(text)?.[0]]);
     expect(uses.filter(([, use]) => use)).toEqual([]);
