@@ -1,5 +1,5 @@
 import { nameSchema, positionSchema } from '@lailo/contract';
-import type { LatLon } from '@lailo/transit';
+import type { AddressMatch } from '@lailo/contract/geocode';
 import { PLACE_ROLES, nameOfLabel, roleOfLabel, type SavedPlace } from '@lailo/transit/places';
 import { z } from 'zod';
 
@@ -20,8 +20,8 @@ export function placeOfSaved({ label, lat, lon }: SavedPlace): TripPlace {
   return { kind: roleOfLabel(label) ?? 'saved', name: nameOfLabel(label), lat, lon };
 }
 
-export function placeOfAddress({ label, lat, lon }: LatLon & { label: string }): TripPlace {
-  return { kind: 'address', name: { zh: label, en: label }, lat, lon };
+export function placeOfAddress({ label, name = label, lat, lon }: AddressMatch): TripPlace {
+  return { kind: 'address', name: { zh: name, en: name }, lat, lon };
 }
 
 export function tripKey({ from, to }: Trip): string {

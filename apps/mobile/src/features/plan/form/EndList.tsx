@@ -12,7 +12,7 @@ export interface Choosing {
 
 interface EndListProps extends Choosing {
   title?: string;
-  choices: { end: TripEnd; caption?: string }[];
+  choices: { end: TripEnd; caption?: string | undefined }[];
 }
 
 export function EndList({ title, choices, onChoose }: EndListProps): ReactElement | null {

@@ -13,6 +13,7 @@ import { EndList, type Choosing } from './EndList.tsx';
 
 /** Of each kind, so that addresses are a short scroll away. */
 const MOST_STOPS = 4;
+const MOST_ADDRESSES = 20;
 
 /** Stations and stops come from the bundle at once, and addresses follow under them. */
 export function MatchingEnds({ text, onChoose }: Choosing & { text: string }): ReactElement {
@@ -27,7 +28,9 @@ export function MatchingEnds({ text, onChoose }: Choosing & { text: string }): R
   const stops = (found?.groups ?? [])
     .flatMap((group) => (group === 'routes' ? [] : [...found![group]]))
     .map((end) => ({ end, caption: dotted(t(`common.modes.${end.kind}`), district(end)) }));
-  const addresses = matches.map((match) => ({ end: placeOfAddress(match) }));
+  const addresses = matches
+    .slice(0, MOST_ADDRESSES)
+    .map((match) => ({ end: placeOfAddress(match), caption: match.area }));
   const isSettled = !!found && (status === 'ready' || status === 'idle');
 
   if (isSettled && stops.length + addresses.length === 0) {
