@@ -1,4 +1,4 @@
-import { expect, test } from '../support/journey.ts';
+import { expect, national, test } from '../support/journey.ts';
 
 const place = (zh, lat, lon) => ({ kind: 'address', name: { zh, en: zh }, lat, lon });
 const FUYUAN_STREET = place('撫遠街', 25.0605, 121.5675);
@@ -22,6 +22,12 @@ async function withRecent(app, from, to, phone) {
   return app.button(new RegExp(` 到 ${to.name.zh}$`));
 }
 
+// A relay that has just started can take longer to load the whole country than the app waits.
+test.beforeEach(async ({ stack, request }) => {
+  const data = { origin: { stopId: 'TRTC-BL12' }, destination: { stopId: 'TRTC-R03' } };
+  await request.post(`${stack.relayUrl}/plan`, { data, failOnStatusCode: true, timeout: 60_000 });
+});
+
 test('acceptance 10: plans between two Taipei addresses by foot, bus and metro', async ({
   app,
   page,
@@ -32,7 +38,9 @@ test('acceptance 10: plans between two Taipei addresses by foot, bus and metro',
       sent.push(request.postDataJSON());
   });
   await app.open('plan');
-  await choose(app, '起點', '台北市大安區羅斯福路四段1號', /羅斯福路四段1號/);
+  // The sample has no metro near the first, and the real network a direct bus from the second.
+  const start = national ? '廣州街211號' : '羅斯福路四段1號';
+  await choose(app, '起點', `台北市${start}`, new RegExp(start));
   await choose(app, '目的地', '台北市松山區撫遠街409號', /撫遠街409號/);
 
   const mixed = cards(app)

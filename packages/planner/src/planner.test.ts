@@ -62,6 +62,11 @@ describe('the itineraries offered', () => {
     expect(outlines(plan(lines, A, B))).toEqual(['walk main']);
   });
 
+  test('put a city bus before a freeway coach down the same street', () => {
+    const coach = line('1550', [A, B], { at: ['08:02'], mode: 'coach', road: 'freeway' });
+    expect(outlines(plan([coach, line('505', [A, B], { every: [8] })], A, B))[0]).toBe('505');
+  });
+
   test('never walk across the harbour', () => {
     const gushan = { ...A, lat: 22.6198, lon: 120.27 };
     const cijin = { ...B, lat: 22.6138, lon: 120.2695 };

@@ -45,6 +45,7 @@ export function ridesAsGood(timetable: Timetable, { stages }: Journey, index: nu
     })
     .filter(
       (other) =>
+        (other.course.route.road !== 'freeway' || ride.course.route.mode === 'coach') &&
         other.arrival <= ride.arrival + (isFree ? TOLERANCE_MINUTES : 0) &&
         minutesAboard(other) <= minutesAboard(ride) * SLOWER_SHARE + SLOWER_MINUTES,
     )

@@ -14,10 +14,15 @@ export interface Taste {
 const BOARDING = 6;
 /** A bus whose schedule is a guess may be a long time coming. */
 const GUESSWORK = 6;
+/** Nobody pays a freeway coach's fare to go where a city bus goes. */
+const FREEWAY_FARE = 8;
 
 export const ORDINARY: Taste = {
   walking: 0.8,
-  boarding: ({ timing }) => BOARDING + (timing.source === 'assumed' ? GUESSWORK : 0),
+  boarding: ({ timing, route }) =>
+    BOARDING +
+    (timing.source === 'assumed' ? GUESSWORK : 0) +
+    (route.road === 'freeway' ? FREEWAY_FARE : 0),
   slack: 10,
 };
 

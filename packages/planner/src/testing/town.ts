@@ -23,7 +23,7 @@ export function line(id, stops, { at = [], every, hop = 10, service = DAILY, ...
   const [minutes, first = '06:00', last = '23:00'] = every ?? [];
   const band = { start: parseClock(first), end: parseClock(last) };
   return {
-    route: { id: routeId, mode, name, region: 'Kaohsiung', operators, line: null },
+    route: { id: routeId, mode, name, region: 'Kaohsiung', operators, line: null, road: more.road },
     pattern: {
       ...{ id, routeId, direction, subRouteId: routeId, name, headsign: stops.at(-1).name },
       calls: stops.map((stop, index) => ({
