@@ -11,7 +11,6 @@ const widthOf = async (locator) => (await locator.boundingBox()).width;
 /** The drawing takes no touches itself, so the tap goes to where the name is. */
 async function tapName(page, name) {
   await expect(nameOn(page, name)).toBeInViewport();
-  await diagram(page).getByTestId('child').hover({ trial: true });
   const { x, y, width, height } = await nameOn(page, name).boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
 }
@@ -59,6 +58,7 @@ test('offline, a diagram zooms, pans and returns to the rider', async ({ app, pa
   await expect(name).not.toBeInViewport();
 
   await app.button('移到最近的車站').click();
+  await expect.poll(() => widthOf(name)).toBeCloseTo(opening, 1);
   await tapName(page, '中央公園');
   await expect(trainsTo(page, '往 小港')).toBeVisible();
 });

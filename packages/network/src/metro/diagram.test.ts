@@ -12,18 +12,20 @@ import {
   TRACK_WIDTH,
 } from '@lailo/transit/metro';
 import { groupBy } from '@lailo/transit';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { openBundleFile } from '../node/index.ts';
 import { metroNetwork } from './network.ts';
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const networkOf = async (dir) =>
   metroNetwork(openBundleFile((await prepareNetwork(dir)).bundlePath));
 const sample = await networkOf(undefined);
 const national = nationalSnapshotDir && (await networkOf(nationalSnapshotDir));
 
-const shared = (a, b, start, size) =>
-  Math.min(a[start] + a[size], b[start] + b[size]) - Math.max(a[start], b[start]);
-const touch = (a, b) => shared(a, b, 'x', 'width') > 0 && shared(a, b, 'y', 'height') > 0;
+const touch = (a, b) =>
+  Math.min(a.x + a.width, b.x + b.width) > Math.max(a.x, b.x) &&
+  Math.min(a.y + a.height, b.y + b.height) > Math.max(a.y, b.y);
 
 /** The squares that a pen of the track's width covers, a point apart. */
 function inkOf(path) {

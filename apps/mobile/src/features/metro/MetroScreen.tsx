@@ -28,7 +28,8 @@ export function MetroScreen(): ReactElement {
   const [chosenSystem, chooseSystem] = useState<MetroSystemId>();
   const [chosenView, chooseView] = useState<MetroView>('official');
 
-  const systemId = chosenSystem ?? systemOfCity(city);
+  const local = systemOfCity(city);
+  const systemId = chosenSystem ?? local;
   const views = METRO_VIEWS.filter((view) => view !== 'official' || mapped?.includes(systemId));
   const view = views.includes(chosenView) ? chosenView : 'diagram';
   return (
@@ -45,7 +46,7 @@ export function MetroScreen(): ReactElement {
       </Header>
       <ScreenControls>
         <ChipBar>
-          {METRO_SYSTEM_IDS.map((id) => (
+          {[...new Set([local, ...METRO_SYSTEM_IDS])].map((id) => (
             <Chip
               key={id}
               role="radio"

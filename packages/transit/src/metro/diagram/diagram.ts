@@ -16,7 +16,7 @@ const MARGIN = 2 * GRID;
 
 export interface Diagram {
   bounds: Box;
-  hub: Point;
+  hub: Point & { zoom: number };
   tracks: Track[];
   walks: Segment[];
   titles: LineTitle[];
@@ -44,7 +44,8 @@ export function layOutDiagram(network: MetroNetwork, systemId: MetroSystemId): D
     ...stations.flatMap((station) => [...boxesOf(station), station.label]),
   ];
   const bounds = grow(enclose([...boxes, ...segments.flat()]), MARGIN);
-  return { bounds, hub: places.get(plan.hub) ?? centreOf(bounds), tracks, walks, titles, stations };
+  const hub = { ...(places.get(plan.hub) ?? centreOf(bounds)), zoom: plan.zoom };
+  return { bounds, hub, tracks, walks, titles, stations };
 }
 
 /** The station or line name nearest to a touch, if one is within `reach`. */

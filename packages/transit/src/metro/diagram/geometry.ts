@@ -21,6 +21,14 @@ export function segmentsOf(path: readonly Point[]): Segment[] {
   return path.slice(1).map((to, index) => [path[index]!, to]);
 }
 
+/** A path's ends and bends alone. */
+export function cornersOf(path: readonly Point[]): Point[] {
+  return path.filter(({ x, y }, index) => {
+    const [before, after] = [path[index - 1], path[index + 1]];
+    return !before || !after || (x - before.x) * (after.y - y) !== (y - before.y) * (after.x - x);
+  });
+}
+
 /** Past the path's end, it carries straight on. */
 export function pointAlong(path: readonly Point[], distance: number): Point {
   const [from, to] = path as Segment;

@@ -29,7 +29,7 @@ function labelBeside({ stop, box, badges }: Mark, side: Side, room: number): Lab
     x: centre.x + x * ((box.width + lettering.width) / 2 + gap.x),
     y: centre.y + y * ((box.height + lettering.height) / 2 + gap.y),
   };
-  return { ...lettering, ...boxAround(at, lettering), align: ALIGNMENTS[x] };
+  return { align: ALIGNMENTS[x], ...lettering, ...boxAround(at, lettering) };
 }
 
 /** Best first. A name that runs away from its line has room to stay unbroken. */

@@ -28,8 +28,9 @@ export interface LinePlan {
 }
 
 export interface DiagramPlan {
-  /** The platform that the diagram opens on for a rider who is elsewhere. */
+  /** The platform and zoom that the diagram opens on for a rider who is elsewhere. */
   hub: string;
+  zoom: number;
   /** By route id. It may hold other systems' lines. */
   lines: Record<string, LinePlan>;
   /** Platforms of different names that are signed as a change on foot. */

@@ -3,6 +3,7 @@ import type { DiagramPlan } from './notation.ts';
 
 const TAIPEI: DiagramPlan = {
   hub: 'TRTC-BL12',
+  zoom: 0.8,
   lines: {
     'TRTC-BL': {
       title: '-22,25',
@@ -61,7 +62,8 @@ const TAIPEI: DiagramPlan = {
 };
 
 const NEW_TAIPEI: DiagramPlan = {
-  hub: 'NTMC-Y12',
+  hub: 'NTMC-Y13',
+  zoom: 0.48,
   lines: {
     'NTDLRT-V': {
       title: '1,-6.75',
@@ -90,6 +92,7 @@ const NEW_TAIPEI: DiagramPlan = {
 
 const TAOYUAN: DiagramPlan = {
   hub: 'TYMC-A4',
+  zoom: 0.85,
   lines: {
     'TYMC-A': {
       title: '6,-2.75',
@@ -103,7 +106,8 @@ const TAOYUAN: DiagramPlan = {
 };
 
 const TAICHUNG: DiagramPlan = {
-  hub: 'TMRT-G9',
+  hub: 'TMRT-G5',
+  zoom: 0.85,
   lines: {
     'TMRT-G': {
       title: '2,-3.75',
@@ -118,6 +122,7 @@ const TAICHUNG: DiagramPlan = {
 
 const KAOHSIUNG: DiagramPlan = {
   hub: 'KRTC-R10',
+  zoom: 0.5,
   lines: {
     'KRTC-R': {
       title: '5.5,31.5',

@@ -1,5 +1,6 @@
 import {
   boxesOf,
+  cornersOf,
   grow,
   lengthOf,
   overlap,
@@ -22,12 +23,12 @@ const HALO = 5;
 /** An SVG path with each bend rounded. */
 function outline(path: readonly Point[]): string {
   const spell = ({ x, y }: Point): string => `${x} ${y}`;
-  return path
-    .map((point, index) => {
-      const [before, after] = [path[index - 1], path[index + 1]];
+  return cornersOf(path)
+    .map((point, index, corners) => {
+      const [before, after] = [corners[index - 1], corners[index + 1]];
       if (!before || !after) return `${before ? 'L' : 'M'}${spell(point)}`;
       const towards = (other: Point): string =>
-        spell(pointAlong([point, other], Math.min(BEND_LENGTH, lengthOf([point, other]))));
+        spell(pointAlong([point, other], Math.min(BEND_LENGTH, lengthOf([point, other]) / 2)));
       return `L${towards(before)}Q${spell(point)} ${towards(after)}`;
     })
     .join('');

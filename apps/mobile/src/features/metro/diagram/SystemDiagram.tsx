@@ -54,7 +54,7 @@ export function SystemDiagram({ network, systemId, nearestId }: SystemDiagramPro
       key={Number(!home)}
       label={t('metro.diagram', { system: t(`metro.systems.${systemId}`) })}
       bounds={bounds}
-      opening={home ?? { ...hub, zoom: READING_ZOOM }}
+      opening={home ?? hub}
       home={home}
       maxZoom={MAX_ZOOM}
       layers={layers}
