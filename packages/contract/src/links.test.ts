@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatLink, parseLink } from './index.ts';
+import { callOfLink, formatLink, linkToCall, parseLink } from './index.ts';
 
 test.each([
   { to: 'route', id: 'TPE16111', dir: 0, stop: 'TPE15204' },
@@ -34,4 +34,9 @@ test('never throws', () => {
     ),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test("a link to a call keeps a loop's second visit", () => {
+  const call = { routeId: 'TPE1', direction: 0, stopId: 'TPE2', visit: 2 };
+  expect(callOfLink(parseLink(linkToCall(call)))).toEqual(call);
 });

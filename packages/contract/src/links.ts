@@ -1,3 +1,4 @@
+import type { Direction } from '@lailo/transit';
 import { z } from 'zod';
 import { directionParamSchema, idSchema } from './fields.ts';
 
@@ -9,6 +10,7 @@ const linkSchema = z.discriminatedUnion('to', [
     id: idSchema,
     dir: directionParamSchema.optional().catch(undefined),
     stop: idSchema.optional().catch(undefined),
+    visit: z.coerce.number().int().positive().optional().catch(undefined),
   }),
   z.object({ to: z.literal('stop'), id: idSchema }),
   z.object({
@@ -25,6 +27,23 @@ export function formatLink(link: Link): string {
     .join('&');
   const path = id === undefined ? to : `${to}/${encodeURIComponent(id)}`;
   return `${LINK_SCHEME}://${path}${query && `?${query}`}`;
+}
+
+interface LinkedCall {
+  routeId: string;
+  direction: Direction | undefined;
+  stopId: string | undefined;
+  visit: number | undefined;
+}
+
+/** Opens a route at one of its calls. */
+export function linkToCall(call: LinkedCall): string {
+  const { routeId: id, direction: dir, stopId: stop, visit } = call;
+  return formatLink({ to: 'route', id, dir, stop, visit: visit === 1 ? undefined : visit });
+}
+
+export function callOfLink({ id, dir, stop, visit }: Link & { to: 'route' }): LinkedCall {
+  return { routeId: id, direction: dir, stopId: stop, visit };
 }
 
 /** Reads a link with or without its scheme. One that isn't ours gives undefined. */

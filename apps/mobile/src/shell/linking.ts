@@ -1,4 +1,4 @@
-import { LINK_SCHEME, parseLink, type Link } from '@lailo/contract';
+import { callOfLink, LINK_SCHEME, parseLink, type Link } from '@lailo/contract';
 import type { LinkingOptions, NavigationState, PartialState } from '@react-navigation/native';
 import type { StackParams } from '../navigation.tsx';
 
@@ -21,7 +21,7 @@ function overTabs<Name extends keyof StackParams>(
 function stateOf(link: Link): PartialState<NavigationState> {
   switch (link.to) {
     case 'route':
-      return overTabs('Route', { routeId: link.id, direction: link.dir, stopId: link.stop });
+      return overTabs('Route', callOfLink(link));
     case 'stop':
       return overTabs('Stop', { stopId: link.id });
     case 'coach':

@@ -1,4 +1,4 @@
-import { parseLink } from '@lailo/contract';
+import { callOfLink, parseLink } from '@lailo/contract';
 import { useNavigation } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
@@ -18,7 +18,7 @@ export function ReminderHost(): ReactElement | null {
     const link = parseLink(url);
     closeReminderSheet();
     if (link?.to !== 'route') return navigate('Tabs', { screen: 'Favourites' }, { pop: true });
-    navigate('Route', { routeId: link.id, direction: link.dir, stopId: link.stop });
+    navigate('Route', callOfLink(link));
   });
   useEffect(() => notifications.onOpen(openTapped), [notifications]);
   useEffect(() => focusManager.subscribe((inFront) => inFront && agent.reconcile()), [agent]);

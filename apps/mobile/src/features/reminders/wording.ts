@@ -1,11 +1,11 @@
-import { formatLink } from '@lailo/contract';
+import { formatLink, linkToCall } from '@lailo/contract';
 import type { Instant } from '@lailo/transit';
 import type { Words } from '../../i18n/useWords.ts';
 import type { CountdownCard } from '../../ports/countdown.ts';
 import type { Wording } from '../../ports/notifications.ts';
 import { RelayRefusal } from '../../relay/client.ts';
 import { speakArrival } from '../arrivals/wording.ts';
-import type { CallId, Countdown, Wish } from './agent/state.ts';
+import type { Countdown, Wish } from './agent/state.ts';
 import { approachOfCountdown, displayApproach, type Approach } from './approach.ts';
 
 const EXPLAINED = ['limit_reached', 'not_served', 'unknown_id'] as const;
@@ -13,10 +13,6 @@ const EXPLAINED = ['limit_reached', 'not_served', 'unknown_id'] as const;
 export function wordFailure({ t }: Words, error: unknown): string {
   if (!(error instanceof RelayRefusal)) return t('reminders.failures.unreachable');
   return t(`reminders.failures.${EXPLAINED.find((code) => code === error.code) ?? 'refused'}`);
-}
-
-export function linkTo({ routeId, direction, stopId }: CallId): string {
-  return formatLink({ to: 'route', id: routeId, dir: direction, stop: stopId });
 }
 
 /** 307 at Taipei Main Station */
@@ -53,6 +49,6 @@ export function wordCard(words: Words, countdown: Countdown, now: Instant): Coun
     headsign: words.say(headsign),
     title: wordSubject(words, countdown),
     body: words.dotted(arrival, wordApproach(words, approach)),
-    url: linkTo(countdown),
+    url: linkToCall(countdown),
   };
 }

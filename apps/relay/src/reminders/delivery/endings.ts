@@ -1,4 +1,4 @@
-import { formatLink } from '@lailo/contract';
+import { linkToCall } from '@lailo/contract';
 import { noticeOf } from '@lailo/contract/reminders';
 import { MINUTE, toTaipeiIso, type Instant } from '@lailo/transit';
 import type { Outcome } from '@lailo/transit/reminders';
@@ -30,9 +30,9 @@ function endReminder(watch: Watch, outcome: Outcome, now: Instant): Ending {
   const event: Message['event'] =
     status.state === 'fired' ? { type: 'fired', ...status } : { type: 'ended', ...status };
   const expiresAt = now + usefulFor(watch, outcome);
-  const { stop, direction } = plan.target;
+  const { stop, direction, visit } = plan.target;
   const notice = noticeOf({ ...plan, route: plan.route.name, stop: stop.name }, outcome);
-  const url = formatLink({ to: 'route', id: routeId, dir: direction, stop: stop.id });
+  const url = linkToCall({ routeId, direction, stopId: stop.id, visit });
   const push =
     notice && channel.kind === 'apns' ? alertPush(channel, notice, { id, url }, expiresAt) : null;
   return { status, message: { key, owner, event, push, expiresAt } };

@@ -1,3 +1,4 @@
+import { linkToCall } from '@lailo/contract';
 import {
   noticeOf,
   wordNotice,
@@ -7,7 +8,6 @@ import {
 import { MINUTE, SECOND, type Instant } from '@lailo/transit';
 import { ALIGHTING_STOPS, type Fired, type Outcome } from '@lailo/transit/reminders';
 import type { LocalNotification } from '../../../ports/notifications.ts';
-import { linkTo } from '../wording.ts';
 import { amendReminder, type AgentContext } from './context.ts';
 import type { Reminder } from './state.ts';
 
@@ -92,6 +92,6 @@ export class Announcer {
     const notice = noticeOf(reminder, outcome);
     if (!notice) return null;
     const wording = wordNotice(notice, this.context.words().language);
-    return { id: reminder.id, url: linkTo(reminder), ...wording };
+    return { id: reminder.id, url: linkToCall(reminder), ...wording };
   }
 }
