@@ -83,6 +83,19 @@ test('refreshes only while it can be seen', async ({ app, page }) => {
   await expect.poll(() => refreshes).toBe(3);
 });
 
+for (const link of [LINK, 'stop/TPE15250']) {
+  test(`asks for an update when the relay no longer knows ${link}`, async ({ app, page }) => {
+    const headers = { 'access-control-allow-origin': '*' };
+    await page.route('**/eta?*', (request) => request.fulfill({ json: [], headers }));
+    await app.open(link);
+    await expect(app.text('請更新 App')).toBeVisible();
+
+    await page.unroute('**/eta?*');
+    await app.letPass(20);
+    await expect(app.text('請更新 App')).toBeHidden();
+  });
+}
+
 test('draws the buses on a map', async ({ app, page }) => {
   await app.open(LINK);
   await app.button('顯示地圖').click();

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../i18n/useWords.ts';
 import { Header, IconButton, LiveBanner, Screen, ScreenControls } from '../../kit/index.ts';
 import { corner, gap, themed } from '../../theme/index.ts';
+import { OutdatedBanner } from '../arrivals/OutdatedBanner.tsx';
 import { UpdatedAgo } from '../arrivals/UpdatedAgo.tsx';
 import { FavouriteRouteButton } from '../favourites/FavouriteButtons.tsx';
 import { openReminderSheet } from '../reminders/open-sheet.ts';
@@ -42,6 +43,7 @@ export function RouteDetail({
   const [onMap, setOnMap] = useState(false);
   const diagram = useRouteDiagram(route, patterns, variant, wanted);
   const { id: patternId, direction } = variant.pattern;
+  const outdated = diagram.live?.status === 'ready' && !diagram.rows.some(({ eta }) => eta);
   const Body = onMap ? RouteMap : StopList;
 
   const openCall = useCallback(
@@ -78,6 +80,7 @@ export function RouteDetail({
       <ScreenControls>
         <WayPicker patterns={patterns} variant={variant} onChoose={onChoose} />
         {diagram.live && <LiveBanner live={diagram.live} />}
+        {outdated && <OutdatedBanner />}
         {diagram.live && <RouteAlerts routeId={route.id} />}
       </ScreenControls>
       <View style={styles.frame}>

@@ -13,6 +13,7 @@ import {
   ScreenControls,
   useListPadding,
 } from '../../kit/index.ts';
+import { OutdatedBanner } from '../arrivals/OutdatedBanner.tsx';
 import { ServiceRow } from '../arrivals/ServiceRow.tsx';
 import { UpdatedAgo } from '../arrivals/UpdatedAgo.tsx';
 import { useArrivalOrder } from '../arrivals/useArrivalOrder.ts';
@@ -31,6 +32,7 @@ export function StopDetail({ tapped, sides }: { tapped: Side; sides: Side[] }): 
   const places = usePlaceNames();
   const live = useStopEtas(sides.map((side) => side.stop.id));
   const { sort, refresh } = useArrivalOrder(live);
+  const outdated = tapped.stop.kind === 'bus' && live.status === 'ready' && !live.data?.size;
 
   const items = useMemo(
     () =>
@@ -70,6 +72,7 @@ export function StopDetail({ tapped, sides }: { tapped: Side; sides: Side[] }): 
       </Header>
       <ScreenControls>
         <LiveBanner live={live} />
+        {outdated && <OutdatedBanner />}
       </ScreenControls>
       <FlashList
         data={items}

@@ -18,4 +18,5 @@ export const arrivals: typeof zhHant = {
   then: 'then {{minutes}} min',
   lastBus: 'Last bus',
   terminates: 'Ends here',
+  outdated: 'Routes or stops here have changed. Update the app for live times.',
 };

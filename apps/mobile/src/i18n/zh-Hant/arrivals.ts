@@ -16,4 +16,5 @@ export const arrivals = {
   then: '下一班 {{minutes}} 分',
   lastBus: '末班車',
   terminates: '終點站',
+  outdated: '路線或站牌已有異動，請更新 App 以查看即時動態',
 };
