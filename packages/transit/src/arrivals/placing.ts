@@ -66,7 +66,7 @@ export function placeByEvent(
   if (!place || (since && !onSameTrip(since, event))) return undefined;
   const beyond = since && placeBeyond(place, since, since.at - event.at);
   const hasLeft = since && distanceMetres(since, place.call.stop) > LEFT_STOP_METRES;
-  return beyond ?? { ...place, atStop: event.atStop && !hasLeft };
+  return beyond ?? { atStop: event.atStop && !hasLeft, ...place };
 }
 
 export function placeByPosition(
