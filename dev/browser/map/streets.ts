@@ -1,6 +1,7 @@
 import type { MapLine } from '@lailo/mobile/src/ports/map.ts';
 import { DEGREE_SCALE, unpackShape, type Bundle } from '@lailo/network';
 import type { Bounds, LatLon } from '@lailo/transit';
+import { pave } from './paving.ts';
 
 const MOST_ROUTES = 500;
 /** From here in, a sheet holds a whole district, so that routes passing through are on it. */
@@ -34,9 +35,14 @@ export async function streetsIn(bundle: Bundle, bounds: Bounds): Promise<MapLine
      ) ON shapes.key = shape_key`,
     [south, north, west, east].map((degrees) => Math.round(degrees * DEGREE_SCALE)),
   );
-  return rows.map(({ id, colour, points }) => ({
+  const lines = rows.map(({ id, colour, points }) => ({
     id,
     colour: colour ?? '',
     points: unpackShape(points),
   }));
+  const roads = lines.filter(({ colour }) => !colour).map(({ points }) => points);
+  return [
+    ...pave(roads, bounds).map((points, index) => ({ id: `road ${index}`, colour: '', points })),
+    ...lines.filter(({ colour }) => colour),
+  ];
 }
