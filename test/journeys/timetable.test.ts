@@ -42,6 +42,19 @@ test("lists a coach's trips with their variants, and opens one", async ({ app, p
   await expect(app.button(`臺北轉運站，僅上車，${leaves}`)).toBeVisible();
 });
 
+test("gives a metro station's own first and last trains, each way", async ({ app, page }) => {
+  await openTimetable(app, 'route/TRTC-BL?dir=0');
+  await chooseStop(app, 11);
+  await expect(app.button('查詢站，台北車站')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: '往 南港展覽館' })).toBeChecked();
+  // The first train starts here, well before the one from the end of the line comes by.
+  const firstAndLast = page.getByTestId('first-and-last');
+  await expect(firstAndLast).toHaveText(national ? '首班車06:00末班車00:45' : /首班車06:\d\d/);
+
+  await page.getByRole('checkbox', { name: '往 頂埔' }).check();
+  await expect(firstAndLast).toHaveText(/首班車06:\d\d末班車00:\d\d/);
+});
+
 test('says so where a city publishes no timetable', async ({ app }) => {
   await openTimetable(app, 'route/KHH36');
   await expect(app.text(/沒有公布這個方向的時刻表/)).toBeVisible();

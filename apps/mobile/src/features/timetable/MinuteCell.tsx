@@ -1,73 +1,63 @@
-import { formatClock } from '@lailo/transit';
-import type { StopDay } from '@lailo/transit/timetable';
-import { useNavigation } from '@react-navigation/native';
+import { formatClock, type Instant } from '@lailo/transit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
 import { Icon, Text, Touchable } from '../../kit/index.ts';
-import { corner, gap, themed } from '../../theme/index.ts';
+import { corner, gap, themed, TOUCH_SIZE } from '../../theme/index.ts';
+
+export interface Minute {
+  at: Instant;
+  /** Its variant's footnote. */
+  mark?: string | undefined;
+  estimated?: boolean;
+  mayNotRun?: boolean;
+  /** Its marks in words, read out after the time. */
+  spoken?: string;
+  open?(): void;
+}
 
 interface MinuteCellProps {
-  departure: StopDay['departures'][number];
-  /** Its variant's footnote. */
-  mark: string | undefined;
-  /** Off where every time is an estimate, and one note says so. */
-  markEstimate: boolean;
-  isToday: boolean;
+  minute: Minute;
   isNext: boolean;
   isPast: boolean;
 }
 
-/** One departure in the grid. It opens its trip. */
 export const MinuteCell = memo(function MinuteCell({
-  departure: { at, trip, date, pattern, call, estimated, mayNotRun },
-  mark,
-  markEstimate,
-  isToday,
+  minute: { at, mark, estimated, mayNotRun, spoken, open },
   isNext,
   isPast,
 }: MinuteCellProps): ReactElement {
-  const { t, say, sentence } = useWords();
+  const { t, sentence } = useWords();
   const styles = useStyles();
-  const { navigate } = useNavigation();
   const highlight = isNext ? 'onBrand' : undefined;
-  return (
-    <Touchable
-      aria-label={sentence(
-        formatClock(at),
-        mark && say(pattern.name),
-        mark && t('common.towards', { place: say(pattern.headsign) }),
-        estimated && t('arrivals.estimated'),
-        mayNotRun && t('timetable.mayNotRun'),
-        isNext && t('timetable.nextUp'),
-      )}
-      onPress={() =>
-        navigate('Trip', {
-          routeId: pattern.routeId,
-          trip,
-          date: isToday ? date : undefined,
-          boardOrder: call.order,
-        })
-      }
-    >
-      <View style={[styles.cell, isNext && styles.next]}>
-        {estimated && markEstimate && (
-          <Text variant="tag" colour={highlight ?? 'muted'}>
-            {t('timetable.estimatedMark')}
-          </Text>
-        )}
-        <Text bold={!isPast} colour={highlight ?? (isPast ? 'muted' : 'text')}>
-          {formatClock(at).slice(3)}
+  const label = sentence(formatClock(at), spoken, isNext && t('timetable.nextUp'));
+  const face = (
+    <View style={[styles.cell, isNext && styles.next]}>
+      {estimated && (
+        <Text variant="tag" colour={highlight ?? 'muted'}>
+          {t('timetable.estimatedMark')}
         </Text>
-        {!!mark && (
-          <Text variant="tag" colour={highlight ?? 'brand'} style={styles.mark}>
-            {mark}
-          </Text>
-        )}
-        {mayNotRun && <Icon glyph={TriangleAlert} size={12} colour={highlight ?? 'soon'} />}
-      </View>
+      )}
+      <Text bold={!isPast} colour={highlight ?? (isPast ? 'muted' : 'text')}>
+        {formatClock(at).slice(3)}
+      </Text>
+      {!!mark && (
+        <Text variant="tag" colour={highlight ?? 'brand'} style={styles.mark}>
+          {mark}
+        </Text>
+      )}
+      {mayNotRun && <Icon glyph={TriangleAlert} size={12} colour={highlight ?? 'soon'} />}
+    </View>
+  );
+  return open ? (
+    <Touchable aria-label={label} onPress={open}>
+      {face}
     </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={styles.still}>
+      {face}
+    </View>
   );
 });
 
@@ -82,6 +72,7 @@ const useStyles = themed((palette) => ({
     paddingLeft: 13,
     borderRadius: corner.badge,
   },
+  still: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   next: { backgroundColor: palette.brand },
   mark: { marginBottom: gap.sm },
 }));

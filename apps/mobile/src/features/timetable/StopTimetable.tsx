@@ -3,14 +3,14 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Banner, Caption, Card, Chip, ChipBar, EmptyState, SwitchRow } from '../../kit/index.ts';
+import { Banner, Caption, Card, EmptyState, SwitchRow } from '../../kit/index.ts';
+import { DayChips, kindChosen, type DayChoice } from './DayChips.tsx';
 import { FirstAndLast } from './FirstAndLast.tsx';
 import { Headways } from './Headways.tsx';
-import { HourGrid } from './HourGrid.tsx';
 import { Legend } from './Legend.tsx';
+import { TripGrid } from './TripGrid.tsx';
 import { useStopDays } from './useStopDays.ts';
 import type { Timetabled } from './useTimetabled.ts';
-import { wordWeekdays } from './wording.ts';
 
 interface StopTimetableProps {
   timetabled: Timetabled;
@@ -19,31 +19,17 @@ interface StopTimetableProps {
 
 /** The times at one stop, today or on each kind of day. */
 export function StopTimetable({ timetabled, call }: StopTimetableProps): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const [withOthers, setWithOthers] = useState(true);
   const { today, kinds, footnotes } = useStopDays(timetabled, call, withOthers);
-  // One weekday stands for its kind, since another stop can group the week differently.
-  const [choice, setChoice] = useState<number | 'holidays' | 'today'>('today');
-  const kind = kinds.find(({ weekdays }) =>
-    choice === 'holidays' ? weekdays.length === 0 : weekdays.some((day) => day === choice),
-  );
+  const [choice, setChoice] = useState<DayChoice>('today');
+  const kind = kindChosen(kinds, choice);
   const day = kind?.day ?? today;
   const shown = { day, footnotes, isToday: !kind };
 
   return (
     <>
-      <ChipBar>
-        <Chip label={t('pairs.today')} selected={!kind} onPress={() => setChoice('today')} />
-        {kinds.map(({ weekdays }) => (
-          <Chip
-            key={weekdays.join()}
-            label={wordWeekdays(words, weekdays)}
-            selected={weekdays === kind?.weekdays}
-            onPress={() => setChoice(weekdays[0] ?? 'holidays')}
-          />
-        ))}
-      </ChipBar>
+      <DayChips kinds={kinds} chosen={kind} onChoose={setChoice} />
       {day.span ? (
         <FirstAndLast {...day.span} />
       ) : (
@@ -51,7 +37,7 @@ export function StopTimetable({ timetabled, call }: StopTimetableProps): ReactEl
       )}
       {day.estimated && <Banner glyph={Info} tone="plain" message={t('timetable.estimatedNote')} />}
       {day.bands.length > 0 && <Headways {...shown} />}
-      {day.departures.length > 0 && <HourGrid {...shown} />}
+      {day.departures.length > 0 && <TripGrid {...shown} />}
       {day.span && day.bands.length + day.departures.length === 0 && (
         <Caption centred>{t('timetable.hoursOnly')}</Caption>
       )}

@@ -9,6 +9,7 @@ import { GoneScreen } from '../arrivals/GoneScreen.tsx';
 import { CallField } from './CallField.tsx';
 import { FaresButton } from './FaresButton.tsx';
 import { OperatorContacts } from './OperatorContacts.tsx';
+import { PlatformTimetable } from './PlatformTimetable.tsx';
 import { StopTimetable } from './StopTimetable.tsx';
 import { useTimetabled } from './useTimetabled.ts';
 
@@ -22,14 +23,16 @@ export function TimetableScreen({ route: { params } }: ScreenProps<'Timetable'>)
 
   const { route, pattern, patterns, schedule } = timetabled;
   const call = pattern.calls[order - 1] ?? pattern.calls[0]!;
-  const towards = t('common.towards', { place: say(pattern.headsign) });
+  const isMetro = route.mode === 'metro';
+  const Times = isMetro ? PlatformTimetable : StopTimetable;
+  const towards = !isMetro && t('common.towards', { place: say(pattern.headsign) });
   return (
     <Screen>
       <Header title={say(route.name)} subtitle={dotted(t('timetable.title'), towards)}>
         <FaresButton route={route} pattern={pattern} boardOrder={call.order} />
       </Header>
       <ScreenScroll>
-        {isTimetabled(pattern.direction, patterns, schedule) ? (
+        {isMetro || isTimetabled(pattern.direction, patterns, schedule) ? (
           <>
             <Card>
               <CallField
@@ -40,7 +43,7 @@ export function TimetableScreen({ route: { params } }: ScreenProps<'Timetable'>)
                 onChange={(chosen) => setOrder(chosen.order)}
               />
             </Card>
-            <StopTimetable timetabled={timetabled} call={call} />
+            <Times timetabled={timetabled} call={call} />
           </>
         ) : (
           <EmptyState glyph={CalendarOff} message={t('timetable.none')}>

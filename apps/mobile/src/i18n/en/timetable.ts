@@ -24,6 +24,8 @@ export const timetable: typeof zhHant = {
   nextUp: 'next',
   otherVariants: 'Include other variants',
   none: 'The operator publishes no timetable for this direction.',
+  noneAtStation: 'The operator publishes no times for this station on this day.',
+  express: 'Express',
   hoursOnly: 'The operator publishes only the first and last departures.',
   seeRoute: 'Live route',
   noService: 'Nothing runs on this day.',

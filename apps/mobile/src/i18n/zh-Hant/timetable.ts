@@ -21,6 +21,8 @@ export const timetable = {
   nextUp: '下一班',
   otherVariants: '也顯示其他走法',
   none: '業者沒有公布這個方向的時刻表，請參考即時動態。',
+  noneAtStation: '業者沒有公布本站這一天的時刻。',
+  express: '直達車',
   hoursOnly: '業者只公布了首末班車的時間。',
   seeRoute: '查看路線動態',
   noService: '這一天沒有班次。',
