@@ -15,7 +15,7 @@ const WITHOUT_FEED: readonly CityCode[] = [
 export const BIKE_CITIES = CITY_CODES.filter((city) => !WITHOUT_FEED.includes(city));
 
 /** Counts pass through the operator's, TDX's and the relay's refresh, so fresh ones are not new. */
-export const BIKES_STALE_AFTER = 5 * MINUTE;
+const BIKES_STALE_AFTER = 5 * MINUTE;
 
 export interface BikeCounts {
   /** Every bike that can be rented, electric ones included. */

@@ -7,8 +7,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useMinute } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Card, SectionTitle, Stack, Tag } from '../../kit/index.ts';
-import { StarredPairRow, useSavedPairs } from '../pairs/index.ts';
+import { Tag } from '../../kit/index.ts';
+import { StarredPairRow, StarredPairs, useSavedPairs } from '../pairs/index.ts';
 import { useCorrections } from '../timetable/useCoachData.ts';
 import { wordHeadway } from '../timetable/wording.ts';
 import { wordBasis } from './ride-wording.ts';
@@ -66,16 +66,5 @@ export function useHasStarredCoaches(): boolean {
 /** The Favourites tab's section of starred pairs, each with its next departure. */
 export function StarredCoaches(): ReactElement | null {
   const { t } = useWords();
-  const { starred } = useSavedPairs(coachPairs);
-  if (starred.length === 0) return null;
-  return (
-    <Stack space="sm">
-      <SectionTitle>{t('coach.starred')}</SectionTitle>
-      <Card>
-        {starred.map((pair) => (
-          <StarredCoach key={coachPairs.keyOf(pair)} pair={pair} />
-        ))}
-      </Card>
-    </Stack>
-  );
+  return <StarredPairs title={t('coach.starred')} store={coachPairs} PairRow={StarredCoach} />;
 }

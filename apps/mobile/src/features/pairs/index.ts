@@ -5,4 +5,5 @@ export * from './PairChips.tsx';
 export * from './PairStar.tsx';
 export * from './PickerFrame.tsx';
 export * from './StarredPairRow.tsx';
+export * from './StarredPairs.tsx';
 export * from './TimesLine.tsx';

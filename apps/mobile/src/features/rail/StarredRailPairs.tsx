@@ -6,8 +6,7 @@ import TramFront from 'lucide-react-native/icons/tram-front';
 import type { ReactElement } from 'react';
 import { useMinute } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Card, SectionTitle, Stack } from '../../kit/index.ts';
-import { StarredPairRow, useSavedPairs } from '../pairs/index.ts';
+import { StarredPairRow, StarredPairs, useSavedPairs } from '../pairs/index.ts';
 import { Marks } from './Marks.tsx';
 import { railPairs } from './saved.ts';
 import { usePairTimetable } from './useRail.ts';
@@ -64,16 +63,5 @@ export function useHasStarredRailPairs(): boolean {
 /** The Favourites tab's section of starred pairs, each with its next train. */
 export function StarredRailPairs(): ReactElement | null {
   const { t } = useWords();
-  const { starred } = useSavedPairs(railPairs);
-  if (starred.length === 0) return null;
-  return (
-    <Stack space="sm">
-      <SectionTitle>{t('rail.starred')}</SectionTitle>
-      <Card>
-        {starred.map((pair) => (
-          <StarredRailPair key={railPairs.keyOf(pair)} pair={pair} />
-        ))}
-      </Card>
-    </Stack>
-  );
+  return <StarredPairs title={t('rail.starred')} store={railPairs} PairRow={StarredRailPair} />;
 }
