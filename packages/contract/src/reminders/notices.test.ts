@@ -31,12 +31,19 @@ describe('noticeOf', () => {
   });
 });
 
+/** As CFString.c does it: arguments go, in order, to the positions that the string names. */
+function formatAsIos(format, args) {
+  const specifier = /%(\d)\$(@|\.0s)/g;
+  const named = [...new Set([...format.matchAll(specifier)].map(([, at]) => at))].sort();
+  return format.replace(specifier, (_, at, kind) => (kind === '@' ? args[named.indexOf(at)] : ''));
+}
+
 describe.each(Object.keys(NOTICE_TEXT))('%s on iOS', (key) => {
   const values = { ...names, count: { zh: '4', en: '4' } };
   const args = locArgs(key, values);
 
   it.each(LANGUAGES)("reads as the app's own notification in %s", (language) => {
-    const pushed = localizableStrings(language)[key].replace(/%(\d)\$@/g, (_, n) => args[n - 1]);
+    const pushed = formatAsIos(localizableStrings(language)[key], args);
     expect(pushed).toBe(wordNotice({ title: key, body: key, values }, language).title);
   });
 });

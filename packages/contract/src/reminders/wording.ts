@@ -21,15 +21,19 @@ export function wordNotice(notice: Notice, language: Language): { title: string;
   return { title: word(notice.title), body: word(notice.body) };
 }
 
-/**
- * A key's `loc-args`: its own values in Chinese, then the same again in English. Core Foundation's
- * formatter closes up the positions that a string leaves out, and in this order that can change
- * only the language of a name, never put a name where a number belongs.
- */
+/** A key's `loc-args`: its own values in Chinese, then the same again in English. */
 export function locArgs(key: NoticeKey, values: Notice['values']): string[] {
   return LANGUAGES.flatMap((language) =>
     slotsOf(key).map((slot) => nameIn(values[slot], language)),
   );
+}
+
+/**
+ * Core Foundation takes an argument only for a position that the string names, so leaving one out
+ * shifts all that follow. A C string cut to no characters names it, but neither reads nor prints it.
+ */
+function passOver(count: number): string {
+  return Array.from({ length: count }, (_, index) => `%${index + 1}$.0s`).join('');
 }
 
 /** The entries of `Localizable.strings`, from which iOS words a pushed notice. */
@@ -37,8 +41,9 @@ export function localizableStrings(language: Language): Record<string, string> {
   return Object.fromEntries(
     (Object.keys(NOTICE_TEXT) as NoticeKey[]).map((key) => {
       const slots = slotsOf(key);
-      const first = 1 + LANGUAGES.indexOf(language) * slots.length;
-      return [key, fill(key, language, (slot) => `%${first + slots.indexOf(slot)}$@`)];
+      const before = LANGUAGES.indexOf(language) * slots.length;
+      const text = fill(key, language, (slot) => `%${before + slots.indexOf(slot) + 1}$@`);
+      return [key, text + passOver(before)];
     }),
   );
 }
