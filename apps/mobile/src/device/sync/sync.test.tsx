@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import * as auth from 'expo-auth-session';
 import { createDriveStore } from './drive.ts';
 import { createICloudStore } from './icloud.ts';
@@ -12,7 +12,7 @@ const mockCloud = {
   setProviderOptions: jest.fn(),
   triggerSync: jest.fn(async () => undefined),
   readdir: async () => [...mockCloud.files.keys()].map((path) => path.slice(1)),
-  readFile: async (path) => mockCloud.files.get(path),
+  readFile: jest.fn(async (path) => mockCloud.files.get(path)),
   uploadFile: async (path, local) => mockCloud.files.set(path, mockDisk.get(local)),
 };
 
@@ -20,6 +20,7 @@ jest.mock('react-native-cloud-storage', () => ({
   CloudStorage: function () {
     return mockCloud;
   },
+  CloudStorageErrorCode: { READ_ERROR: 'ERR_READ_ERROR' },
   CloudStorageProvider: {},
   CloudStorageScope: {},
 }));
@@ -60,13 +61,30 @@ beforeEach(() => {
   mockPrompt.mockResolvedValue({ type: 'success', params: { code: 'code' } });
 });
 
+afterEach(() => void jest.useRealTimers());
+
 describe('iCloud', () => {
-  test("reads back what it wrote, and asks for files that aren't downloaded yet", async () => {
-    const store = createICloudStore();
-    mockCloud.files.set('/.other.json.icloud', '');
-    await store.write('mine.json', '住家');
-    expect(await store.readAll()).toEqual(new Map([['mine.json', '住家']]));
+  test('waits for a file that is downloading, and goes on without one that never comes', async () => {
+    jest.useFakeTimers();
+    mockCloud.files.set('/.other.json.icloud', '').set('/.stuck.json.icloud', '');
+    const reading = createICloudStore().readAll();
+    await jest.advanceTimersByTimeAsync(2500);
     expect(mockCloud.triggerSync).toHaveBeenCalledWith('/other.json');
+
+    mockCloud.files.set('/other.json', '公司').delete('/.other.json.icloud');
+    await jest.advanceTimersByTimeAsync(7500);
+    expect(await reading).toEqual(new Map([['other.json', '公司']]));
+  });
+
+  test("reads back what it wrote, beside a file that isn't text", async () => {
+    const store = createICloudStore();
+    mockCloud.files.set('/damaged.json', '');
+    mockCloud.readFile.mockRejectedValueOnce({ code: 'ERR_READ_ERROR' });
+    await store.write('mine.json', '住家');
+    expect(Object.fromEntries(await store.readAll())).toEqual({
+      'damaged.json': '\uFFFD',
+      'mine.json': '住家',
+    });
   });
 
   test('reads nothing while signed out', async () => {
@@ -90,6 +108,21 @@ describe('Drive', () => {
 
     await store.disconnect();
     expect(await store.readAll()).toBeNull();
+  });
+
+  test('takes a file that was never filled as not written yet', async () => {
+    const store = createDriveStore();
+    await store.connect();
+    mockCloud.files.set('/mine.json', '');
+    expect(await store.readAll()).toEqual(new Map());
+  });
+
+  test('does not take a lost connection for a damaged file', async () => {
+    const store = createDriveStore();
+    await store.connect();
+    await store.write('mine.json', '住家');
+    mockCloud.readFile.mockRejectedValueOnce(new TypeError('Network request failed'));
+    await expect(store.readAll()).rejects.toThrow('Network');
   });
 
   test('fails to connect when the rider backs out', async () => {
