@@ -47,6 +47,8 @@ const frameSchema = z.object({
 export const widgetFrameSchema = frameSchema.extend({
   /** What a tap beside the stops opens. */
   url: z.url(),
+  /** Each stop has only a row's height, for its name and its next arrival. */
+  compact: z.boolean(),
   /** From the top, each with the stops that stand side by side. */
   lines: z.array(z.array(frameStopSchema)),
 });

@@ -5,7 +5,7 @@ import { WIDGET_METRICS } from '../../../features/surfaces/frames/widget-frame.t
 import { drawMark, MARK_GROUND } from '../../../theme/mark.ts';
 import { corner, gap } from '../../../theme/metrics.ts';
 import { Label, paint, type Painted } from './parts.tsx';
-import { StopCell } from './StopCell.tsx';
+import { StopCell, StopLine } from './StopCell.tsx';
 
 const FILL = { width: 'match_parent', height: 'match_parent' } as const;
 
@@ -29,6 +29,7 @@ function Invitation({ text, palette }: Painted & { text: string }): ReactElement
 }
 
 function Stops({ frame, palette }: FrameProps): ReactElement {
+  const Stop = frame.compact ? StopLine : StopCell;
   return (
     <FlexWidget style={{ ...FILL, alignItems: 'flex-end' }}>
       {frame.lines.map((line, index) => (
@@ -37,7 +38,7 @@ function Stops({ frame, palette }: FrameProps): ReactElement {
           style={{ ...FILL, height: 0, flex: 1, flexDirection: 'row', flexGap: gap.lg }}
         >
           {line.map((stop) => (
-            <StopCell key={stop.id} stop={stop} palette={palette} />
+            <Stop key={stop.id} stop={stop} palette={palette} />
           ))}
         </FlexWidget>
       ))}

@@ -1,6 +1,6 @@
 import type { FrameRow, FrameStop } from '@lailo/contract/surfaces';
 import type { ReactElement } from 'react';
-import { FlexWidget } from 'react-native-android-widget';
+import { FlexWidget, type FlexWidgetProps } from 'react-native-android-widget';
 import { WIDGET_METRICS } from '../../../features/surfaces/frames/widget-frame.ts';
 import { currentWords } from '../../../i18n/useWords.ts';
 import { gap } from '../../../theme/metrics.ts';
@@ -28,14 +28,35 @@ function Row({ row, palette }: Painted & { row: FrameRow }): ReactElement {
   );
 }
 
-export function StopCell({ stop, palette }: Painted & { stop: FrameStop }): ReactElement {
+type StopProps = Painted & { stop: FrameStop };
+
+function linkTo(stop: FrameStop): FlexWidgetProps {
+  return {
+    clickAction: 'OPEN_URI',
+    clickActionData: { uri: stop.url },
+    accessibilityLabel: speak(stop),
+  };
+}
+
+/** A stop in the height of one row: its name over the next route, beside that route's time. */
+export function StopLine({ stop, palette }: StopProps): ReactElement {
+  const [next] = stop.rows;
+  const route = currentWords().dotted(next?.badge.text, next?.mark);
   return (
-    <FlexWidget
-      clickAction="OPEN_URI"
-      clickActionData={{ uri: stop.url }}
-      accessibilityLabel={speak(stop)}
-      style={{ ...GROW, height: 'match_parent' }}
-    >
+    <FlexWidget {...linkTo(stop)} style={{ ...ACROSS, ...GROW, height: 'match_parent' }}>
+      <FlexWidget style={GROW}>
+        <Label text={stop.name} size={10} palette={palette} />
+        {!!stop.notice && <Label text={stop.notice} size={10} colour="soon" palette={palette} />}
+        {next && <Label text={route} size={10} colour="text" bold palette={palette} />}
+      </FlexWidget>
+      {next && <PillView pill={next.time} look="time" palette={palette} />}
+    </FlexWidget>
+  );
+}
+
+export function StopCell({ stop, palette }: StopProps): ReactElement {
+  return (
+    <FlexWidget {...linkTo(stop)} style={{ ...GROW, height: 'match_parent' }}>
       <FlexWidget style={{ ...ACROSS, height: WIDGET_METRICS.heading }}>
         <FlexWidget style={GROW}>
           <Label text={stop.name} size={13} colour="text" bold palette={palette} />

@@ -45,6 +45,15 @@ it('fetches and draws in both themes when the system wakes it', async () => {
   ]);
 });
 
+it('fits four pins into a small widget, each with its own link', async () => {
+  for (const id of ['X', 'Y', 'Z']) rider.edit(pinFavourite, { ...rider.stop, id });
+  launcher.getWidgetInfo.mockResolvedValue([{ ...PLACED, width: 160 }]);
+  await wake('WIDGET_UPDATE');
+  const [stops] = drawn().light.children;
+  expect(collect(stops, 'text').slice(0, 3)).toEqual(['臺北車站(忠孝)', '307', '08:05']);
+  expect(collect(stops, 'clickActionData')).toHaveLength(4);
+});
+
 it('drops a deleted stop at once, even while a fetch hangs', async () => {
   const fetching = new Promise((resolve) =>
     rider.core.relay.call.mockImplementation(() => new Promise(() => resolve())),

@@ -18,19 +18,25 @@ export interface WidgetSize {
   height: number;
 }
 
-function rowsThatFit(height: number, lines: number): number {
-  const { padding, heading, row, gap, footer } = WIDGET_METRICS;
-  const free = height - 2 * padding - footer - gap * (lines - 1);
-  return Math.floor((free / lines - heading) / row);
+interface Grid {
+  columns: number;
+  lines: number;
+  rowsPerStop: number;
+  compact: boolean;
 }
 
-function planGrid(pins: number, { width, height }: WidgetSize): { columns: number; lines: number } {
-  // iOS gives a small widget only one link.
-  if (width < WIDE && height < WIDE) return { columns: 1, lines: Math.min(pins, 1) };
-  const columns = width >= WIDE && rowsThatFit(height, pins) < 2 ? 2 : 1;
-  let lines = Math.ceil(pins / columns);
-  while (lines > 1 && rowsThatFit(height, lines) < 1) lines--;
-  return { columns, lines };
+function planGrid(pins: number, { width, height }: WidgetSize): Grid {
+  const { padding, heading, row, gap, footer } = WIDGET_METRICS;
+  const free = height - 2 * padding - footer;
+  const rowsThatFit = (lines: number): number =>
+    Math.floor(((free + gap) / lines - gap - heading) / row);
+
+  const columns = width >= WIDE && rowsThatFit(pins) < 2 ? 2 : 1;
+  const lines = Math.ceil(pins / columns);
+  const rowsPerStop = rowsThatFit(lines);
+  if (rowsPerStop > 0) return { columns, lines, rowsPerStop, compact: false };
+  const room = Math.max(Math.floor(free / row), 1);
+  return { columns, lines: Math.min(lines, room), rowsPerStop: 1, compact: true };
 }
 
 function narrowed({ side, ...stop }: FrameStop): FrameStop {
@@ -48,12 +54,12 @@ export function widgetFrame(
   const { stops, ...frame } = listFrame(board, arrivals, {
     at,
     freshFor: WIDGET_FRESH_FOR,
-    rowsPerStop: Math.max(rowsThatFit(size.height, grid.lines), 1),
+    rowsPerStop: grid.rowsPerStop,
   });
   const lines = Array.from({ length: grid.lines }, (_, index) => {
     const line = stops.slice(index * grid.columns, (index + 1) * grid.columns);
     return size.width / line.length < WIDE ? line.map(narrowed) : line;
   });
   const [first, second] = lines.flat();
-  return { ...frame, lines, url: first && !second ? first.url : board.url };
+  return { ...frame, compact: grid.compact, lines, url: first && !second ? first.url : board.url };
 }

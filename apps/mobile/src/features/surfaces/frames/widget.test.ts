@@ -72,7 +72,11 @@ describe('in each size', () => {
   const frameOf = (pins, size) => widgetFrame(boardOf(pins, MANY_ROUTES), undefined, size, NOW);
 
   it.each([
-    ['ABCD', SMALL, 'A4'],
+    ['A', SMALL, 'A4'],
+    ['AB', SMALL, 'A1 / B1'],
+    ['ABC', SMALL, 'compact A1 / B1 / C1'],
+    ['ABCD', { width: 141, height: 141 }, 'compact A1 / B1 / C1 / D1'],
+    ['ABCD', { width: 320, height: 110 }, 'compact A1 B1 / C1 D1'],
     ['A', MEDIUM, 'A4'],
     ['AB', MEDIUM, 'A4 B4'],
     ['ABC', MEDIUM, 'A1 B1 / C1'],
@@ -81,26 +85,28 @@ describe('in each size', () => {
     ['A', LARGE, 'A11'],
     ['ABCD', LARGE, 'A2 / B2 / C2 / D2'],
   ])('lays %s out in %o as %s', (pins, size, expected) => {
-    const lines = frameOf(pins, size).lines.map((line) =>
+    const frame = frameOf(pins, size);
+    const lines = frame.lines.map((line) =>
       line.map(({ name, rows }) => name + rows.length).join(' '),
     );
-    expect(lines.join(' / ')).toBe(expected);
+    expect((frame.compact ? 'compact ' : '') + lines.join(' / ')).toBe(expected);
   });
 
   it('never holds more than fits, however Android’s is resized', () => {
     const { padding, heading, row, gap, footer } = WIDGET_METRICS;
     const side = fc.integer({ min: 110, max: 700 });
     const fits = (pins, width, height) => {
-      const { lines } = frameOf('ABCD'.slice(0, pins), { width, height });
-      const needed = lines.reduce((sum, [stop]) => sum + heading + stop.rows.length * row + gap, 0);
+      const { lines, compact } = frameOf('ABCD'.slice(0, pins), { width, height });
+      const rows = lines.reduce((sum, [stop]) => sum + stop.rows.length * row, 0);
+      const headings = compact ? 0 : lines.length * (heading + gap) - gap;
       expect(lines[0][0].rows.length).toBeGreaterThan(0);
-      expect(needed - gap + footer + 2 * padding).toBeLessThanOrEqual(height);
+      expect(rows + headings + footer + 2 * padding).toBeLessThanOrEqual(height);
     };
     fc.assert(fc.property(fc.integer({ min: 1, max: 4 }), side, side, fits), { seed: 8 });
   });
 
   it('opens the one stop on show wherever it is tapped', () => {
-    expect(frameOf('AB', SMALL).url).toBe('lailo://stop/A');
+    expect(frameOf('A', SMALL).url).toBe('lailo://stop/A');
     expect(frameOf('AB', LARGE).url).toBe('lailo://favourites');
   });
 
