@@ -55,6 +55,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/with-scenes.ts',
     './plugins/with-reminders.ts',
     './plugins/with-android-widget.ts',
     './plugins/with-apple-targets.ts',

@@ -37,6 +37,14 @@ describe('iOS', () => {
     expect(project).toMatch(/WKCompanionAppBundleIdentifier = "?tw\.lailo\.app"?;/);
   });
 
+  it('uses scenes, and still starts its code when the watch wakes it without one', async () => {
+    const delegate = await app.read('ios/Lailo/AppDelegate.swift');
+    expect(await app.read('ios/Lailo/Info.plist')).toContain('EXExpoAppSceneDelegate');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).toMatch(/let factory = .*initializeReactHost.*didFinishLaunchingWith/s);
+    expect(delegate).not.toContain('startReactNative');
+  });
+
   it('has the entitlements that it uses and no others', async () => {
     const [main, widget] = ['Lailo/Lailo', '.targets/LailoWidget/generated'].map(
       (name) => `ios/${name}.entitlements`,
