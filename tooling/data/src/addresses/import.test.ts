@@ -66,6 +66,11 @@ describe('importAddresses', () => {
       { town: 10016030, door: '後寮35之18號', ...near(23.665, 119.5756) },
     ],
     [
+      'full-width numbers',
+      `${HEADER}\n６５０００,６５００００１０,新民里,１,文化路,,１２,３,７號,２９６７９０．５,２７６７４４０`,
+      { town: 65000010, door: '文化路12巷3弄7號', ...near(25.0143, 121.4636) },
+    ],
+    [
       'a district name that two cities have',
       '鄉鎮市區,街（路段）,巷,弄,號,TWD97橫坐標,TWD97縱坐標\n中正區,義一路,,,1號,325050,2780590',
       { town: 10017010 },
@@ -87,6 +92,16 @@ describe('importAddresses', () => {
     await load({ 'east.csv': part(1001801, '光復路1號'), 'north.csv': part(1001802, '中正路2號') });
     expect(await doorsOf(10018)).toMatchObject([{ door: '光復路1號' }, { door: '中正路2號' }]);
     expect(await doorsOf(63000)).toHaveLength(1);
+  });
+
+  it("keeps a county that another's file has a stray row of, unless forced", async () => {
+    const hualien = (number) => `10015,10015010,主商里,1,中山路,,,,${number}號,311800,2652600`;
+    await load({ 'hualien.csv': [HEADER, ...[1, 2, 3].map(hualien)].join('\n') });
+    const stray = { 'taipei.csv': `${TAIPEI}\n${hualien(9)}` };
+    await expect(load(stray)).rejects.toThrow(/Hualien.* has 3 addresses, and these files list 1/);
+    expect(await doorsOf(10015)).toHaveLength(3);
+    await load(stray, { force: true });
+    expect(await doorsOf(10015)).toHaveLength(1);
   });
 
   const big5 = Buffer.from(

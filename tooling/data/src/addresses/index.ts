@@ -4,7 +4,7 @@ import { CITIES } from '../places/cities.ts';
 import { reasonOf } from '../reason.ts';
 import { plainNameOf } from './files.ts';
 import { readFile } from './read-file.ts';
-import { replaceCounty, replaceLandmarks, replacePostalList } from './replace.ts';
+import { countDoors, replaceCounty, replaceLandmarks, replacePostalList } from './replace.ts';
 import { Staging } from './staging.ts';
 import { counted, Tally } from './tally.ts';
 
@@ -13,6 +13,8 @@ export interface AddressImport {
   files: string[];
   /** Of the CSV files. JSON is always UTF-8. */
   encoding?: string;
+  /** Lets a county lose over half of its addresses. */
+  force?: boolean;
   onProgress?(line: string): void;
   signal?: AbortSignal;
 }
@@ -33,14 +35,26 @@ async function stage(client: pg.ClientBase, options: AddressImport): Promise<Sta
   return staging;
 }
 
+/** One row with another county's code, or one of a county's many files, would wipe out the rest. */
+async function refuseFragments(client: pg.ClientBase, { rowsByCity }: Staging): Promise<void> {
+  for (const [city, rows] of rowsByCity) {
+    const held = await countDoors(client, city);
+    if (rows * 2 >= held) continue;
+    throw new Error(
+      `${CITIES[city].name.en} has ${counted(held)} addresses, and these files list ${counted(rows)}. ` +
+        'Give all of its files, or --force.\nNothing was changed.',
+    );
+  }
+}
+
 async function publish(
   client: pg.ClientBase,
   staging: Staging,
   { onProgress, signal }: AddressImport,
 ): Promise<void> {
-  const { cities, landmarks, postal } = staging;
+  const { rowsByCity, landmarks, postal } = staging;
   await client.query("SET work_mem = '128MB'");
-  for (const city of cities) {
+  for (const city of rowsByCity.keys()) {
     signal?.throwIfAborted();
     const { before, after } = await replaceCounty(client, city);
     onProgress?.(`${CITIES[city].name.en}: ${counted(after)} addresses, was ${counted(before)}`);
@@ -62,7 +76,9 @@ export async function importAddresses(options: AddressImport): Promise<void> {
   try {
     await migrateDatabase(pool);
     client = await pool.connect();
-    await publish(client, await stage(client, options), options);
+    const staging = await stage(client, options);
+    if (!options.force) await refuseFragments(client, staging);
+    await publish(client, staging, options);
   } finally {
     client?.release(true);
     await pool.end();

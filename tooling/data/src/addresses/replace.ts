@@ -38,12 +38,24 @@ async function insert(client: pg.ClientBase, table: string, rows: object[]): Pro
   );
 }
 
+function townsOf(city: CityCode): number[] {
+  return TOWNS.filter((town) => town.city === city).map(({ id }) => id);
+}
+
+export async function countDoors(client: pg.ClientBase, city: CityCode): Promise<number> {
+  const { rows } = await client.query<{ count: number }>(
+    'SELECT count(*)::int FROM address_doors WHERE town = ANY($1)',
+    [townsOf(city)],
+  );
+  return rows[0]!.count;
+}
+
 /** Returns how many doors the county had, and now has. */
 export function replaceCounty(
   client: pg.ClientBase,
   city: CityCode,
 ): Promise<{ before: number; after: number }> {
-  const towns = [TOWNS.filter((town) => town.city === city).map(({ id }) => id)];
+  const towns = [townsOf(city)];
   return atomically(client, async () => {
     const old = await client.query('DELETE FROM address_doors WHERE town = ANY($1)', towns);
     await client.query('DELETE FROM address_ways WHERE town = ANY($1)', towns);

@@ -19,7 +19,7 @@ function lineOf({ town, listing, position }: AddressPoint): string {
 
 /** Holds what the files list until all have been read. Addresses wait in a temporary table. */
 export class Staging {
-  readonly cities = new Set<CityCode>();
+  readonly rowsByCity = new Map<CityCode, number>();
   readonly landmarks: (Landmark & { source: string })[] = [];
   postal: PostalList | undefined;
 
@@ -46,7 +46,8 @@ export class Staging {
       if ('postal' in entry) this.postal = entry.postal;
       else if ('landmark' in entry) this.landmarks.push({ ...entry.landmark, source });
       else {
-        this.cities.add(entry.address.town.city);
+        const { city } = entry.address.town;
+        this.rowsByCity.set(city, (this.rowsByCity.get(city) ?? 0) + 1);
         chunk += lineOf(entry.address);
       }
       if (chunk.length < CHUNK_LENGTH) continue;

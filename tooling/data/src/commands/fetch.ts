@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { TdxClient } from '@lailo/tdx';
 import { DAY, dateOf } from '@lailo/transit';
 import { program } from 'commander';
@@ -9,6 +8,7 @@ import { fetchSnapshot } from '../fetch/fetch-snapshot.ts';
 import { METRO_MAP_URLS, metroMapDownloads } from '../fetch/metro-maps.ts';
 import { tdxDownloads } from '../fetch/tdx.ts';
 import { reasonOf } from '../reason.ts';
+import { readEnvironment } from './environment.ts';
 
 const FREE_PLAN_CALLS_PER_MINUTE = 5;
 const UNSET = 'set it in .env. Keys are free at https://tdx.transportdata.tw';
@@ -22,8 +22,7 @@ const settings = z.object({
 });
 
 function connectToTdx(): TdxClient {
-  if (existsSync('.env')) process.loadEnvFile();
-  const env = settings.parse(process.env);
+  const env = settings.parse(readEnvironment());
   return new TdxClient({
     clientId: env.TDX_CLIENT_ID,
     clientSecret: env.TDX_CLIENT_SECRET,
