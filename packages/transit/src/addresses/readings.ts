@@ -14,8 +14,8 @@ export interface Reading extends Area {
   english?: string;
 }
 
-const POSTCODE = /^(?:[台臺]灣)?[([]?(\d{3})(?:[之,]?\d{2,3})?(?![\d號号巷弄之])/;
-const NEIGHBOURHOOD = new RegExp(`第?(?:\\d+|${CHINESE_NUMBER})鄰`);
+export const POSTCODE = /^(?:[台臺]灣)?[([]?(\d{3})(?:[之,]?\d{2,3})?(?![\d號号鄰巷弄之])/;
+export const NEIGHBOURHOOD = new RegExp(`第?(?:\\d+|${CHINESE_NUMBER})鄰`);
 const VILLAGE_LENGTHS = [3, 4, 5];
 
 /** 仁里五街 is a road, and 萬里里 a village, so each 里 and 村 may or may not end one. */
