@@ -1,7 +1,9 @@
 import type { LocalDate } from '@lailo/transit';
 import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
 
 const COLUMNS = ['西元日期', '是否放假', '備註'] as const;
+const WORKING_DAY = '0';
 const DAY_OFF = '2';
 
 type Day = Record<(typeof COLUMNS)[number], string>;
@@ -13,9 +15,14 @@ function checkedHeader(header: string[]): string[] {
 }
 
 function dateOf({ 西元日期: digits }: Day): LocalDate {
-  const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(digits);
-  if (!parts) throw new Error(`"${digits}" is not a date such as 20270101`);
-  return parts.slice(1).join('-');
+  const { data: date } = z.iso.date().safeParse(digits.replace(/^(\d{4})(\d\d)/, '$1-$2-'));
+  if (!date) throw new Error(`"${digits}" is not a date such as 20270101`);
+  return date;
+}
+
+function isDayOff({ 西元日期: digits, 是否放假: flag }: Day): boolean {
+  if (flag === WORKING_DAY || flag === DAY_OFF) return flag === DAY_OFF;
+  throw new Error(`是否放假 of ${digits} is "${flag}", not ${WORKING_DAY} or ${DAY_OFF}`);
 }
 
 /** Named holidays and their make-up days in the government's office calendar. */
@@ -27,7 +34,7 @@ export function parseHolidays(csv: string): LocalDate[] {
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
   });
-  const holidays = days.filter((day) => day.是否放假 === DAY_OFF && day.備註 !== '');
+  const holidays = days.filter((day) => isDayOff(day) && day.備註 !== '');
   if (holidays.length === 0) throw new Error('it names no holiday');
   return holidays.map(dateOf);
 }
