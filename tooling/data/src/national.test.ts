@@ -1,7 +1,7 @@
 import { prepareNetwork } from '@lailo/dev/stack/network.ts';
 import { allRoutes, patternsWhere, scheduleWhere, stopsWithin } from '@lailo/network';
 import { openBundleFile } from '@lailo/network/node';
-import { searchNetwork, searchRoutes } from '@lailo/network/search';
+import { searchNetwork } from '@lailo/network/search';
 import { BUS_DATASETS } from '@lailo/tdx/static';
 import { REGIONS, distanceMetres } from '@lailo/transit';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -74,7 +74,7 @@ describe.skipIf(!process.env.SNAPSHOT_DIR)('the whole country', { timeout: 120_0
 
   test('finds each route by its own name in its own city', async () => {
     for (const { id, name, region } of routes) {
-      const found = await searchRoutes(
+      const { routes: found } = await searchNetwork(
         bundle,
         name.zh,
         region === 'InterCity' ? {} : { city: region },

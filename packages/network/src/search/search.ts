@@ -29,7 +29,7 @@ const DEFAULT_LIMIT = 20;
 
 const prefixesOf = oncePerBundle(async (bundle) => cityPrefixes(await allCities(bundle)));
 
-async function rank(
+async function rankGroup(
   bundle: Bundle,
   group: SearchGroup,
   folded: string,
@@ -39,48 +39,42 @@ async function rank(
   const ranking = rankEntries(areas, areaOf(city), folded, folded ? limit : 0);
   if (ranking.keys.length > 0) return ranking;
 
-  // Nothing is called 台中307, so it means the 307 of Taichung.
-  const named = (await prefixesOf(bundle)).find(({ prefix }) => folded.startsWith(prefix));
-  const rest = folded.slice(named?.prefix.length);
-  if (!named || !rest) return ranking;
-  const there = areas.filter(({ area }) => area === named.area);
-  return rankEntries(there, named.area, rest, limit, STRICT_PASSES);
+  // Nothing is called 台中307, so it means the 307 of Taichung. 新竹 may be the city or the county.
+  for (const { area, prefix } of await prefixesOf(bundle)) {
+    if (folded === prefix) break;
+    if (!folded.startsWith(prefix)) continue;
+    const there = areas.filter((terms) => terms.area === area);
+    const local = rankEntries(there, area, folded.slice(prefix.length), limit, STRICT_PASSES);
+    // It ranks after any group that has the text as typed.
+    if (local.keys.length > 0) return { keys: local.keys, rank: ranking.rank + local.rank };
+  }
+  return ranking;
 }
 
-function searcher<Item>(
-  group: SearchGroup,
-  load: (bundle: Bundle, keys: number[]) => Promise<Map<number, Item>>,
-) {
-  return async (bundle: Bundle, text: string, options: SearchOptions = {}) => {
-    const ranking = await rank(bundle, group, foldForSearch(text), options);
-    if (ranking.keys.length === 0) return { ...ranking, items: [] };
-    const byKey = await load(bundle, ranking.keys);
-    return { ...ranking, items: ranking.keys.map((key) => byKey.get(key)!) };
-  };
-}
+export async function searchNetwork(
+  bundle: Bundle,
+  text: string,
+  options: SearchOptions = {},
+): Promise<SearchResults> {
+  const folded = foldForSearch(text);
+  async function find<Item>(
+    group: SearchGroup,
+    load: (bundle: Bundle, keys: number[]) => Promise<Map<number, Item>>,
+  ): Promise<{ items: Item[]; rank: number }> {
+    const { keys, rank } = await rankGroup(bundle, group, folded, options);
+    if (keys.length === 0) return { items: [], rank };
+    const byKey = await load(bundle, keys);
+    return { items: keys.map((key) => byKey.get(key)!), rank };
+  }
 
-const findRoutes = searcher('routes', routesByKey);
-const findStops = searcher('stops', stopsByKey);
-const findStations = searcher('stations', stationsByKey);
-
-type Search<Result> = (bundle: Bundle, text: string, options?: SearchOptions) => Promise<Result>;
-
-export const searchRoutes: Search<Route[]> = async (...query) => (await findRoutes(...query)).items;
-
-export const searchStops: Search<Stop[]> = async (...query) => (await findStops(...query)).items;
-
-export const searchStations: Search<Station[]> = async (...query) =>
-  (await findStations(...query)).items;
-
-export const searchNetwork: Search<SearchResults> = async (...query) => {
   const [routes, stops, stations] = await Promise.all([
-    findRoutes(...query),
-    findStops(...query),
-    findStations(...query),
+    find('routes', routesByKey),
+    find('stops', stopsByKey),
+    find('stations', stationsByKey),
   ]);
   const found = { routes, stops, stations };
   const groups = SEARCH_GROUPS.filter((group) => found[group].items.length > 0).sort(
     (a, b) => found[a].rank - found[b].rank,
   );
   return { routes: routes.items, stops: stops.items, stations: stations.items, groups };
-};
+}

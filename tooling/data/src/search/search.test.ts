@@ -1,10 +1,4 @@
-import {
-  routeWords,
-  searchNetwork,
-  searchRoutes,
-  searchStations,
-  searchStops,
-} from '@lailo/network/search';
+import { routeWords, searchNetwork } from '@lailo/network/search';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { build, busFiles, metroFiles } from '../testing/build.ts';
@@ -55,6 +49,9 @@ async function network() {
       ],
     }),
     busFiles('NewTaipei', { StopOfRoute: routesNamed('NWT', ['藍1']) }),
+    busFiles('HsinchuCounty', {
+      StopOfRoute: [sequence('HSQ60', street('HSQ', ['新竹60高地', '竹北']))],
+    }),
     busFiles('Taichung', {
       StopOfRoute: routesNamed('TXG', ['307', '藍1', '黃1', '黃2', '黃3', '黃4']),
     }),
@@ -82,6 +79,8 @@ test.each([
   [' ３０ ７', 'NewTaipei', 'TPE307 TXG307 TPE307西藏三民'],
   ['307', 'ChanghuaCounty', 'TXG307 TPE307 TPE307西藏三民'],
   ['臺中 307', 'Taipei', 'TXG307'],
+  ['新竹60', 'Taipei', 'HSQ60'],
+  ['台北市民小巴18', 'Taichung', 'TPE市民小巴18'],
   ['18', 'Taipei', 'TPE18 TPE小18 TPE市民小巴18 TPE182 TPE218'],
   ['1-8', 'Taipei', 'TPE1-8'],
   ['藍1', 'Taipei', 'NWT藍1 TXG藍1 TPE藍10'],
@@ -92,7 +91,7 @@ test.each([
   ['礁溪', 'Taipei', 'THB1572'],
   ['台北到宜蘭', 'Taipei', 'THB1572'],
 ])('"%s" in %s finds the routes %s', async (text, city, expected) => {
-  const routes = await searchRoutes(await network(), text, { city });
+  const { routes } = await searchNetwork(await network(), text, { city });
   expect(routes.map(({ id }) => id).join(' ')).toBe(expected);
 });
 
@@ -104,7 +103,7 @@ test.each([
   ['西門', '捷運西門站 西門國小'],
   ['西門捷運站', '捷運西門站'],
 ])('"%s" finds the sites %s, once each', async (text, expected) => {
-  const stops = await searchStops(await network(), text);
+  const { stops } = await searchNetwork(await network(), text);
   expect(stops.map(({ name }) => name.zh).join(' ')).toBe(expected);
 });
 
@@ -116,13 +115,14 @@ test.each([
   ['bl11', 'metro西門'],
   ['11', ''],
 ])('"%s" finds the stations %s', async (text, expected) => {
-  const stations = await searchStations(await network(), text);
+  const { stations } = await searchNetwork(await network(), text);
   expect(stations.map(({ kind, name }) => kind + name.zh).join(' ')).toBe(expected);
 });
 
 test('the group with the best match comes first, and each keeps to the limit', async () => {
   const bundle = await network();
   expect((await searchNetwork(bundle, '礁溪')).groups).toEqual(['stops', 'routes']);
+  expect((await searchNetwork(bundle, '新竹60')).groups).toEqual(['stops', 'routes']);
   expect((await searchNetwork(bundle, '1', { limit: 2 })).routes).toHaveLength(2);
 });
 
