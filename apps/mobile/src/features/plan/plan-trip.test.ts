@@ -53,6 +53,18 @@ test('two places by one stop are a walk', async () => {
   expect(plan.itineraries).toMatchObject([{ legs: [{ mode: 'walk', durationMin: 3 }] }]);
 });
 
+test('neighbours whose nearest stops differ are a walk, not a ride between those stops', async () => {
+  const guandu = await findStop(bundle, 'TRTC-R25');
+  const along = (share) => ({
+    name: { zh: '家', en: 'Home' },
+    lat: zhongyi.lat + share * (guandu.lat - zhongyi.lat),
+    lon: zhongyi.lon + share * (guandu.lon - zhongyi.lon),
+  });
+  const short = { from: along(0.4), to: along(0.6), departAt };
+  const plan = await planTrip({ bundle, trips: fakeTripService() }, short);
+  expect(plan.itineraries).toMatchObject([{ legs: [{ mode: 'walk' }] }]);
+});
+
 test('tells no way from no answer', async () => {
   expect(await planTrip({ bundle, trips: fakeTripService() }, trip)).toBe('noWay');
   const trips = fakeTripService({ failure: new Error('timed out') });

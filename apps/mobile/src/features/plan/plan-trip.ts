@@ -32,7 +32,9 @@ export async function planTrip(
   ]);
   if (!origin) return 'noStopNearOrigin';
   if (!destination) return 'noStopNearDestination';
-  if (origin.id === destination.id) return { departAt, itineraries: [plainWalk(trip)] };
+  // The relay can't know that the ends are nearer to each other than to their stops.
+  const toAndFromStops = walkMinutes(from, origin) + walkMinutes(destination, to);
+  if (walkMinutes(from, to) <= toAndFromStops) return { departAt, itineraries: [plainWalk(trip)] };
 
   const request = {
     origin: { stopId: origin.id },
