@@ -33,9 +33,25 @@ function StopCell({ stop }: { stop: FrameStop }): ReactNode {
   );
 }
 
+function StopLine({ stop }: { stop: FrameStop }): ReactNode {
+  const [next] = stop.rows;
+  return (
+    <button className="dev-widget-line dev-across" onClick={() => open(stop.url)}>
+      <span className="dev-grow">
+        <small className="dev-clipped">{stop.name}</small>
+        <small className="dev-clipped" data-doubt={!next}>
+          <strong>{next?.badge.text}</strong> {stop.notice ?? next?.mark}
+        </small>
+      </span>
+      {next && <PillView pill={next.time} look="time" />}
+    </button>
+  );
+}
+
 function Widget({ family, now }: { family: WidgetFamily; now: number }): ReactNode {
   const frames = usePayloads(({ widgets }) => widgets?.[family].frames);
   const frame = frameAt(frames, now);
+  const Stop = frame?.compact ? StopLine : StopCell;
   return (
     <figure
       className="dev-widget"
@@ -49,11 +65,11 @@ function Widget({ family, now }: { family: WidgetFamily; now: number }): ReactNo
         </button>
       ) : (
         <>
-          <div className="dev-widget-lines" style={{ gap }}>
+          <div className="dev-widget-lines" style={{ gap: frame?.compact ? 0 : gap }}>
             {frame?.lines.map((line, index) => (
               <div key={index}>
                 {line.map((stop) => (
-                  <StopCell key={stop.id} stop={stop} />
+                  <Stop key={stop.id} stop={stop} />
                 ))}
               </div>
             ))}

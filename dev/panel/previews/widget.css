@@ -56,6 +56,21 @@
   margin: 0 3px 0 2px;
 }
 
+.dev-widget-line {
+  flex: 1;
+  min-width: 0;
+  text-align: start;
+}
+
+.dev-widget-line small {
+  line-height: 12px;
+}
+
+.dev-widget-line strong {
+  color: var(--text);
+  font-size: 11px;
+}
+
 .dev-widget-notice {
   display: grid;
   flex: 1;
