@@ -1,5 +1,7 @@
 import { callOfLink, LINK_SCHEME, parseLink, type Link } from '@lailo/contract';
 import type { LinkingOptions, NavigationState, PartialState } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
+import { Linking, Platform } from 'react-native';
 import type { StackParams } from '../navigation.tsx';
 
 const TABS = {
@@ -36,6 +38,10 @@ function stateOf(link: Link): PartialState<NavigationState> {
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [`${LINK_SCHEME}://`],
   config: { initialRouteName: 'Tabs', screens: {} },
+  // React Native forgets the link that opens the app if the watch had already started its code.
+  ...(Platform.OS === 'ios' && {
+    getInitialURL: async () => getLinkingURL() || Linking.getInitialURL(),
+  }),
   getStateFromPath(path) {
     const link = parseLink(path);
     return link && stateOf(link);
