@@ -123,10 +123,7 @@ const firstAndLast = z
     })),
   );
 
-export function perFeed<Row>(
-  resource: string,
-  row: z.ZodType<Row>,
-): (feed: MetroFeed) => TdxQuery<Row> {
+function perFeed<Row>(resource: string, row: z.ZodType<Row>): (feed: MetroFeed) => TdxQuery<Row> {
   return (feed) => ({ path: `/v2/Rail/Metro/${resource}/${feed}`, row });
 }
 

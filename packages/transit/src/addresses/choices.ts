@@ -27,7 +27,7 @@ export interface DoorChoice extends WayChoice {
 /** Closer than this, two listings of one plate are one building on a village's border. */
 const SAME_BUILDING_METRES = 50;
 
-export const isWayOf = ({ key }: Way, { way }: Reading): boolean =>
+const isWayOf = ({ key }: Way, { way }: Reading): boolean =>
   key === way || withoutSection(key) === way;
 
 export const beginsWith = ({ key }: Way, { way }: Reading): boolean => key.startsWith(way);
