@@ -14,7 +14,9 @@ vi.setConfig({ testTimeout: 60_000 });
 const published = {
   ...busFiles('Taipei', { StopOfRoute: [sequence('TPE1', street('TPE'))] }),
   ...busFiles('InterCity', { StopOfRoute: [sequence('THB1', street('THB'))] }),
-  'tdx/v2/Rail/Metro/FirstLastTimetable/TRTC.json.gz': [{ StationID: 'BL01' }],
+  'tdx/v2/Rail/Metro/FirstLastTimetable/TRTC.json.gz': [
+    { StationID: 'BL01', DestinationStaionID: 'BL23' },
+  ],
 };
 const FILES = Object.keys(published);
 
