@@ -2,10 +2,10 @@ import { MINUTE, SECOND } from '@lailo/transit';
 import pRetry, { AbortError } from 'p-retry';
 import { TdxError, faultOfStatus } from './errors.ts';
 import { TDX_BASE_URL, urlOf, type TdxRequest } from './request.ts';
-import { readRows, type TdxQuery } from './rows.ts';
+import { RowReader, type TdxQuery } from './rows.ts';
 import { TokenSource, type TdxCredentials } from './token.ts';
 import { Turnstile } from './turnstile.ts';
-import { Wire, jsonOf, type WireAnswer } from './wire.ts';
+import { Wire, jsonOf, jsonPiecesOf, type WireAnswer } from './wire.ts';
 
 export interface TdxClientOptions extends TdxCredentials {
   baseUrl?: string | undefined;
@@ -26,6 +26,8 @@ export interface TdxClientOptions extends TdxCredentials {
   onAnswer?: (answer: WireAnswer) => void;
 }
 
+type Read<Body> = (answer: WireAnswer) => Promise<Body>;
+
 /** Every failure is a `TdxError`. */
 export class TdxClient {
   private readonly wire: Wire;
@@ -40,17 +42,17 @@ export class TdxClient {
   }
 
   async rows<Row>(query: TdxQuery<Row>, priority = 0): Promise<Row[]> {
-    return readRows(await this.json(query, priority), query.row);
+    const read: Read<RowReader<Row>> = async (answer) => {
+      const reader = new RowReader(query);
+      for await (const piece of jsonPiecesOf(answer)) reader.add(piece);
+      return reader;
+    };
+    return (await this.fetch(query, priority, read)).finish();
   }
 
   /** The answer as TDX gave it, envelope and all. Calls of higher `priority` go first. */
   json(request: TdxRequest, priority = 0): Promise<unknown> {
-    const { retries = 4, retryDelay = SECOND } = this.options;
-    const attempt = (): Promise<unknown> =>
-      this.download(request, priority).catch((error: TdxError) => {
-        throw error.passing ? error : new AbortError(error);
-      });
-    return pRetry(attempt, { retries, minTimeout: retryDelay });
+    return this.fetch(request, priority, jsonOf);
   }
 
   /** Fails the calls under way. */
@@ -59,7 +61,20 @@ export class TdxClient {
     return this.wire.close();
   }
 
-  private async download(request: TdxRequest, priority: number): Promise<unknown> {
+  private fetch<Body>(request: TdxRequest, priority: number, read: Read<Body>): Promise<Body> {
+    const { retries = 4, retryDelay = SECOND } = this.options;
+    const attempt = (): Promise<Body> =>
+      this.download(request, priority, read).catch((error: TdxError) => {
+        throw error.passing ? error : new AbortError(error);
+      });
+    return pRetry(attempt, { retries, minTimeout: retryDelay });
+  }
+
+  private async download<Body>(
+    request: TdxRequest,
+    priority: number,
+    read: Read<Body>,
+  ): Promise<Body> {
     const { baseUrl = TDX_BASE_URL, answers } = this.options;
     const url = urlOf(baseUrl, request);
     const known = answers?.get(url);
@@ -68,11 +83,11 @@ export class TdxClient {
     if (answer.status === 401) answer = await this.call(url, priority, known);
 
     const { status } = answer;
-    if (status === 304 && known) return jsonOf(known);
+    if (status === 304 && known) return read(known);
     if (status !== 200) {
       throw new TdxError(faultOfStatus(status), `TDX answered ${status} for ${request.path}.`);
     }
-    const body = await jsonOf(answer);
+    const body = await read(answer);
     if (answer.headers['last-modified']) answers?.set(url, answer);
     return body;
   }

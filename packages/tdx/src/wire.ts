@@ -1,14 +1,19 @@
-import { promisify } from 'node:util';
-import { brotliDecompress, gunzip } from 'node:zlib';
+import { PassThrough, type Transform } from 'node:stream';
+import { json } from 'node:stream/consumers';
+import { createBrotliDecompress, createGunzip } from 'node:zlib';
 import { Agent, request } from 'undici';
 import { TdxError } from './errors.ts';
+import { jsonPieces } from './json-pieces.ts';
 
 /** TDX refuses an address that opens more than 60. */
 const MAX_CONNECTIONS = 40;
 
-const DECODERS = new Map([
-  ['br', promisify<Uint8Array, Buffer>(brotliDecompress)],
-  ['gzip', promisify<Uint8Array, Buffer>(gunzip)],
+/** Bytes of text to a turn of the event loop: a millisecond or two of reading. */
+const CHUNKING = { chunkSize: 64 * 1024 };
+
+const DECODERS = new Map<string, () => Transform>([
+  ['br', () => createBrotliDecompress(CHUNKING)],
+  ['gzip', () => createGunzip(CHUNKING)],
 ]);
 
 /** An answer as it travelled. TDX bills compressed bytes, which `fetch` would hide. */
@@ -47,11 +52,29 @@ export class Wire {
   }
 }
 
-export async function jsonOf({ headers, bytes }: WireAnswer): Promise<unknown> {
-  const decode = DECODERS.get(String(headers['content-encoding']));
+async function* textOf({ headers, bytes }: WireAnswer): AsyncGenerator<string> {
+  const body = DECODERS.get(String(headers['content-encoding']))?.() ?? new PassThrough();
+  let isFirst = true;
+  for await (const chunk of body.end(bytes).setEncoding('utf8') as AsyncIterable<string>) {
+    // Trimming drops a byte order mark too.
+    yield isFirst ? chunk.trimStart() : chunk;
+    isFirst = false;
+  }
+}
+
+function notJson(cause: unknown): never {
+  throw new TdxError('malformed', 'TDX answered with something other than JSON.', { cause });
+}
+
+export function jsonOf(answer: WireAnswer): Promise<unknown> {
+  return json(textOf(answer)).catch(notJson);
+}
+
+/** As `jsonOf`, but a long list comes as several short ones. */
+export async function* jsonPiecesOf(answer: WireAnswer): AsyncGenerator<unknown> {
   try {
-    return JSON.parse(new TextDecoder().decode(decode ? await decode(bytes) : bytes));
+    yield* jsonPieces(textOf(answer));
   } catch (cause) {
-    throw new TdxError('malformed', 'TDX answered with something other than JSON.', { cause });
+    notJson(cause);
   }
 }

@@ -5,7 +5,7 @@ import { instantSchema, lenient, routeKeys, toDirection, toPlate } from './field
 import type { LiveFeed } from './live-feed.ts';
 
 /** By StopStatus. */
-const STATES: StopState[] = ['running', 'notDeparted', 'skipped', 'ended', 'dayOff'];
+export const STATES: StopState[] = ['running', 'notDeparted', 'skipped', 'ended', 'dayOff'];
 
 const busSchema = z.object({
   PlateNumb: lenient(z.string()),

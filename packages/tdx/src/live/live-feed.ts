@@ -1,14 +1,12 @@
 import type { Region } from '@lailo/transit';
-import type { z } from 'zod';
 import { pointsOfCall } from '../points.ts';
 import { MAX_FILTER_VALUES, busPath, oneOf } from '../request.ts';
-import type { TdxQuery } from '../rows.ts';
+import type { RowRules, TdxQuery } from '../rows.ts';
 
 /** One of the three live bus feeds that each region has. */
-export interface LiveFeed<Row> {
+export interface LiveFeed<Row> extends RowRules<Row> {
   resource: string;
   select: string[];
-  row: z.ZodType<Row>;
   /** Roughly what one route adds to a compressed answer. */
   bytesPerRoute: number;
 }
@@ -22,10 +20,10 @@ export function wholeIsCheaper(feed: LiveFeed<unknown>, wanted: number, total: n
 
 /** Asks for the whole region, or for up to `MAX_FILTER_VALUES` of its routes. */
 export function liveQuery<Row>(
-  { resource, select, row }: LiveFeed<Row>,
+  { resource, select, row, merge }: LiveFeed<Row>,
   region: Region,
   routeIds?: readonly string[],
 ): TdxQuery<Row> {
   const filter = routeIds && oneOf('RouteUID', routeIds);
-  return { path: busPath(resource, region), select, filter, row };
+  return { path: busPath(resource, region), select, filter, row, ...(merge && { merge }) };
 }

@@ -45,9 +45,9 @@ export const POSITIONS: LiveFeed<PositionReport> = {
   resource: 'RealTimeByFrequency',
   select: Object.keys(positionSchema.shape),
   row: positionSchema.transform((row) => ({
-    ...toVehicleReport(row),
     lat: row.BusPosition.PositionLat,
     lon: row.BusPosition.PositionLon,
+    ...toVehicleReport(row),
   })),
   bytesPerRoute: 120,
 };
@@ -57,10 +57,10 @@ export const STOP_EVENTS: LiveFeed<StopEventReport> = {
   resource: 'RealTimeNearStop',
   select: Object.keys(stopEventSchema.shape),
   row: stopEventSchema.transform((row) => ({
-    ...toVehicleReport(row),
     stopId: row.StopUID,
     sequence: row.StopSequence,
     atStop: row.A2EventType === ENTERED_STOP,
+    ...toVehicleReport(row),
   })),
   bytesPerRoute: 100,
 };

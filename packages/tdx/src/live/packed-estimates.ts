@@ -1,0 +1,69 @@
+import { groupBy, type Direction } from '@lailo/transit';
+import type { EstimateReport } from '@lailo/transit/arrivals';
+import { z } from 'zod';
+import { ESTIMATES, STATES } from './estimates.ts';
+import type { LiveFeed } from './live-feed.ts';
+
+/** Some of a route's estimates as text, in a quarter of the room that they take as objects. */
+export interface PackedEstimates {
+  routeId: string;
+  /** JSON tuples, with commas between. */
+  text: string;
+}
+
+type PackedBus = [seconds: number, plate: string | null, last: number];
+type PackedReport = [
+  stopId: string,
+  subRouteId: string | null,
+  direction: Direction | null,
+  sequence: number | null,
+  at: number,
+  state: number,
+  untilDeparture: number | null,
+  buses: PackedBus[],
+];
+
+function pack(report: EstimateReport): PackedEstimates {
+  const packed: PackedReport = [
+    report.stopId,
+    report.subRouteId ?? null,
+    report.direction ?? null,
+    report.sequence ?? null,
+    report.at,
+    STATES.indexOf(report.state),
+    report.nextDeparture === undefined ? null : report.nextDeparture - report.at,
+    report.buses.map(({ seconds, plate, last }) => [seconds, plate ?? null, Number(last)]),
+  ];
+  return { routeId: report.routeId, text: JSON.stringify(packed) };
+}
+
+export function unpackEstimates({ routeId, text }: PackedEstimates): EstimateReport[] {
+  return (JSON.parse(`[${text}]`) as PackedReport[]).map(
+    ([stopId, subRouteId, direction, sequence, at, state, untilDeparture, buses]) => ({
+      routeId,
+      subRouteId: subRouteId ?? undefined,
+      direction: direction ?? undefined,
+      stopId,
+      sequence: sequence ?? undefined,
+      at,
+      state: STATES[state]!,
+      buses: buses.map(([seconds, plate, last]) => ({
+        seconds,
+        plate: plate ?? undefined,
+        last: !!last,
+      })),
+      nextDeparture: untilDeparture === null ? undefined : at + untilDeparture,
+    }),
+  );
+}
+
+/** N1 for keeping: the country has some 300,000 rows, and each poll replaces them all. */
+export const PACKED_ESTIMATES: LiveFeed<PackedEstimates> = {
+  ...ESTIMATES,
+  row: z.compile(ESTIMATES.row.transform(pack)),
+  merge: (rows) =>
+    Array.from(
+      groupBy(rows, ({ routeId }) => routeId),
+      ([routeId, own]) => ({ routeId, text: own.map(({ text }) => text).join() }),
+    ),
+};
