@@ -18,5 +18,10 @@ let loading: Promise<Planner> | undefined;
 /** Without a query it only loads the network. */
 export default async function plan(query: TripQuery | null): Promise<Itinerary[]> {
   const planner = await (loading ??= loadPlanner(workerData as string));
-  return query ? planner.plan(query) : [];
+  if (query) return planner.plan(query);
+  // Loading leaves twice the network's size in garbage, which an idle thread is slow to notice.
+  // The first collection frees it, and the second closes the gaps.
+  globalThis.gc?.();
+  globalThis.gc?.();
+  return [];
 }

@@ -7,6 +7,8 @@ export interface BundleFile extends Bundle {
 
 export function openBundleFile(path: string): BundleFile {
   const database = new Database(path, { readonly: true, fileMustExist: true });
+  // In kibibytes. The system caches the file anyway, once for every thread.
+  database.pragma('cache_size = -1024');
   const statements = new Map<string, Database.Statement>();
   return {
     async all<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {

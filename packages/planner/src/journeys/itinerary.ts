@@ -21,7 +21,7 @@ function instantOf({ midnight }: Timetable, minute: Minute): Instant {
   return midnight + minute * MINUTE;
 }
 
-function toOption({ course: { route, pattern }, hop }: Ride): RideOption {
+function toOption({ course: { route, pattern, visits }, hop }: Ride): RideOption {
   return {
     routeId: route.id,
     name: route.name,
@@ -32,7 +32,7 @@ function toOption({ course: { route, pattern }, hop }: Ride): RideOption {
     headsign: pattern.headsign,
     fromOrder: hop.from + 1,
     toOrder: hop.to + 1,
-    visit: pattern.calls[hop.from]!.visit,
+    visit: visits[hop.from]!,
   };
 }
 

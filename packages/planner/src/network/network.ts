@@ -24,10 +24,12 @@ function rulesAt({ stop, boarding }: Call): number {
 /** A pattern that runs. Its calls count from 0. */
 export interface Course {
   route: Route;
-  pattern: Pattern;
+  /** Without its calls, which as objects would double the size of the network. */
+  pattern: Pick<Pattern, 'id' | 'direction' | 'headsign'>;
   timing: Timing;
   stops: Int32Array;
   rules: Uint8Array;
+  visits: Uint8Array;
   profileOf: ProfileOf;
 }
 
@@ -57,13 +59,15 @@ export function buildNetwork({ routes, patterns, schedule, holidays }: NetworkSo
     const route = routesById.get(pattern.routeId)!;
     const timing = timingOf(route, pattern);
     if (!timing) return [];
+    const { id, direction, headsign, calls } = pattern;
     return {
       route,
-      pattern,
+      pattern: { id, direction, headsign },
       timing,
-      stops: new Int32Array(pattern.calls.map((call) => numberOf(call.stop, route))),
-      rules: new Uint8Array(pattern.calls.map(rulesAt)),
-      profileOf: profilesAlong(pattern.calls),
+      stops: new Int32Array(calls.map((call) => numberOf(call.stop, route))),
+      rules: new Uint8Array(calls.map(rulesAt)),
+      visits: new Uint8Array(calls.map(({ visit }) => visit)),
+      profileOf: profilesAlong(new Int32Array(calls.map(({ runSeconds }) => runSeconds))),
     };
   });
 
