@@ -16,9 +16,16 @@ export const MINUTES_PER_DAY = 24 * 60;
 // Taiwan keeps UTC+8 all year, so no zone database is needed.
 const TAIPEI_OFFSET = 8 * HOUR;
 
+// The rows of one feed nearly all carry the same time.
+let lastWritten = { instant: NaN, iso: '' };
+
 /** `2027-01-07T08:00:00+08:00` */
 export function toTaipeiIso(instant: Instant): string {
-  return `${new Date(instant + TAIPEI_OFFSET).toISOString().slice(0, 19)}+08:00`;
+  if (instant !== lastWritten.instant) {
+    const iso = `${new Date(instant + TAIPEI_OFFSET).toISOString().slice(0, 19)}+08:00`;
+    lastWritten = { instant, iso };
+  }
+  return lastWritten.iso;
 }
 
 export function dateOf(instant: Instant): LocalDate {

@@ -108,8 +108,10 @@ export class ArrivalsService implements OnModuleInit, OnModuleDestroy {
     ]);
   }
 
-  private read(facts: RouteFacts): RouteLive | undefined {
-    const etas = this.feeds.etas(facts);
+  private read({ layout, ...rest }: RouteFacts): RouteLive | undefined {
+    // One layout serves both readings.
+    const facts = { layout, ...rest };
+    const etas = this.feeds.etas(facts, 'reminders');
     if (!etas) return undefined;
     return {
       routeId: facts.route.id,

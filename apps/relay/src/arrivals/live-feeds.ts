@@ -1,10 +1,12 @@
 import {
-  ESTIMATES,
+  PACKED_ESTIMATES,
   POSITIONS,
   STOP_EVENTS,
   liveQuery,
+  unpackEstimates,
   wholeIsCheaper,
   type LiveFeed,
+  type PackedEstimates,
 } from '@lailo/tdx/live';
 import {
   groupBy,
@@ -19,9 +21,7 @@ import {
   platesOffDuty,
   readEtas,
   readVehicles,
-  type EstimateReport,
   type PositionReport,
-  type Report,
   type StopEventReport,
   type VehicleReport,
 } from '@lailo/transit/arrivals';
@@ -36,11 +36,10 @@ import { TdxService } from '../tdx/tdx.service.ts';
 import { RegionFeed } from './region-feed.ts';
 import { liveRoutes, type RouteFacts } from './route-catalog.ts';
 
-/** Reminders can hold every route in the country, and read each poll only once. */
-const KEPT_READINGS = 200;
+type Readings = LRUCache<Fetched<PackedEstimates[]>, Fetched<Eta[]>>;
 
 interface RegionFeeds {
-  estimates: RegionFeed<EstimateReport>;
+  estimates: RegionFeed<PackedEstimates>;
   positions: RegionFeed<PositionReport>;
   stopEvents: RegionFeed<StopEventReport>;
 }
@@ -49,9 +48,11 @@ interface RegionFeeds {
 @Injectable()
 export class LiveFeeds implements OnModuleInit {
   private readonly regions = new Map<Region, RegionFeeds>();
-  private readonly etasRead = new LRUCache<Fetched<EstimateReport[]>, Fetched<Eta[]>>({
-    max: KEPT_READINGS,
-  });
+  private readonly readings: Record<Purpose, Readings> = {
+    riders: new LRUCache({ max: 200 }),
+    // Reminders can run through every route in the country, and seldom read a poll twice.
+    reminders: new LRUCache({ max: 4 }),
+  };
 
   constructor(
     @Inject(CLOCK) private readonly clock: Clock,
@@ -65,7 +66,7 @@ export class LiveFeeds implements OnModuleInit {
     for (const [region, own] of groupBy(routes, (route) => route.region)) {
       const routeIds = own.map(({ id }) => id);
       this.regions.set(region, {
-        estimates: this.open(ESTIMATES, region, routeIds),
+        estimates: this.open(PACKED_ESTIMATES, region, routeIds),
         positions: this.open(POSITIONS, region, routeIds),
         stopEvents: this.open(STOP_EVENTS, region, routeIds),
       });
@@ -91,14 +92,16 @@ export class LiveFeeds implements OnModuleInit {
     return Math.max(...feeds.map((feed) => feed.latest(route.id)?.fetchedAt ?? 0));
   }
 
-  etas(facts: RouteFacts): Fetched<Eta[]> | undefined {
-    const reports = this.feedsOf(facts.route).estimates.latest(facts.route.id);
-    if (!reports) return undefined;
-    if (!this.etasRead.has(reports)) {
-      const { value, fetchedAt } = reports;
-      this.etasRead.set(reports, { value: readEtas(facts, value, fetchedAt), fetchedAt });
+  etas(facts: RouteFacts, purpose: Purpose): Fetched<Eta[]> | undefined {
+    const packed = this.feedsOf(facts.route).estimates.latest(facts.route.id);
+    if (!packed) return undefined;
+    const readings = this.readings[purpose];
+    if (!readings.has(packed)) {
+      const { fetchedAt } = packed;
+      const value = readEtas(facts, packed.value.flatMap(unpackEstimates), fetchedAt);
+      readings.set(packed, { value, fetchedAt });
     }
-    return this.etasRead.get(reports);
+    return readings.get(packed);
   }
 
   /** Either of the two vehicle feeds is enough. */
@@ -123,7 +126,7 @@ export class LiveFeeds implements OnModuleInit {
     return this.regions.get(route.region)!;
   }
 
-  private open<Row extends Report>(
+  private open<Row extends { routeId: string }>(
     feed: LiveFeed<Row>,
     region: Region,
     routeIds: string[],

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_FILTER_VALUES } from '@lailo/tdx';
 import { HOUR, SECOND, groupBy, type Clock, type Instant } from '@lailo/transit';
-import type { Report } from '@lailo/transit/arrivals';
 import { isDue, type Fetched, type Slot } from '../tdx/slot.ts';
 import type { Purpose } from '../tdx/ration.ts';
 import { ageOf } from '../timing/age.ts';
@@ -37,7 +36,7 @@ interface Batch<Row> {
  * One live feed of one region. The first to find its route out of date renews every watched route,
  * so the calls to TDX follow the number of cities in use and not the number of riders.
  */
-export class RegionFeed<Row extends Report> {
+export class RegionFeed<Row extends { routeId: string }> {
   private readonly slots: Map<string, RouteSlot<Row>>;
   private batch: Batch<Row> | undefined;
   private roundAt: Instant | undefined;

@@ -9,6 +9,7 @@ import type { Pattern, Route, Stop } from '@lailo/transit';
 import { RouteLayout, type TimetabledRoute } from '@lailo/transit/arrivals';
 import { Injectable } from '@nestjs/common';
 import { BundleService } from '../bundle/bundle.service.ts';
+import { compact } from './compact.ts';
 
 export interface RouteFacts extends TimetabledRoute {
   route: Route;
@@ -43,11 +44,28 @@ export class RouteCatalog {
       scheduleOfRoute(this.bundle, route.id),
       allHolidays(this.bundle),
     ]);
-    // Routes share one copy of each stop.
-    for (const call of patterns.flatMap(({ calls }) => calls)) {
-      call.stop = this.stops.get(call.stop.id) ?? call.stop;
-      this.stops.set(call.stop.id, call.stop);
+    for (const pattern of patterns) {
+      for (const call of pattern.calls) {
+        call.stop = this.shared(call.stop);
+        call.stopId = compact(call.stopId);
+      }
     }
-    return { route, patterns, schedule, holidays, layout: new RouteLayout(patterns) };
+    return {
+      route,
+      patterns,
+      schedule,
+      holidays,
+      // Quick to make, and nearly as large as the patterns, so it is not kept.
+      get layout() {
+        return new RouteLayout(patterns);
+      },
+    };
+  }
+
+  /** Routes share one copy of each stop. */
+  private shared(stop: Stop): Stop {
+    const kept = this.stops.get(stop.id) ?? compact(stop);
+    this.stops.set(kept.id, kept);
+    return kept;
   }
 }

@@ -13,9 +13,9 @@ export function trackedArrival(scene: Scene): Arrival | undefined {
   const [bus, following] = scene.news.buses.filter(({ tracked }) => tracked);
   if (!bus) return undefined;
   return {
-    ...countingFrom(bus.reportedAt, bus),
     status: !following && isLast(bus, scene) ? 'lastBus' : 'normal',
     updatedAt: toTaipeiIso(bus.reportedAt),
+    ...countingFrom(bus.reportedAt, bus),
     following: following && countingFrom(bus.reportedAt, following),
   };
 }

@@ -55,7 +55,7 @@ export function untrackedArrival(scene: Scene): Arrival {
   if (forecast) {
     const { reportedAt } = forecast;
     const updatedAt = toTaipeiIso(reportedAt);
-    return { ...countingFrom(reportedAt, forecast), status: 'notDeparted', updatedAt, scheduled };
+    return { status: 'notDeparted', updatedAt, scheduled, ...countingFrom(reportedAt, forecast) };
   }
 
   const state = reportedState(scene);

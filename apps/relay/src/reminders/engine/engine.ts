@@ -11,7 +11,8 @@ import { Heartbeats } from '../delivery/heartbeats.ts';
 import { Outbox } from '../delivery/outbox.ts';
 import { Streams, writeEvent } from '../delivery/streams.ts';
 import type { Journal } from '../storage/journal.ts';
-import type { Watch } from '../watch.ts';
+import { gistOf, type Gist, type Watch } from '../watch.ts';
+import { Agenda } from './agenda.ts';
 import { Watchlist } from './watchlist.ts';
 
 const OUTCOME_LIFE = DAY;
@@ -25,7 +26,7 @@ export interface Collaborators {
   endings: Counter;
 }
 
-function differs(a: Armed, b: Armed, tolerance: number): boolean {
+function differs(a: Gist, b: Gist, tolerance: number): boolean {
   const drift = Math.abs((a.fireAt ?? 0) - (b.fireAt ?? 0));
   return a.plate !== b.plate || a.basis !== b.basis || drift > tolerance;
 }
@@ -34,6 +35,7 @@ function differs(a: Armed, b: Armed, tolerance: number): boolean {
 export class Engine {
   readonly watches: Watchlist;
   readonly outbox: Outbox;
+  private readonly agenda: Agenda;
   private readonly streams = new Streams();
   private readonly heartbeats: Heartbeats;
   private readonly drifted = new Set<Watch>();
@@ -44,12 +46,14 @@ export class Engine {
   ) {
     const { arrivals, apns, clock } = collaborators;
     this.watches = new Watchlist(arrivals);
+    this.agenda = new Agenda(this.watches);
     this.outbox = new Outbox(journal, this.streams, apns, clock);
     this.heartbeats = new Heartbeats(this.watches, this.streams, clock);
   }
 
   start(watch: Watch, live: RouteLive | undefined, now: Instant): void {
     this.watches.add(watch);
+    this.agenda.review(watch);
     if (live) this.see(live, now, [watch]);
     if (this.watches.get(watch.key)) this.save(watch);
   }
@@ -63,6 +67,7 @@ export class Engine {
   /** Forgets a watch and leaves no outcome. */
   drop(watch: Watch): void {
     this.watches.remove(watch);
+    this.agenda.remove(watch);
     this.drifted.delete(watch);
     this.journal.erase(watch.key);
   }
@@ -85,7 +90,7 @@ export class Engine {
   }
 
   tick(now: Instant): void {
-    for (const watch of this.watches.all()) {
+    for (const watch of this.agenda.at(now)) {
       const next = tick(watch.plan, watch.armed, now);
       if (next !== watch.armed) this.advance(watch, next, now);
       else if (watch.kind === 'countdown') void this.updateCountdown(watch, now);
@@ -112,7 +117,7 @@ export class Engine {
   }
 
   private save(watch: Watch): void {
-    watch.stored = watch.armed;
+    watch.stored = gistOf(watch.armed);
     this.drifted.delete(watch);
     this.journal.record({ key: watch.key, row: watch });
   }
@@ -123,6 +128,7 @@ export class Engine {
     if (moved && watch.kind === 'reminder') this.heartbeats.owe(watch.owner);
     if (differs(next, watch.stored, MINUTE)) this.drifted.add(watch);
     watch.armed = next;
+    this.agenda.review(watch);
   }
 
   private async updateCountdown(watch: Watch, now: Instant): Promise<void> {

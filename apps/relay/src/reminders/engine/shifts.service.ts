@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND, groupBy, type Clock } from '@lailo/transit';
 import { planWatch } from '@lailo/transit/reminders';
 import {
@@ -8,6 +9,7 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { ArrivalsService } from '../../arrivals/arrivals.service.ts';
+import { compact } from '../../arrivals/compact.ts';
 import { RouteCatalog } from '../../arrivals/route-catalog.ts';
 import { CLOCK } from '../../config/config.module.ts';
 import { DatabaseService } from '../../database/database.service.ts';
@@ -18,6 +20,7 @@ import { ApnsService } from '../../push/apns.service.ts';
 import { repeat, type Repetition } from '../../timing/repeat.ts';
 import { Journal } from '../storage/journal.ts';
 import { Store } from '../storage/store.ts';
+import { gistOf } from '../watch.ts';
 import { Engine, type Collaborators } from './engine.ts';
 import { Shift } from './shift.ts';
 
@@ -74,13 +77,17 @@ export class ShiftsService implements OnApplicationBootstrap, OnModuleDestroy {
   private async takeOver(): Promise<void> {
     const store = await Store.takeOver(this.database);
     const [rows, messages] = await store.load();
+    const byRoute = groupBy(rows, (row) => row.routeId);
+    // Unpacking the whole country takes seconds, so other requests get a turn between routes.
+    for (const routeId of byRoute.keys()) await this.catalog.get(routeId).then(nextTurn);
+
     const engine = new Engine(new Journal(store), this.collaborators);
     for (const message of messages) engine.outbox.add(message);
-    for (const [routeId, onRoute] of groupBy(rows, (row) => row.routeId)) {
+    for (const [routeId, onRoute] of byRoute) {
       const line = await this.catalog.get(routeId);
       for (const row of onRoute) {
         const plan = line && planWatch(row.kind, row.wish, line);
-        if (plan) engine.watches.add({ ...row, plan, stored: row.armed });
+        if (plan) engine.watches.add({ plan, stored: gistOf(row.armed), ...compact(row) });
         // A new bundle no longer has its route or stop.
         else engine.journal.erase(row.key);
       }
