@@ -26,12 +26,16 @@ const RECORDED = [
   'Alert',
 ];
 const TAINAN_ALERTS = '/v3/Bus/Alert/City/Tainan';
+/** Around the app's starting position. On the whole country, they take too long to load on demand. */
+const FIRST_ASKED: Region[] = ['Taipei', 'NewTaipei', 'InterCity'];
 
 export function createBusFeed({ snapshot, clock }: FeedContext): Feed {
   const network = new Network(snapshot);
   const traffic = new Traffic(network, clock);
   const roads = new Roads(network);
   const timetable = new DailyTimetable(network, clock);
+  for (const region of FIRST_ASKED) network.routesIn(region);
+  roads.shapesIn('Taipei');
 
   const paths: Feed['paths'] = {
     [TAINAN_ALERTS]: () => snapshot.read(TAINAN_ALERTS) ?? { Items: [] },

@@ -65,7 +65,7 @@ function positionAlong(road: LatLon[], share: number): Position {
 /** Keeps buses on their routes' shapes. */
 export class Roads {
   private readonly hops = new Map<Pattern, LatLon[][]>();
-  private readonly shapesIn = perRegion((region) =>
+  readonly shapesIn = perRegion((region) =>
     this.network.records<ShapeRecord>('Shape', region).map((shape) => ({
       routeId: shape.RouteUID,
       subRouteId: shape.SubRouteUID,

@@ -1,8 +1,8 @@
-import { SECOND, type Clock, type Instant } from '@lailo/transit';
+import { HOUR, SECOND, type Clock, type Instant } from '@lailo/transit';
 import type { z } from 'zod';
 import type { Feed } from '../feed.ts';
 import { DWELL_SECONDS } from './driving.ts';
-import type { Route, Scene } from './model.ts';
+import type { Route, Run, Scene } from './model.ts';
 import type { Network } from './network.ts';
 import * as orders from './orders.ts';
 import { sourceOf } from './regions.ts';
@@ -13,6 +13,7 @@ import { SteeredRoute } from './steered-route.ts';
 /** Where every bus is: a function of the clock, until a control steers its route. */
 export class Traffic {
   private readonly steered = new Map<Route, SteeredRoute>();
+  private readonly scheduled = new Map<Route, { hour: Instant; runs: Run[] }>();
 
   readonly controls: NonNullable<Feed['controls']> = {
     'bus/routes': (body) =>
@@ -47,11 +48,20 @@ export class Traffic {
     const steered = this.steered.get(route);
     if (steered) return steered.sceneAt(this.lastTick(1));
     const at = this.lastTick(sourceOf(route.region).refreshSeconds);
-    return { route, at, runs: scheduledRuns(route, at) };
+    return { route, at, runs: this.runsOf(route, at) };
   }
 
   reset(): void {
     this.steered.clear();
+  }
+
+  /** Service days begin on the hour, so a route's runs hold for all of one. */
+  private runsOf(route: Route, at: Instant): Run[] {
+    const hour = at - (at % HOUR);
+    if (this.scheduled.get(route)?.hour !== hour) {
+      this.scheduled.set(route, { hour, runs: scheduledRuns(route, hour) });
+    }
+    return this.scheduled.get(route)!.runs;
   }
 
   private lastTick(seconds: number): Instant {
