@@ -1,7 +1,7 @@
 # From the repository's root: docker build -f apps/relay/Dockerfile -t lailo-relay .
 
 # The full image has the compiler that better-sqlite3 needs where it has no prebuilt binary.
-FROM node:22-bookworm AS install
+FROM node:22-bookworm AS build
 WORKDIR /app
 COPY package.json package-lock.json ./
 COPY apps/relay/package.json apps/relay/
@@ -10,15 +10,18 @@ COPY packages/network/package.json packages/network/
 COPY packages/planner/package.json packages/planner/
 COPY packages/tdx/package.json packages/tdx/
 COPY packages/transit/package.json packages/transit/
-RUN npm ci --omit=dev --workspace apps/relay
+RUN npm ci --workspace apps/relay
+COPY . .
+RUN npm run build --workspace apps/relay && npm prune --omit=dev --workspace apps/relay
 
 FROM node:22-bookworm-slim
 ENV NODE_ENV=production PORT=3000 BUNDLE_PATH=/data/network.db
-COPY --from=install /app /app
-COPY . /app
+COPY --from=build /app /app
 WORKDIR /app/apps/relay
 USER node
 EXPOSE 3000
 HEALTHCHECK --start-period=30s CMD ["node", "-e", \
   "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "--import", "@swc-node/register/esm-register", "src/main.ts"]
+# The flags of `npm start`, without npm between the relay and its signals.
+CMD ["node", "--heap-growing-percent=10", "--max-semi-space-size=8", \
+  "--no-allocation-site-pretenuring", "--v8-pool-size=2", "--expose-gc", "dist/server/main.js"]

@@ -1,15 +1,27 @@
+import { join } from 'node:path';
+import type { WorkerScript } from '@lailo/relay/config/config.module.ts';
 import { readSettings } from '@lailo/relay/config/settings.ts';
 import { createRelay } from '@lailo/relay/create-relay.ts';
 import type { Clock } from '@lailo/transit';
 import { LOOPBACK } from '../simulator/loopback.ts';
+import { ROOT } from './paths.ts';
 
 export type Relay = Awaited<ReturnType<typeof createRelay>>;
 export type Environment = Record<string, string | undefined>;
 
+const UNCOMPILED_WORKER: WorkerScript = {
+  filename: join(ROOT, 'apps/relay/src/plan/plan.worker.ts'),
+  execArgv: ['--import', 'tsx'],
+};
+
 /** The real relay on loopback, with the CORS that a browser needs and a phone does not. */
-export async function startRelay(environment: Environment, clock: Clock): Promise<Relay> {
+export async function startRelay(
+  environment: Environment,
+  clock: Clock,
+  planWorker = UNCOMPILED_WORKER,
+): Promise<Relay> {
   const settings = readSettings(environment);
-  const relay = await createRelay({ settings, clock });
+  const relay = await createRelay({ settings, clock, planWorker });
   relay.enableCors({
     methods: ['GET', 'HEAD', 'PUT', 'POST', 'PATCH', 'DELETE'],
     exposedHeaders: ['Date', 'Age', 'ETag', 'Retry-After'],

@@ -4,7 +4,8 @@ import { PlannerPool } from './plan/planner-pool.ts';
 
 try {
   const settings = readSettings(process.env);
-  const relay = await createRelay({ settings, clock: Date });
+  const planWorker = { filename: import.meta.resolve('./plan.worker.js') };
+  const relay = await createRelay({ settings, clock: Date, planWorker });
   relay.enableShutdownHooks();
   await relay.listen(settings.PORT, '0.0.0.0');
   console.log(`The relay is listening on ${await relay.getUrl()}`);

@@ -1,3 +1,4 @@
+import { PlannerPool } from '@lailo/relay/plan/planner-pool.ts';
 import { DevClock } from '../../simulator/clock.ts';
 import { Control } from '../../simulator/control/client.ts';
 import { startRelay } from '../relay.ts';
@@ -15,6 +16,8 @@ await followSimulator();
 // While the simulator is away, the clock runs on from its last reading.
 setInterval(() => followSimulator().catch(() => undefined), FOLLOW_EVERY_MS).unref();
 
-const relay = await startRelay(process.env, clock);
+const planWorker = { filename: import.meta.resolve('./plan.worker.js') };
+const relay = await startRelay(process.env, clock, planWorker);
 relay.enableShutdownHooks();
+await relay.get(PlannerPool).warm();
 process.send?.(await relay.getUrl());

@@ -2,7 +2,7 @@ import type { TripQuery } from '@lailo/planner';
 import type { Itinerary } from '@lailo/transit/plan';
 import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { Piscina } from 'piscina';
-import { SETTINGS } from '../config/config.module.ts';
+import { PLAN_WORKER, SETTINGS, type WorkerScript } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
 import { RelayError } from '../http/relay-error.ts';
 import { Metrics } from '../operations/metrics.ts';
@@ -19,6 +19,7 @@ export class PlannerPool implements OnApplicationShutdown {
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(PLAN_WORKER) private readonly worker: WorkerScript,
     metrics: Metrics,
   ) {
     metrics.gauge('lailo_plans_pending', 'Plans being made or waiting', () => this.pending);
@@ -47,9 +48,7 @@ export class PlannerPool implements OnApplicationShutdown {
 
   private started(): Piscina<TripQuery | null, Itinerary[]> {
     return (this.pool ??= new Piscina({
-      filename: new URL('./plan.worker.ts', import.meta.url).href,
-      // The relay's own loader, which decorators need, would take 70 MB more in this thread.
-      execArgv: ['--import', 'tsx'],
+      ...this.worker,
       workerData: this.settings.BUNDLE_PATH,
       minThreads: 1,
       maxThreads: 1,
