@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, Card, SectionTitle, Stack, type Action } from '../../kit/index.ts';
 import { keyOf, type Hit } from './hit.ts';
+import { PlaceResult } from './PlaceResult.tsx';
 import { RouteResult } from './RouteResult.tsx';
 import { StopResult } from './StopResult.tsx';
 import { rememberSearch } from './store.ts';
 
-function HitRow({ hit }: { hit: Hit }): ReactElement {
+export function HitRow({ hit }: { hit: Hit }): ReactElement {
   function onOpen(): void {
     Keyboard.dismiss();
     rememberSearch(hit);
   }
-  return hit.kind === 'route' ? (
-    <RouteResult route={hit.route} onOpen={onOpen} />
-  ) : (
-    <StopResult place={hit.place} onOpen={onOpen} />
-  );
+  if (hit.kind === 'route') return <RouteResult route={hit.route} onOpen={onOpen} />;
+  if (hit.kind === 'place') return <PlaceResult match={hit.match} onOpen={onOpen} />;
+  return <StopResult place={hit.place} onOpen={onOpen} />;
 }
 
 interface HitListProps {

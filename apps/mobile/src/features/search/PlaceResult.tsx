@@ -3,7 +3,6 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
 import { Row } from '../../kit/index.ts';
 import { useOpenNearby } from '../nearby/useOpenNearby.ts';
@@ -12,14 +11,19 @@ import { ResultSign } from './ResultSign.tsx';
 
 const GLYPHS = { address: MapPin, nearest: MapPin, road: Signpost, landmark: Landmark };
 
-export function PlaceResult({ match }: { match: AddressMatch }): ReactElement {
+interface PlaceResultProps {
+  match: AddressMatch;
+  onOpen(): void;
+}
+
+export function PlaceResult({ match, onOpen }: PlaceResultProps): ReactElement {
   const { t, dotted, sentence } = useWords();
   const openNearby = useOpenNearby();
   const { label, name = label, area, kind = 'address', lat, lon } = match;
   const note = kind === 'nearest' && t('search.nearestNumber');
 
   function open(): void {
-    Keyboard.dismiss();
+    onOpen();
     openNearby({ name, lat, lon });
   }
 

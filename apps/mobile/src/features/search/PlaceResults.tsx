@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { AddressSearch } from '../../hooks/useAddressSearch.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Banner, Button, Card, SectionTitle, SkeletonRows, Stack } from '../../kit/index.ts';
-import { PlaceResult } from './PlaceResult.tsx';
+import { placeHit } from './hit.ts';
+import { HitRow } from './HitList.tsx';
 
 const ROWS = { first: 5, more: 20 };
 
@@ -34,7 +35,7 @@ export function PlaceResults({ text, search }: PlaceResultsProps): ReactElement 
       {matches.length > 0 && (
         <Card>
           {matches.slice(0, rows).map((match) => (
-            <PlaceResult key={match.label} match={match} />
+            <HitRow key={match.label} hit={placeHit(match)} />
           ))}
           {matches.length > rows && (
             <Button

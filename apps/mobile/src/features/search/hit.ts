@@ -1,15 +1,18 @@
+import type { AddressMatch } from '@lailo/contract/geocode';
 import type { SearchGroup, SearchResults } from '@lailo/network/search';
 import type { Route, Station, Stop } from '@lailo/transit';
 
-/** Something that Search found. Its `kind` and `id` are enough to find it again. */
+/** Something that Search found, in the bundle or, for a place, at the relay. */
 export type Hit =
   | { kind: 'route'; id: string; route: Route }
   | { kind: 'stop'; id: string; place: Stop }
-  | { kind: Station['kind']; id: string; place: Station };
+  | { kind: Station['kind']; id: string; place: Station }
+  | { kind: 'place'; id: string; match: AddressMatch };
 
 export const routeHit = (route: Route): Hit => ({ kind: 'route', id: route.id, route });
 export const stopHit = (place: Stop): Hit => ({ kind: 'stop', id: place.id, place });
 export const stationHit = (place: Station): Hit => ({ kind: place.kind, id: place.id, place });
+export const placeHit = (match: AddressMatch): Hit => ({ kind: 'place', id: match.label, match });
 
 export function keyOf({ kind, id }: Pick<Hit, 'kind' | 'id'>): string {
   return `${kind} ${id}`;

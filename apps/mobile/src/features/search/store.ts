@@ -1,3 +1,4 @@
+import { addressMatchSchema } from '@lailo/contract/geocode';
 import { allStations, routesById, stopsById, type Bundle } from '@lailo/network';
 import { uniqueBy } from '@lailo/transit';
 import { z } from 'zod';
@@ -6,10 +7,11 @@ import { keyOf, routeHit, stationHit, stopHit, type Hit } from './hit.ts';
 
 const MOST_RECENTS = 12;
 
-const recentSchema = z.object({
-  kind: z.enum(['route', 'stop', 'metro', 'tra', 'thsr']),
-  id: z.string(),
-});
+const recentSchema = z.union([
+  z.object({ kind: z.enum(['route', 'stop', 'metro', 'tra', 'thsr']), id: z.string() }),
+  // The bundle can't find a place again, so it is kept whole.
+  z.object({ kind: z.literal('place'), id: z.string(), match: addressMatchSchema }),
+]);
 type Recent = z.output<typeof recentSchema>;
 
 /** The results that the rider opened, latest first. They stay on this phone. */
@@ -22,8 +24,8 @@ function keep(recents: Recent[]): void {
   useRecentSearches.setState({ recents: uniqueBy(recents, keyOf).slice(0, MOST_RECENTS) });
 }
 
-export function rememberSearch({ kind, id }: Recent): void {
-  keep([{ kind, id }, ...useRecentSearches.getState().recents]);
+export function rememberSearch(hit: Hit): void {
+  keep([recentSchema.parse(hit), ...useRecentSearches.getState().recents]);
 }
 
 /** Returns a way to undo it. */
@@ -41,7 +43,9 @@ export async function findRecents(bundle: Bundle, recents: Recent[]): Promise<Hi
     stopsById(bundle, ids),
     allStations(bundle),
   ]);
-  const hits = recents.flatMap(({ kind, id }) => {
+  const hits = recents.flatMap((recent): Hit[] => {
+    if (recent.kind === 'place') return [recent];
+    const { kind, id } = recent;
     const [route, stop] = [routes.get(id), stops.get(id)];
     if (kind === 'route') return route ? [routeHit(route)] : [];
     if (kind === 'stop') return stop ? [stopHit(stop)] : [];
