@@ -61,7 +61,7 @@ async function pickUp(page, card) {
   return slide;
 }
 
-test('acceptance 8: a swipe deletes a favourite stop and its pin', async ({ app, page }) => {
+test('a swipe deletes a favourite stop and its pin', async ({ app, page }) => {
   await app.open('stop/TPE15250');
   await app.button('釘選到小工具').first().click();
   await expect(app.button('從最愛移除')).toBeVisible();
