@@ -4,6 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
 import { Card, IconButton, SectionTitle, Stack } from '../../kit/index.ts';
 import { useOpenNearby } from '../nearby/useOpenNearby.ts';
+import { DirectionsButton } from '../plan/DirectionsButton.tsx';
+import { placeOfSaved } from '../plan/trip.ts';
 import { PlaceRow } from './PlaceRow.tsx';
 import { PlaceSheet } from './PlaceSheet.tsx';
 import { useSavedPlaces } from './store.ts';
@@ -25,13 +27,16 @@ export function SavedPlacesSection(): ReactElement | null {
             place={place}
             onPress={openNearby}
             action={
-              <IconButton
-                glyph={Pencil}
-                size={18}
-                colour="muted"
-                label={t('places.editNamed', { name: say(nameOfLabel(place.label)) })}
-                onPress={() => setEditing(place)}
-              />
+              <>
+                <DirectionsButton inRow to={placeOfSaved(place)} />
+                <IconButton
+                  glyph={Pencil}
+                  size={18}
+                  colour="muted"
+                  label={t('places.editNamed', { name: say(nameOfLabel(place.label)) })}
+                  onPress={() => setEditing(place)}
+                />
+              </>
             }
           />
         ))}
