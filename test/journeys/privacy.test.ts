@@ -25,11 +25,37 @@ async function showBikes({ page }) {
   await expect(page.getByRole('group', { name: '公共自行車' }).first()).toBeVisible();
 }
 
+async function setReminder(app) {
+  await app.page.getByRole('searchbox').fill('307');
+  await app
+    .button(/^307，/)
+    .first()
+    .click();
+  await app.button(/^臺北車站\(忠孝\)，/).click();
+  await app.button('設定提醒').click();
+  await expect(app.sheet).toBeHidden();
+  await app.button('返回').click();
+}
+
+async function planFromHere(app, savedPlace) {
+  await app.button(`規劃到${savedPlace}的路線`).click();
+  // A relay that has just started can take longer to load its network than the app waits.
+  await expect(async () => {
+    if (await app.button('重試').isVisible()) await app.button('重試').click();
+    await expect(app.page.getByTestId('itinerary').first()).toBeVisible({ timeout: 10_000 });
+  }).toPass();
+}
+
 test("no request on a walk through the app holds the rider's position", async ({
   app,
   page,
   stack,
 }) => {
+  test.slow();
+  // Far enough away, on either side of the road, that the reminder stays armed.
+  for (const stopId of ['TPE15250', 'TPE15315']) {
+    await app.control.setEta({ routeId: 'TPE16111', stopId, seconds: 720 });
+  }
   const sent = recordRequests(app);
   await app.open('', { phone: { position: HERE } });
   await app
@@ -46,16 +72,20 @@ test("no request on a walk through the app holds the rider's position", async ({
     await app.button('返回').click();
   }
   await app.tab('搜尋').click();
+  await setReminder(app);
   await page.getByRole('searchbox').fill('龍山寺');
   await app.button('將龍山寺存為常用地點').first().click();
   await app.button('儲存').click();
-  for (const tab of ['規劃', '捷運', '最愛']) await app.tab(tab).click();
+  await app.tab('最愛').click();
+  await planFromHere(app, '住家');
+  for (const tab of ['捷運', '最愛']) await app.tab(tab).click();
   await Promise.all([page.waitForResponse(/\/eta\?stop/), app.button(/^住家/).click()]);
 
   const origins = new Set(sent.map(({ url }) => url.origin));
   expect(origins).toEqual(new Set([new URL(page.url()).origin, stack.relayUrl]));
+  const resources = sent.map(({ url }) => url.pathname.split('/')[1]);
+  expect(resources).toEqual(expect.arrayContaining(['eta', 'bikes', 'reminders', 'plan']));
   const bikes = sent.filter(({ url }) => url.pathname === '/bikes');
-  expect(bikes).not.toEqual([]);
   for (const { url } of bikes) expect(CITY_CENTRES).toContain(url.search);
   for (const request of sent) {
     const allowed = bikes.includes(request) ? request.url.search : '';
