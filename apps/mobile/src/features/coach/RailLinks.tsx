@@ -28,7 +28,7 @@ export function RailLinks({ pair, brief = false }: RailLinksProps): ReactElement
         key={kind}
         look="quiet"
         glyph={GLYPHS[kind]}
-        label={brief ? railway : offer}
+        label={brief ? t('coach.orByRail', { railway }) : offer}
         aria-label={offer}
         onPress={() => navigate('Rail', { kind, from: from.id, to: to.id })}
       />

@@ -36,7 +36,9 @@ export function TimesLine({
     <Inline space="xs">
       <Text {...time}>{departure}</Text>
       <Leader />
-      <Caption centred>{between}</Caption>
+      <Caption centred maxFontSizeMultiplier={1.3}>
+        {between}
+      </Caption>
       <Leader />
       <View>
         <Text {...time}>{arrival}</Text>

@@ -30,6 +30,7 @@ export const coach: typeof zhHant = {
   seeDay: 'All coaches · {{day}}',
   untimed: 'Routes with no published timetable',
   byRail: 'Take {{railway}} instead: {{from}} to {{to}}',
+  orByRail: 'Or by {{railway}}',
   leavesIn: 'in {{minutes}} min',
   left: 'Departed',
   about: 'est. {{duration}}',

@@ -40,7 +40,7 @@ export const rail: typeof zhHant = {
     disabled: 'Disabled',
     concession: 'Child, senior, disabled',
   },
-  price: '${{price}}',
+  price: 'NT${{price}}',
 
   onTime: 'On time',
   late: '{{minutes}} min late',

@@ -23,6 +23,7 @@ export const coach = {
   seeDay: '查看{{day}}所有班次',
   untimed: '未公布時刻表的路線',
   byRail: '改搭{{railway}}：{{from}}到{{to}}',
+  orByRail: '改搭{{railway}}',
   leavesIn: '{{minutes}} 分後',
   left: '已開出',
   about: '預估 {{duration}}',

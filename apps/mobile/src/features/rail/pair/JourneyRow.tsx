@@ -72,7 +72,9 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
               cancelled={cancelled}
             />
           </Stack>
-          <Caption style={styles.fare}>{fare}</Caption>
+          <Caption maxFontSizeMultiplier={1.3} style={styles.fare}>
+            {fare}
+          </Caption>
         </Inline>
         {!!boarding && <Caption>{boarding}</Caption>}
         {seats.length > 0 && (
