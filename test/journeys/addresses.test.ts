@@ -4,7 +4,7 @@ const places = (page, name = '地點') => page.getByRole('group', { name, exact:
 const rows = (page) => places(page).getByRole('button').filter({ hasText: /\S/ });
 const type = (page, text) => page.getByRole('searchbox').fill(text);
 
-test('acceptance 9: an address saved as Home is offered as the origin of a trip', async ({
+test('@acceptance an address saved as Home is offered as the origin of a trip', async ({
   app,
   page,
 }) => {

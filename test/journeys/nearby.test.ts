@@ -49,7 +49,7 @@ function pressMarker(app, key, name) {
   }).toPass();
 }
 
-test('acceptance 2: stops are sorted by distance, and all within 500 m', async ({ app }) => {
+test('@acceptance stops are sorted by distance, and all within 500 m', async ({ app }) => {
   await openNearby(app);
   await expect(list(app).getByTestId('eta').first()).toHaveText(/分|進站中/, { timeout: 60_000 });
 
@@ -67,7 +67,7 @@ test('acceptance 2: stops are sorted by distance, and all within 500 m', async (
   expect(Math.max(...(await distances(app)))).toBeLessThanOrEqual(500);
 });
 
-test('acceptance 3: without location it offers search and saved places', async ({ app }) => {
+test('@acceptance without location it offers search and saved places', async ({ app }) => {
   await app.open('', { phone: { locationPermission: 'denied' } });
   await expect(app.text('未允許定位')).toBeVisible();
   await app.button('常用地點').click();
@@ -81,7 +81,7 @@ test('acceptance 3: without location it offers search and saved places', async (
   await expect(selected(app)).toContainText(/[臺台]北車站/);
 });
 
-test('acceptance 11: the bike layer shows bikes and docks, and dashes offline', async ({
+test('@acceptance the bike layer shows bikes and docks, and dashes offline', async ({
   app,
   page,
   control,

@@ -28,7 +28,7 @@ test.beforeEach(async ({ stack, request }) => {
   await request.post(`${stack.relayUrl}/plan`, { data, failOnStatusCode: true, timeout: 60_000 });
 });
 
-test('acceptance 10: plans between two Taipei addresses by foot, bus and metro', async ({
+test('@acceptance plans between two Taipei addresses by foot, bus and metro', async ({
   app,
   page,
 }) => {

@@ -34,7 +34,7 @@ async function departuresShown(page) {
   );
 }
 
-test('acceptance 12: high-speed trains from Taipei to Zuoying are sorted by departure', async ({
+test('@acceptance high-speed trains from Taipei to Zuoying are sorted by departure', async ({
   app,
   page,
 }) => {

@@ -40,7 +40,7 @@ async function order(app, given) {
   await app.control.advanceClock(20_000);
 }
 
-test('acceptance 5: a 5-minute reminder fires once at 290 s', async ({ app, control }) => {
+test('@acceptance a 5-minute reminder fires once at 290 s', async ({ app, control }) => {
   await openSheet(app);
   await lead(app, 5).click();
   await confirm(app);
@@ -68,7 +68,7 @@ test('a tap that starts the app opens the route at that stop', async ({ app }) =
   await expect(app.tab('最愛')).toBeVisible();
 });
 
-test('acceptance 6: a bus that has passed expires it silently', async ({ app, control }) => {
+test('@acceptance a bus that has passed expires it silently', async ({ app, control }) => {
   await openSheet(app);
   await confirm(app);
   await openFavourites(app);

@@ -6,7 +6,7 @@ const ANY_READING = /^(\d+ 分|進站中|\d\d:\d\d(表定|預估)|已離站|尚�
 
 const mainStation = (app) => app.button(/^臺北車站\(忠孝\)，/);
 
-test('acceptance 4: every stop shows an ETA or status, and buses show their plates', async ({
+test('@acceptance every stop shows an ETA or status, and buses show their plates', async ({
   app,
   page,
   control,

@@ -10,7 +10,7 @@ async function key(page, ...labels) {
   }
 }
 
-test('acceptance 1: offline, 307 leads to its stop list with a dash for each ETA', async ({
+test('@acceptance offline, 307 leads to its stop list with a dash for each ETA', async ({
   app,
   page,
   control,

@@ -4,7 +4,7 @@ const AT_MAIN_STATION = { routeId: 'TPE16111', stopId: 'TPE15250' };
 
 const row307 = (app) => app.button(/^307，往 撫遠街/);
 
-test('acceptance 7: the last bus wears its badge', async ({ app, control }) => {
+test('@acceptance the last bus wears its badge', async ({ app, control }) => {
   await control.setEta({ ...AT_MAIN_STATION, seconds: 110 });
   await control.setStatus({ ...AT_MAIN_STATION, status: 'lastBus' });
   await app.open('stop/TPE15250');

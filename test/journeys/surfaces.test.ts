@@ -19,7 +19,7 @@ async function swipeLeft(page, target) {
   await page.mouse.up();
 }
 
-test('acceptance 8: a swiped favourite is gone from Favourites and the widget', async ({
+test('@acceptance a swiped favourite is gone from Favourites and the widget', async ({
   app,
   page,
 }) => {

@@ -2,7 +2,7 @@ import { uniqueBy } from '@lailo/transit';
 import { positionOf, wktPoints } from '../notation.ts';
 import type { SampleFiles } from '../part.ts';
 import { firstLastRecords, frequencyRecords, travelTimeRecord } from './service-records.ts';
-import { readSystem, type MetroLine, type MetroStation, type MetroSystem } from './system-file.ts';
+import { readSystem, type MetroLine, type MetroStation } from './system-file.ts';
 import { workingsOf, type Working } from './workings.ts';
 
 const SYSTEMS = ['TRTC', 'NTMC', 'NTDLRT', 'NTALRT', 'TYMC', 'TMRT', 'KRTC', 'KLRT'];
@@ -24,25 +24,6 @@ function inOrder(stations: MetroStation[]): object[] {
     StationID: id,
     StationName: name,
   }));
-}
-
-/** A system lists a transfer from each end that is its own. */
-function transferRecords({ lines, transfers }: MetroSystem): object[] {
-  const own = new Set(lines.flatMap(({ stations }) => stations.map(({ id }) => id)));
-  const lineOf = (stationId: string): string => stationId.replace(/\d.*/, '');
-  return transfers.flatMap(([one, other, minutes]) =>
-    [...new Set([one, other])]
-      .filter((from) => own.has(from))
-      .map((from) => ({ from, to: from === one ? other : one }))
-      .map(({ from, to }) => ({
-        FromLineID: lineOf(from),
-        FromStationID: from,
-        ToLineID: lineOf(to),
-        ToStationID: to,
-        IsOnSiteTransfer: Number(own.has(to)),
-        TransferTime: minutes,
-      })),
-  );
 }
 
 function resourcesOf(code: string): Record<string, object[]> {
@@ -83,7 +64,6 @@ function resourcesOf(code: string): Record<string, object[]> {
       workings.flatMap(firstLastRecords),
       (record) => `${record.StationID} ${record.TripHeadSign} ${record.TrainType}`,
     ),
-    LineTransfer: transferRecords(system),
   };
 }
 

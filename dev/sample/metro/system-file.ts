@@ -43,7 +43,6 @@ const lineSchema = z
 
 const systemSchema = z.strictObject({
   lines: z.array(lineSchema),
-  transfers: z.array(z.tuple([z.string(), z.string(), z.coerce.number()])).default([]),
 });
 
 export type MetroLine = z.output<typeof lineSchema>;

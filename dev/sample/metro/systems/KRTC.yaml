@@ -53,7 +53,3 @@ lines:
       R23 22.76025,120.31098 橋頭火車站 Ciaotou Station
       R24 22.78064,120.30188 岡山高醫 Kaohsiung Medical University Gangshan Hospital
       RK1 22.79245,120.29923 岡山車站 Gangshan Station
-
-# From, to and minutes on foot.
-transfers:
-  - [O5, R10, 3]

@@ -20,11 +20,3 @@ lines:
       Y18 25.03986,121.46048 頭前庄 Touqianzhuang
       Y19 25.04998,121.45998 幸福 Xingfu
       Y20 25.06155,121.45993 新北產業園區 New Taipei Industrial Park
-
-# From, to and minutes on foot.
-transfers:
-  - [Y07, G04, 3]
-  - [Y11, O02, 6]
-  - [Y16, BL07, 11]
-  - [Y17, BL08, 9]
-  - [Y18, O17, 6]
