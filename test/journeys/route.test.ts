@@ -1,4 +1,5 @@
 import { expect, test } from '../support/journey.ts';
+import { livedIn } from '../support/lived-in.ts';
 
 const AT_MAIN_STATION = { routeId: 'TPE16111', stopId: 'TPE15250' };
 const LINK = 'route/TPE16111?dir=0&stop=TPE15250';
@@ -83,11 +84,11 @@ test('refreshes only while it can be seen', async ({ app, page }) => {
   await expect.poll(() => refreshes).toBe(3);
 });
 
-for (const link of [LINK, 'stop/TPE15250']) {
+for (const link of [LINK, 'stop/TPE15250', 'favourites']) {
   test(`asks for an update when the relay no longer knows ${link}`, async ({ app, page }) => {
     const headers = { 'access-control-allow-origin': '*' };
     await page.route('**/eta?*', (request) => request.fulfill({ json: [], headers }));
-    await app.open(link);
+    await app.open(link, { stores: livedIn });
     await expect(app.text('請更新 App')).toBeVisible();
 
     await page.unroute('**/eta?*');

@@ -23,7 +23,7 @@ export function Chip({ label, glyph, trailingGlyph, selected, ...props }: ChipPr
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {glyph && <Icon glyph={glyph} size={16} colour={ink} />}
-        <Text variant="control" colour={ink} numberOfLines={1}>
+        <Text variant="control" colour={ink} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
         {trailingGlyph && <Icon glyph={trailingGlyph} size={16} colour={ink} />}

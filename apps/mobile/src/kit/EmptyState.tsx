@@ -5,13 +5,14 @@ import { gap, usePalette } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
 import { Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
+import { useShortWindow } from './text-size.ts';
 
 /** A quiet roadside stop, with `glyph` on its sign. */
-function Roadside({ glyph }: { glyph: Glyph }): ReactElement {
+function Roadside({ glyph, scale }: { glyph: Glyph; scale: number }): ReactElement {
   const { brand, brandTint, rule, sign, well } = usePalette();
   return (
     <View aria-hidden>
-      <Svg width={176} height={116} strokeLinecap="round">
+      <Svg width={176 * scale} height={116 * scale} viewBox="0 0 176 116" strokeLinecap="round">
         <Path d="M6 108C26 58 62 56 92 108Z" fill={well} />
         <Path d="M70 108C102 64 146 68 170 108Z" fill={brandTint} />
         <Rect x={128} y={22} width={36} height={10} rx={5} fill={well} />
@@ -20,8 +21,8 @@ function Roadside({ glyph }: { glyph: Glyph }): ReactElement {
         <Circle cx={88} cy={34} r={28} fill={sign} stroke={brand} strokeWidth={4} />
         <Path d="M2 109H174" stroke={rule} strokeWidth={3} />
       </Svg>
-      <View style={styles.onSign}>
-        <Icon glyph={glyph} size={28} colour="onSign" />
+      <View style={[styles.onSign, { left: 74 * scale, top: 20 * scale }]}>
+        <Icon glyph={glyph} size={28 * scale} colour="onSign" />
       </View>
     </View>
   );
@@ -35,9 +36,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ glyph, message, children }: EmptyStateProps): ReactElement {
+  const short = useShortWindow();
   return (
-    <Stack space="lg" style={styles.empty}>
-      <Roadside glyph={glyph} />
+    <Stack space={short ? 'sm' : 'lg'} style={[styles.empty, short && styles.tight]}>
+      <Roadside glyph={glyph} scale={short ? 0.6 : 1} />
       <Text colour="muted" centred style={styles.message}>
         {message}
       </Text>
@@ -48,6 +50,7 @@ export function EmptyState({ glyph, message, children }: EmptyStateProps): React
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: gap.xl },
-  onSign: { position: 'absolute', left: 74, top: 20 },
+  tight: { paddingHorizontal: gap.md, paddingVertical: gap.xs },
+  onSign: { position: 'absolute' },
   message: { maxWidth: 320 },
 });

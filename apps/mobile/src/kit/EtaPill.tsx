@@ -1,16 +1,17 @@
 import { formatClock, type ArrivalDisplay } from '@lailo/transit';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
 import { corner, tones, usePalette, type Colour, type Tone } from '../theme/index.ts';
 import { Text } from './Text.tsx';
+import { useTextScale } from './text-size.ts';
 
 const WIDTH = 76;
 const MAX_SCALE = 1.5;
 const SOON_MINUTES = 3;
 
 export function useEtaPillWidth(): number {
-  return WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE);
+  return WIDTH * useTextScale(MAX_SCALE);
 }
 
 export function toneOfArrival(arrival: ArrivalDisplay): Tone {

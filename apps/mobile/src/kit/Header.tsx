@@ -10,6 +10,9 @@ import { Stack } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
 import { widthInDigits } from './text-width.ts';
 
+/** A header doesn't scroll, so it leaves most of the growth to what is under it. */
+const MAX_SCALE = 1.4;
+
 interface HeaderProps {
   title: string;
   subtitle?: string | undefined;
@@ -44,7 +47,7 @@ export function Header({ title, subtitle, tab = false, children }: HeaderProps):
             role="heading"
             variant={variantToFit(title)}
             numberOfLines={3}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_SCALE}
           >
             {title}
           </Text>
@@ -52,7 +55,11 @@ export function Header({ title, subtitle, tab = false, children }: HeaderProps):
         {children}
       </View>
       {!!subtitle && (
-        <Caption numberOfLines={2} style={[styles.subtitle, tab && styles.inset]}>
+        <Caption
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_SCALE}
+          style={[styles.subtitle, tab && styles.inset]}
+        >
           {subtitle}
         </Caption>
       )}

@@ -4,22 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
 import { colourOfRoute, corner, inkOn, usePalette } from '../theme/index.ts';
 import { Text } from './Text.tsx';
+import { useTextScale } from './text-size.ts';
 import { widthInDigits } from './text-width.ts';
 
 /** About how many digits fit at full size. */
 const SHORT_WIDTH = 6;
+const MAX_WIDTH = 84;
+const MAX_SCALE = 1.4;
 
 /** A short name on a colour, or outlined without one. */
 export function Badge({ label, fill }: { label: string; fill?: string | undefined }): ReactElement {
   const palette = usePalette();
+  const look = {
+    maxWidth: MAX_WIDTH * useTextScale(MAX_SCALE),
+    backgroundColor: fill,
+    borderColor: fill ?? palette.text,
+  };
   return (
-    <View style={[styles.badge, { backgroundColor: fill, borderColor: fill ?? palette.text }]}>
+    <View style={[styles.badge, look]}>
       <Text
         variant={widthInDigits(label) > SHORT_WIDTH ? 'tag' : 'body'}
         bold
         centred
         numberOfLines={3}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_SCALE}
         style={{ color: fill ? inkOn(fill) : palette.text }}
       >
         {label}
@@ -43,7 +51,6 @@ export function RouteBadge({
 const styles = StyleSheet.create({
   badge: {
     minWidth: 54,
-    maxWidth: 84,
     minHeight: 30,
     justifyContent: 'center',
     paddingHorizontal: 5,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gap } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
+import { Leader } from './Leader.tsx';
 import { Inline, Stack } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
@@ -18,6 +19,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   trailing?: ReactNode;
   /** A control of its own after the row, since controls can't nest. */
   action?: ReactNode;
+  /** Gives the words a line of their own, for when both ends leave them too little. */
+  stacked?: boolean;
 }
 
 export function Row({
@@ -28,21 +31,35 @@ export function Row({
   tags,
   trailing,
   action,
+  stacked = false,
   ...press
 }: RowProps): ReactElement {
   const leadsOn = trailing === undefined && !action && !!press.onPress;
   const style = [styles.row, !!action && styles.beforeAction, press.style];
-  const content = (
+  const words = (
+    <Stack grow={!stacked}>
+      <Inline wrap>
+        <Text bold={strong}>{title}</Text>
+        {tags}
+      </Inline>
+      {!!caption && <Caption>{caption}</Caption>}
+    </Stack>
+  );
+  const end = leadsOn ? <Icon glyph={ChevronRight} size={18} colour="muted" /> : trailing;
+  const content = stacked ? (
+    <Stack grow space="xs">
+      <Inline>
+        {leading}
+        <Leader />
+        {end}
+      </Inline>
+      {words}
+    </Stack>
+  ) : (
     <>
       {leading}
-      <Stack grow>
-        <Inline wrap>
-          <Text bold={strong}>{title}</Text>
-          {tags}
-        </Inline>
-        {!!caption && <Caption>{caption}</Caption>}
-      </Stack>
-      {leadsOn ? <Icon glyph={ChevronRight} size={18} colour="muted" /> : trailing}
+      {words}
+      {end}
     </>
   );
   return (
@@ -56,7 +73,7 @@ export function Row({
           {content}
         </View>
       )}
-      {action}
+      {!!action && <View style={[styles.frame, stacked && styles.besideFirstLine]}>{action}</View>}
     </View>
   );
 }
@@ -73,5 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.md,
     paddingVertical: gap.sm,
   },
+  besideFirstLine: { alignSelf: 'flex-start', marginTop: gap.xs },
   beforeAction: { paddingRight: 0 },
 });

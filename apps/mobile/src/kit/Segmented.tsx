@@ -34,6 +34,7 @@ export function Segmented<Value extends string | number>({
                 colour={selected ? 'text' : 'muted'}
                 centred
                 numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
                 style={!selected && styles.idle}
               >
                 {option.label}

@@ -48,7 +48,7 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
 
 const styles = StyleSheet.create({
   ...typeScale,
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '700' },
   centred: { textAlign: 'center' },
   section: { letterSpacing: 1, textTransform: 'uppercase', paddingHorizontal: gap.xs },

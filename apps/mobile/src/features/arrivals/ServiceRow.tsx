@@ -9,8 +9,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { EtaPill, RouteBadge, Row, Tag } from '../../kit/index.ts';
+import { EtaPill, RouteBadge, Row, Tag, useNarrowerThan } from '../../kit/index.ts';
+import { TOUCH_SIZE } from '../../theme/index.ts';
 import { speakArrival, wordStaleness } from './wording.ts';
+
+/** Any narrower, and a badge and a pill leave a destination less than a word. */
+const ONE_LINE_WIDTH = 290;
 
 interface ServiceRowProps {
   service: StopService;
@@ -43,6 +47,7 @@ const DrawnRow = memo(function DrawnRow({
   const words = useWords();
   const { t, say } = words;
   const { navigate } = useNavigation();
+  const stacked = useNarrowerThan(ONE_LINE_WIDTH + (Action ? TOUCH_SIZE : 0));
 
   const { route, direction, patternId, stopId, visit, boarding, terminates } = service;
   const title = terminates
@@ -61,6 +66,7 @@ const DrawnRow = memo(function DrawnRow({
         then,
       )}
       onPress={() => navigate('Route', { routeId: route.id, direction, patternId, stopId, visit })}
+      stacked={stacked}
       leading={<RouteBadge route={route} />}
       title={title}
       caption={wordStaleness(words, arrival) ?? words.dotted(restriction, then)}

@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 import { useWords } from '../../i18n/useWords.ts';
 import { confirmByTouch, LiveBanner, SectionTitle, Stack } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
+import { OutdatedBanner } from '../arrivals/OutdatedBanner.tsx';
 import { FavouriteCard } from './FavouriteCard.tsx';
 import { FavouriteSheet } from './FavouriteSheet.tsx';
 import { useFavouriteActions } from './useFavouriteActions.ts';
@@ -36,6 +37,7 @@ export function FavouriteCards({ board, scroller }: FavouriteCardsProps): ReactE
   return (
     <Stack space="sm">
       <LiveBanner live={board.etas} />
+      {board.outdated && <OutdatedBanner />}
       <SectionTitle>{t('favourites.stopsAndRoutes')}</SectionTitle>
       <Sortable.Grid
         customHandle

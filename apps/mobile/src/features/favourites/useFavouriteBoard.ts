@@ -1,5 +1,5 @@
 import { servicesAtStops, type Bundle } from '@lailo/network';
-import { groupBy, type Eta, type StopService } from '@lailo/transit';
+import { callKey, groupBy, type Eta, type StopService } from '@lailo/transit';
 import { isStillMarked, servicesOfFavourite, type Favourite } from '@lailo/transit/favourites';
 import { useMemo } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
@@ -19,11 +19,18 @@ export interface BoardEntry {
 export interface FavouriteBoard {
   entries: BoardEntry[];
   etas: Live<Map<string, Eta>>;
+  /** The relay knows none of the routes of some favourite. */
+  outdated: boolean;
 }
 
 async function readCalling(bundle: Bundle, stopIds: string[]): Promise<Map<string, StopService[]>> {
   const byStop = groupBy(await servicesAtStops(bundle, stopIds), (service) => service.stop.id);
   return new Map(stopIds.map((id) => [id, byStop.get(id) ?? []]));
+}
+
+function isUnanswered({ services }: BoardEntry, etas: Map<string, Eta> | undefined): boolean {
+  const buses = services.filter(({ stop }) => stop.kind === 'bus');
+  return buses.length > 0 && !buses.some((service) => etas?.has(callKey(service)));
 }
 
 /** Every favourite with its routes, and all their ETAs from one request. */
@@ -48,5 +55,7 @@ export function useFavouriteBoard(): FavouriteBoard {
       }),
     [byStop, favourites, sort],
   );
-  return { entries, etas: { ...live, refresh } };
+  const outdated =
+    live.status === 'ready' && entries.some((entry) => isUnanswered(entry, live.data));
+  return { entries, outdated, etas: { ...live, refresh } };
 }

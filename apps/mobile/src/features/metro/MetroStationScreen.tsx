@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation.tsx';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
 import { BikesNear } from '../bikes/BikesNear.tsx';
 import { Outside } from '../outside/Outside.tsx';
+import { DirectionsButton } from '../plan/DirectionsButton.tsx';
 import { StationTrains } from './station/StationTrains.tsx';
 import { otherName } from './wording.ts';
 
@@ -28,7 +29,9 @@ export function MetroStationScreen({ route }: ScreenProps<'MetroStation'>): Reac
       <Header
         title={say(stop.name)}
         subtitle={dotted(otherName(stop.name, language), district(stop))}
-      />
+      >
+        <DirectionsButton to={stop} />
+      </Header>
       <ScreenScroll>
         <StationTrains station={station} holidays={holidays} />
         <Outside position={stop} exceptSiteId={stop.siteId} />

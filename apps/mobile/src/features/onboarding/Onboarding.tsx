@@ -12,6 +12,7 @@ import {
   ScreenScroll,
   Stack,
   Text,
+  useShortWindow,
   Wordmark,
 } from '../../kit/index.ts';
 import { corner, gap, themed, TOUCH_SIZE } from '../../theme/index.ts';
@@ -27,6 +28,7 @@ export function Onboarding({ onFinish }: { onFinish(): void }): ReactElement {
   const { t } = useWords();
   const { location, notifications } = useDevice();
   const [index, setIndex] = useState(0);
+  const short = useShortWindow();
   const step = STEPS[index]!;
   const Scene = SCENES[step];
 
@@ -53,10 +55,10 @@ export function Onboarding({ onFinish }: { onFinish(): void }): ReactElement {
           </Inline>
         </Inline>
         <Stack space="lg" style={styles.middle}>
-          <View aria-hidden style={styles.scene}>
+          <View aria-hidden style={[styles.scene, short && styles.small]}>
             <Scene />
           </View>
-          <Text role="heading" aria-live="polite" variant="title">
+          <Text role="heading" aria-live="polite" variant="title" maxFontSizeMultiplier={1.4}>
             {t(`onboarding.${step}.title`)}
           </Text>
           <Text colour="muted">{t(`onboarding.${step}.body`)}</Text>
@@ -87,5 +89,6 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.card,
     overflow: 'hidden',
   },
+  small: { width: 156, marginBottom: 0, borderRadius: corner.card },
   skip: { minHeight: TOUCH_SIZE },
 }));

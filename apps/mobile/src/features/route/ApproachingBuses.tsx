@@ -12,17 +12,21 @@ import { gap } from '../../theme/index.ts';
 
 const PLATES_THAT_FIT = 2;
 
+interface ApproachingBusesProps {
+  plates: string[];
+  /** Leaves the plates out, where the row's words need their room. */
+  markerOnly: boolean;
+}
+
 /** Lies over the edge between two stops, so that a moving bus never moves a row. */
-export function ApproachingBuses({ plates }: { plates: string[] }): ReactElement {
+export function ApproachingBuses({ plates, markerOnly }: ApproachingBusesProps): ReactElement {
   const left = gap.md + useEtaPillWidth() + gap.sm;
   const shown = plates.length > PLATES_THAT_FIT ? [plates[0]!, `+${plates.length - 1}`] : plates;
   return (
     <Inline aria-hidden testID="bus" space="xs" style={[styles.overlay, { left }]}>
       <VehicleMarker />
-      <Leader />
-      {shown.map((plate) => (
-        <Plate key={plate} plate={plate} />
-      ))}
+      {!markerOnly && <Leader />}
+      {!markerOnly && shown.map((plate) => <Plate key={plate} plate={plate} />)}
     </Inline>
   );
 }

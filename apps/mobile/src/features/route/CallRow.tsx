@@ -1,4 +1,5 @@
 import { displayArrival, type ArrivalDisplay, type Call } from '@lailo/transit';
+import { stationCode } from '@lailo/transit/metro';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../hooks/useClock.ts';
@@ -18,9 +19,6 @@ import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
 import { ReminderTag } from '../reminders/ReminderTag.tsx';
 import { ApproachingBuses } from './ApproachingBuses.tsx';
 import type { DiagramRow } from './useRouteDiagram.ts';
-
-/** `TRTC-BL12` is signed as BL12. */
-const stationCode = (call: Call): string => call.stopId.slice(call.stopId.lastIndexOf('-') + 1);
 
 interface CallRowProps extends DiagramRow {
   onPress(call: Call): void;
@@ -50,7 +48,7 @@ const DrawnRow = memo(function DrawnRow(
   const age = wordStaleness(words, arrival);
   const label = words.sentence(
     say(call.stop.name),
-    isMetro ? stationCode(call) : speakArrival(words, arrival),
+    isMetro ? stationCode(call.stopId) : speakArrival(words, arrival),
     ...notes,
     ...plates.map((plate) => t('route.busApproaching', { plate })),
   );
@@ -59,7 +57,7 @@ const DrawnRow = memo(function DrawnRow(
     <Touchable aria-label={label} onPress={() => row.onPress(call)} style={styles.row}>
       {selected && <View testID="rider-stop" style={styles.highlight} />}
       {isMetro ? (
-        <Badge label={stationCode(call)} fill={colour} />
+        <Badge label={stationCode(call.stopId)} fill={colour} />
       ) : (
         <EtaPill arrival={arrival} loading={row.loading} />
       )}
@@ -69,7 +67,7 @@ const DrawnRow = memo(function DrawnRow(
         selected={selected}
       />
       <Stack grow style={!age && styles.words}>
-        <Text bold={selected} style={styles.name}>
+        <Text bold={selected} maxFontSizeMultiplier={1.75} style={styles.name}>
           {say(call.stop.name)}
         </Text>
         {!!caption && <Caption>{caption}</Caption>}
@@ -82,7 +80,7 @@ const DrawnRow = memo(function DrawnRow(
         stop={call.stop}
         visit={call.visit}
       />
-      {plates.length > 0 && <ApproachingBuses plates={plates} />}
+      {plates.length > 0 && <ApproachingBuses plates={plates} markerOnly={!!age} />}
     </Touchable>
   );
 });

@@ -30,6 +30,7 @@ export function useRouteSummary(route: Route, patterns: Pattern[], direction: Di
   return dotted(
     route.road ? t(`common.roads.${route.road}`) : places.city(route.region),
     route.operators.map((operator) => say(operator.name)).join(t('common.listComma')),
-    minutes && t('route.every', { minutes }),
+    // A metro line's services overlap, so no single headway holds along it.
+    route.mode !== 'metro' && minutes && t('route.every', { minutes }),
   );
 }

@@ -11,8 +11,7 @@ export const search: typeof zhHant = {
   },
   nearestNumber: 'Nearest number',
   circular: '{{place}} loop',
-  invitation:
-    'Type a route number or a stop to find any bus, coach, metro or train in Taiwan, even offline.',
+  invitation: 'Find any route, stop or station in Taiwan, even offline.',
   nothingFound: 'No route, stop or place matches “{{text}}”. Try a shorter search.',
   startOver: 'Start over',
   recent: 'Recent',

@@ -2,7 +2,7 @@ export const onboarding = {
   progress: '第 {{step}} 步，共 {{total}} 步',
   skip: '先不要',
   welcome: {
-    title: '全台灣的車，一個 App',
+    title: '全臺灣的車，一個 App',
     body: '公車、客運、捷運、台鐵、高鐵和公共自行車，什麼時候來，一看就知道。',
     note: '不用帳號，沒有廣告，不追蹤。',
     action: '開始使用',

@@ -32,10 +32,12 @@ export function SheetHeading({ place, eta, departure, loading }: SheetHeadingPro
     <Inline space="md">
       <RouteBadge route={place.route} />
       <Stack grow>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
           {say(place.call.stop.name)}
         </Text>
-        <Caption>{words.dotted(towards, wordStaleness(words, arrival))}</Caption>
+        <Caption maxFontSizeMultiplier={1.4}>
+          {words.dotted(towards, wordStaleness(words, arrival))}
+        </Caption>
       </Stack>
       <EtaPill arrival={arrival} loading={loading} />
     </Inline>
