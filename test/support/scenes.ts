@@ -16,6 +16,7 @@ const first = (locator) => locator.filter({ visible: true }).first();
 const tap = (app, name, role = 'button') => first(app.page.getByRole(role, { name })).click();
 const row = (app, id) => first(app.page.getByTestId(id));
 const liveTimes = (app) => first(app.page.getByTestId('eta').filter({ hasText: /\d/ })).waitFor();
+const anyAnswer = (app) => first(app.page.getByTestId('eta').filter({ hasText: /./ })).waitFor();
 
 async function openSheet(app) {
   await liveTimes(app);
@@ -86,7 +87,7 @@ export const SCENES = {
   headways: { link: ROUTE, steps: (app, words) => tap(app, words.route.timetable) },
   timetable: { link: 'route/THB1916', steps: (app, words) => tap(app, words.route.timetable) },
   stop: { link: STOP, steps: liveTimes },
-  'stop-late': { link: STOP, now: '2027-01-07T23:50:00+08:00' },
+  'stop-late': { link: STOP, now: '2027-01-07T23:50:00+08:00', steps: anyAnswer },
   'reminder-boarding': { link: ROUTE, steps: openSheet },
   'reminder-alighting': {
     link: ROUTE,
@@ -105,6 +106,7 @@ export const SCENES = {
       await expect(app.sheet).toBeHidden();
       await tap(app, common.back);
       await tap(app, common.tabs.Favourites, 'tab');
+      await expect(first(row(app, 'favourite').getByTestId('eta'))).not.toBeEmpty();
       await app.page.clock.fastForward(5000);
     },
   },

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
 import { colourOfRoute, corner, inkOn, usePalette } from '../theme/index.ts';
+import { fitsBadge, splitRouteNumber } from './route-number.ts';
 import { Text } from './Text.tsx';
 import { useTextScale } from './text-size.ts';
-import { widthInDigits } from './text-width.ts';
 
-/** About how many digits fit at full size. */
-const SHORT_WIDTH = 6;
 const MAX_WIDTH = 84;
 const MAX_SCALE = 1.4;
 
@@ -20,18 +18,24 @@ export function Badge({ label, fill }: { label: string; fill?: string | undefine
     backgroundColor: fill,
     borderColor: fill ?? palette.text,
   };
+  const [lead, rest] = splitRouteNumber(label);
+  const text = { centred: true, numberOfLines: 3, maxFontSizeMultiplier: MAX_SCALE };
+  const ink = { color: fill ? inkOn(fill) : palette.text };
   return (
     <View style={[styles.badge, look]}>
       <Text
-        variant={widthInDigits(label) > SHORT_WIDTH ? 'tag' : 'body'}
+        variant={fitsBadge(lead) ? 'body' : 'tag'}
         bold
-        centred
-        numberOfLines={3}
-        maxFontSizeMultiplier={MAX_SCALE}
-        style={{ color: fill ? inkOn(fill) : palette.text }}
+        {...text}
+        style={[ink, !!rest && styles.number]}
       >
-        {label}
+        {lead}
       </Text>
+      {!!rest && (
+        <Text {...text} style={[ink, styles.rest]}>
+          {rest}
+        </Text>
+      )}
     </View>
   );
 }
@@ -58,4 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.badge,
     borderWidth: 1,
   },
+  number: { lineHeight: 19 },
+  rest: { fontSize: 11, lineHeight: 14 },
 });

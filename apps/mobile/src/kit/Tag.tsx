@@ -15,7 +15,7 @@ export function Tag({ label, tone = 'plain', glyph }: TagProps): ReactElement {
   return (
     <View style={[useStyles().tag, { backgroundColor: usePalette()[fill] }]}>
       {glyph && <Icon glyph={glyph} size={12} colour={ink} />}
-      <Text variant="tag" colour={ink}>
+      <Text variant="tag" colour={ink} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>

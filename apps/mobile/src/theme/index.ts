@@ -13,7 +13,7 @@ export function usePalette(): Palette {
   return useContext(PaletteContext);
 }
 
-export function useIsDark(): boolean {
+export function useDarkScheme(): boolean {
   return usePalette() === darkPalette;
 }
 
@@ -31,6 +31,6 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   const light = StyleSheet.create(describe(lightPalette));
   const dark = StyleSheet.create(describe(darkPalette));
   return function useStyles() {
-    return useIsDark() ? dark : light;
+    return useDarkScheme() ? dark : light;
   };
 }

@@ -2,7 +2,7 @@ import { SECOND } from '@lailo/transit';
 import { useEffect, useRef, useState } from 'react';
 import { useConnected } from '../../hooks/useConnected.ts';
 import { useVisible } from '../../hooks/useVisible.ts';
-import { useIsDark } from '../../theme/index.ts';
+import { useDarkScheme } from '../../theme/index.ts';
 
 const PATIENCE = 8 * SECOND;
 
@@ -18,7 +18,7 @@ interface StreetStyle {
  * It is tried again when the connection or the rider comes back.
  */
 export function useStreetStyle(hasToken: boolean): StreetStyle {
-  const wanted = `mapbox://styles/mapbox/${useIsDark() ? 'dark' : 'light'}-v11`;
+  const wanted = `mapbox://styles/mapbox/${useDarkScheme() ? 'dark' : 'light'}-v11`;
   const connected = useConnected();
   const visible = useVisible();
   const [failed, setFailed] = useState(false);

@@ -12,7 +12,7 @@ import { EmptyState, ScreenScroll } from '../../kit/index.ts';
 import { SystemDiagram } from './diagram/SystemDiagram.tsx';
 import { LineCard } from './list/LineCard.tsx';
 import { NearestStation } from './NearestStation.tsx';
-import { OfficialMap } from './OfficialMap.tsx';
+import { OperatorMap } from './OperatorMap.tsx';
 
 export const METRO_VIEWS = ['official', 'diagram', 'list'] as const;
 export type MetroView = (typeof METRO_VIEWS)[number];
@@ -50,7 +50,7 @@ export function SystemView({ network, systemId, view }: SystemViewProps): ReactE
   return (
     <>
       {view === 'official' ? (
-        <OfficialMap systemId={systemId} />
+        <OperatorMap systemId={systemId} />
       ) : (
         <SystemDiagram network={network} systemId={systemId} nearestId={nearest?.id} />
       )}

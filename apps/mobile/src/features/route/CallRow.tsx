@@ -93,7 +93,6 @@ const useStyles = themed((palette) => ({
     minHeight: 58,
     paddingHorizontal: gap.md,
   },
-  // See-through, since a bus on the row's edge can lie under it.
   highlight: { ...StyleSheet.absoluteFill, backgroundColor: palette.soon, opacity: 0.1 },
   // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
   words: { paddingVertical: 9 },

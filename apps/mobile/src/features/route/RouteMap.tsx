@@ -1,5 +1,5 @@
 import { shapeOfPattern } from '@lailo/network';
-import { boundsOf } from '@lailo/transit';
+import { boundsOf, distanceMetres, minBy } from '@lailo/transit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBundled } from '../../hooks/useBundled.ts';
@@ -38,14 +38,19 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
       })),
     [colour, order, say, sign, stops],
   );
-  const markers = diagram.vehicles.map(({ plate, lat, lon }) => ({
+  // A busy route's plates would bury each other, so only the bus nearest the stop wears its own.
+  const nearest = minBy(diagram.vehicles, (bus) => distanceMetres(bus, stops[order - 1]!));
+  const nearestOnTop = [...diagram.vehicles].sort(
+    (a, b) => Number(a === nearest) - Number(b === nearest),
+  );
+  const markers = nearestOnTop.map(({ plate, lat, lon }) => ({
     id: plate,
     lat,
     lon,
     view: (
-      <View testID="bus" style={styles.bus}>
+      <View testID="bus" style={plate === nearest?.plate && styles.plated}>
         <VehicleMarker />
-        <Plate plate={plate} />
+        {plate === nearest?.plate && <Plate plate={plate} />}
       </View>
     ),
   }));
@@ -77,6 +82,6 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
 
 const useStyles = themed((palette) => ({
   // The padding balances the plate, so that the bus itself sits on the road.
-  bus: { alignItems: 'center', paddingTop: 18 },
+  plated: { alignItems: 'center', paddingTop: 18 },
   chosenStop: { borderTopWidth: 1, borderColor: palette.rule },
 }));

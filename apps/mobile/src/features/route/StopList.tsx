@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { PullToRefresh } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { CallRow } from './CallRow.tsx';
@@ -8,6 +8,11 @@ import type { DiagramRow, DiagramViewProps } from './useRouteDiagram.ts';
 
 /** The stops before the rider's own show which bus is coming. */
 const STOPS_BEFORE = 4;
+
+/** Recycled cells lie in no order, and a bus on a row's top edge must cover the line above. */
+function LayeredCell({ index, style, ...cell }: ViewProps & { index: number }): ReactElement {
+  return <View {...cell} style={[style, { zIndex: index }]} />;
+}
 
 export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactElement {
   const list = useRef<FlashListRef<DiagramRow>>(null);
@@ -27,6 +32,7 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
       data={diagram.rows}
       keyExtractor={(row) => String(row.call.order)}
       renderItem={({ item }) => <CallRow {...item} onPress={onCallPress} />}
+      CellRendererComponent={LayeredCell}
       initialScrollIndex={openedAt || undefined}
       onScrollBeginDrag={() => (dragged.current = true)}
       contentContainerStyle={styles.content}

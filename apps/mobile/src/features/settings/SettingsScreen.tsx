@@ -28,7 +28,7 @@ import type { ScreenProps } from '../../navigation.tsx';
 import { setPreferences, usePreferences } from '../../storage/preferences.ts';
 import { gap } from '../../theme/index.ts';
 import { SyncSwitch } from '../sync/SyncSwitch.tsx';
-import { ChoiceRow } from './ChoiceRow.tsx';
+import { SettingPicker } from './SettingPicker.tsx';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useWords();
@@ -40,14 +40,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <ScreenScroll>
         <SectionTitle>{t('settings.display')}</SectionTitle>
         <Card>
-          <ChoiceRow
+          <SettingPicker
             glyph={Languages}
             title={t('settings.language')}
             labels={{ system: t('settings.system'), 'zh-Hant': '繁體中文', en: 'English' }}
             value={preferences.language}
             onChange={(language) => setPreferences({ language })}
           />
-          <ChoiceRow
+          <SettingPicker
             glyph={SunMoon}
             title={t('settings.appearance')}
             labels={{
@@ -83,7 +83,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             leading={<IconTile glyph={Database} />}
             title={t('settings.dataVersion')}
             caption={t('settings.dataUpdates')}
-            trailing={<Text colour="muted">{data?.version.replace(/-/g, '/')}</Text>}
+            trailing={
+              <Text colour="muted" maxFontSizeMultiplier={1.4}>
+                {data?.version.replace(/-/g, '/')}
+              </Text>
+            }
           />
           <Row
             leading={<IconTile glyph={Landmark} />}

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../../hooks/useClock.ts';
 import { useWords, type Words } from '../../../i18n/useWords.ts';
-import { Caption, Inline, Stack, Tag, Text } from '../../../kit/index.ts';
+import { Caption, Inline, Stack, Tag, Text, useTextScale } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { wordHeadway } from '../../timetable/wording.ts';
 
 const ENDS = ['first', 'last'] as const;
+/** With less than this for the destination, the times move under it. */
+const DESTINATION_WIDTH = 130;
 
 function wordWarning({ t }: Words, outlook: TrainOutlook): string | null {
   if (outlook.state !== 'running') return t(`metro.station.${outlook.state}`);
@@ -21,6 +23,7 @@ function wordWarning({ t }: Words, outlook: TrainOutlook): string | null {
 export function TrainsRow({ trains, isToday }: { trains: Trains; isToday: boolean }): ReactElement {
   const words = useWords();
   const { t, say, dotted, sentence } = words;
+  const flexBasis = DESTINATION_WIDTH * useTextScale(2);
   const now = useMinute();
   const outlook = isToday ? trainOutlook(trains, now) : null;
   const running = outlook?.state === 'running' ? outlook : null;
@@ -42,7 +45,7 @@ export function TrainsRow({ trains, isToday }: { trains: Trains; isToday: boolea
       wrap
       style={styles.row}
     >
-      <Stack style={styles.destination}>
+      <Stack style={[styles.destination, { flexBasis }]}>
         <Inline wrap>
           <Text>{title}</Text>
           {express && <Tag tone="brand" label={express} />}
@@ -64,6 +67,6 @@ export function TrainsRow({ trains, isToday }: { trains: Trains; isToday: boolea
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: gap.md, paddingVertical: gap.sm },
-  destination: { flexGrow: 1, flexBasis: 130 },
+  destination: { flexGrow: 1 },
   end: { alignItems: 'flex-end' },
 });

@@ -1,8 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { ChoiceSheet, Icon, IconTile, Inline, Row, Text, type Glyph } from '../../kit/index.ts';
+import {
+  ChoiceSheet,
+  Icon,
+  IconTile,
+  Inline,
+  Row,
+  Text,
+  useNarrowerThan,
+  type Glyph,
+} from '../../kit/index.ts';
 
-interface ChoiceRowProps<Value extends string> {
+const ONE_LINE_WIDTH = 280;
+
+interface SettingPickerProps<Value extends string> {
   glyph: Glyph;
   title: string;
   labels: Record<Value, string>;
@@ -11,23 +22,25 @@ interface ChoiceRowProps<Value extends string> {
 }
 
 /** A setting that shows its value, and offers the others in a sheet. */
-export function ChoiceRow<Value extends string>({
+export function SettingPicker<Value extends string>({
   glyph,
   title,
   labels,
   value,
   onChange,
-}: ChoiceRowProps<Value>): ReactElement {
+}: SettingPickerProps<Value>): ReactElement {
   const [choosing, setChoosing] = useState(false);
+  const narrow = useNarrowerThan(ONE_LINE_WIDTH);
   return (
     <>
       <Row
         leading={<IconTile glyph={glyph} />}
         title={title}
+        caption={narrow ? labels[value] : undefined}
         onPress={() => setChoosing(true)}
         trailing={
           <Inline space="xs">
-            <Text colour="muted">{labels[value]}</Text>
+            {!narrow && <Text colour="muted">{labels[value]}</Text>}
             <Icon glyph={ChevronRight} size={18} colour="muted" />
           </Inline>
         }

@@ -10,7 +10,7 @@ import { Zoomable } from './zoom/Zoomable.tsx';
 /** In points: wide enough to read the smallest print of any of the maps. */
 const LARGEST_WIDTH = 2400;
 
-export function OfficialMap({ systemId }: { systemId: MetroSystemId }): ReactElement {
+export function OperatorMap({ systemId }: { systemId: MetroSystemId }): ReactElement {
   const { t } = useWords();
   const map = useBundled(officialMap, [systemId]);
   if (!map) return <Stack grow />;
