@@ -24,12 +24,18 @@ async function openSheet(app) {
     .getByRole('button')
     .filter({ has: app.page.getByTestId('rider-stop') })
     .click();
-  await app.sheet.waitFor();
+  // A tap on a sheet that is still sliding in would scroll its handle out of sight.
+  await expect(app.sheet.getByRole('tablist').first()).toBeInViewport({ ratio: 1 });
+  await app.page.waitForTimeout(500);
 }
 
-async function planRecentTrip(app, { plan }) {
+async function planRecentTrip(app, { common, plan }) {
   await app.text(plan.fromPlace.replace('{{place}}', plan.here)).click();
-  await row(app, 'itinerary').waitFor();
+  // On a busy machine, the first request can time out while the planner loads the country.
+  await expect(async () => {
+    if (await app.button(common.retry).isVisible()) await app.button(common.retry).click();
+    await row(app, 'itinerary').waitFor({ timeout: 2000 });
+  }).toPass({ timeout: 60_000 });
 }
 
 async function goOffline(app) {
@@ -52,7 +58,15 @@ export const SCENES = {
     },
   },
   nearby: { steps: liveTimes },
-  'nearby-bikes': { steps: (app, words) => tap(app, words.nearby.bikes.layer, 'checkbox') },
+  'nearby-bikes': {
+    async steps(app, { nearby }) {
+      await liveTimes(app);
+      await Promise.all([
+        app.page.waitForResponse(/\/bikes/),
+        tap(app, nearby.bikes.layer, 'checkbox'),
+      ]);
+    },
+  },
   'nearby-denied': { phone: { locationPermission: 'denied' } },
   'nearby-offline': { steps: goOffline },
   search: { link: 'search' },
