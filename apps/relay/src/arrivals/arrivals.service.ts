@@ -75,9 +75,9 @@ export class ArrivalsService implements OnModuleInit, OnModuleDestroy {
   }
 
   /** The route now, or as last seen if TDX fails. Undefined if unknown or never seen. */
-  async live(routeId: string): Promise<RouteLive | undefined> {
+  async live(routeId: string, onlyStopId?: string): Promise<RouteLive | undefined> {
     const facts = await this.catalog.get(routeId);
-    return facts && freshest(this.refresh(facts), () => this.read(facts));
+    return facts && freshest(this.refresh(facts), () => this.read(facts, onlyStopId));
   }
 
   private async poll(hold: Hold): Promise<void> {
@@ -108,10 +108,10 @@ export class ArrivalsService implements OnModuleInit, OnModuleDestroy {
     ]);
   }
 
-  private read({ layout, ...rest }: RouteFacts): RouteLive | undefined {
+  private read({ layout, ...rest }: RouteFacts, onlyStopId?: string): RouteLive | undefined {
     // One layout serves both readings.
     const facts = { layout, ...rest };
-    const etas = this.feeds.etas(facts, 'reminders');
+    const etas = this.feeds.etasOnce(facts, onlyStopId);
     if (!etas) return undefined;
     return {
       routeId: facts.route.id,

@@ -36,7 +36,7 @@ import { TdxService } from '../tdx/tdx.service.ts';
 import { RegionFeed } from './region-feed.ts';
 import { liveRoutes, type RouteFacts } from './route-catalog.ts';
 
-type Readings = LRUCache<Fetched<PackedEstimates[]>, Fetched<Eta[]>>;
+const KEPT_READINGS = 200;
 
 interface RegionFeeds {
   estimates: RegionFeed<PackedEstimates>;
@@ -48,11 +48,9 @@ interface RegionFeeds {
 @Injectable()
 export class LiveFeeds implements OnModuleInit {
   private readonly regions = new Map<Region, RegionFeeds>();
-  private readonly readings: Record<Purpose, Readings> = {
-    riders: new LRUCache({ max: 200 }),
-    // Reminders can run through every route in the country, and seldom read a poll twice.
-    reminders: new LRUCache({ max: 4 }),
-  };
+  private readonly readings = new LRUCache<Fetched<PackedEstimates[]>, Fetched<Eta[]>>({
+    max: KEPT_READINGS,
+  });
 
   constructor(
     @Inject(CLOCK) private readonly clock: Clock,
@@ -92,16 +90,21 @@ export class LiveFeeds implements OnModuleInit {
     return Math.max(...feeds.map((feed) => feed.latest(route.id)?.fetchedAt ?? 0));
   }
 
-  etas(facts: RouteFacts, purpose: Purpose): Fetched<Eta[]> | undefined {
+  /** For riders, who ask about the same routes again and again. */
+  etas(facts: RouteFacts): Fetched<Eta[]> | undefined {
     const packed = this.feedsOf(facts.route).estimates.latest(facts.route.id);
     if (!packed) return undefined;
-    const readings = this.readings[purpose];
-    if (!readings.has(packed)) {
-      const { fetchedAt } = packed;
-      const value = readEtas(facts, packed.value.flatMap(unpackEstimates), fetchedAt);
-      readings.set(packed, { value, fetchedAt });
-    }
-    return readings.get(packed);
+    if (!this.readings.has(packed)) this.readings.set(packed, this.etasOnce(facts));
+    return this.readings.get(packed);
+  }
+
+  /** For reminders, which can run through every route in the country and read each poll once. */
+  etasOnce(facts: RouteFacts, onlyStopId?: string): Fetched<Eta[]> | undefined {
+    const packed = this.feedsOf(facts.route).estimates.latest(facts.route.id);
+    if (!packed) return undefined;
+    const { fetchedAt } = packed;
+    const reports = packed.value.flatMap(unpackEstimates);
+    return { value: readEtas(facts, reports, fetchedAt, onlyStopId), fetchedAt };
   }
 
   /** Either of the two vehicle feeds is enough. */

@@ -100,9 +100,7 @@ export class LookupsService {
   private async etas(routeId: string): Promise<Fetched<Eta[]> | undefined> {
     const facts = await this.catalog.get(routeId);
     if (!facts) return this.nothing();
-    return freshest(this.feeds.refreshEtas(facts.route, 'riders'), () =>
-      this.feeds.etas(facts, 'riders'),
-    );
+    return freshest(this.feeds.refreshEtas(facts.route, 'riders'), () => this.feeds.etas(facts));
   }
 
   private nothing(): Fetched<never[]> {

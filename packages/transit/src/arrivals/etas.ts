@@ -21,12 +21,16 @@ export function readEtas(
   { layout, schedule, holidays }: TimetabledRoute,
   reports: readonly EstimateReport[],
   fetchedAt: Instant,
+  onlyStopId?: string,
 ): Eta[] {
   const routeNews = gatherNews(layout, reports, fetchedAt);
   const days = new Map(
     layout.patterns.map((pattern) => [pattern, patternDay(pattern, schedule, holidays, fetchedAt)]),
   );
-  return layout.sharedCalls.map((shared) => {
+  const wanted = layout.sharedCalls.filter(
+    ([{ call }]) => !onlyStopId || call.stop.id === onlyStopId,
+  );
+  return wanted.map((shared) => {
     const [{ pattern, call }] = shared;
     const scene = {
       shared,

@@ -7,8 +7,9 @@ import { CLOCK } from '../../config/config.module.ts';
 import { RelayError } from '../../http/relay-error.ts';
 import { ApnsService } from '../../push/apns.service.ts';
 import { runningStatus } from '../delivery/statuses.ts';
+import type { Engine } from '../engine/engine.ts';
 import { ShiftsService } from '../engine/shifts.service.ts';
-import type { Handle, Status } from '../watch.ts';
+import type { Handle, Status, Watch } from '../watch.ts';
 import { assertRoom } from './limits.ts';
 import { PlanningService } from './planning.service.ts';
 import { Turns } from './turns.ts';
@@ -72,20 +73,26 @@ export class WatchesService {
 
   private async arm(handle: Handle, request: ReminderRequest): Promise<void> {
     const watch = await this.planning.watchFor(handle, request, this.clock.now());
-    const live = await this.arrivals.live(watch.routeId);
-    const now = this.clock.now();
-    if (live && etaAt(watch.plan.target, withoutStale(live, now).etas)?.reason === 'skipped') {
-      throw new RelayError('not_served', 'Buses are skipping that stop.');
-    }
-
-    const engine = this.shifts.activeEngine();
-    assertRoom(engine.watches, handle);
-    engine.start(watch, live, now);
+    const engine = await this.start(watch);
     await engine.journal.flush().catch(() => {
       // One that has fired already is on its way, stored or not.
       if (engine.watches.get(watch.key) !== watch) return;
       engine.drop(watch);
       unreachable();
     });
+  }
+
+  private async start(watch: Watch): Promise<Engine> {
+    // Other stops tell only what became of a bus that is already awaited.
+    const live = await this.arrivals.live(watch.routeId, watch.plan.target.stop.id);
+    const now = this.clock.now();
+    if (live && etaAt(watch.plan.target, withoutStale(live, now).etas)?.reason === 'skipped') {
+      throw new RelayError('not_served', 'Buses are skipping that stop.');
+    }
+
+    const engine = this.shifts.activeEngine();
+    assertRoom(engine.watches, watch);
+    engine.start(watch, live, now);
+    return engine;
   }
 }
