@@ -15,7 +15,7 @@ export * from './RouteBadge.tsx';
 export * from './RouteLine.tsx';
 export * from './Row.tsx';
 export * from './Screen.tsx';
-export * from './Segmented.tsx';
+export * from './SegmentBar.tsx';
 export * from './Sheet.tsx';
 export * from './Skeleton.tsx';
 export * from './Stack.tsx';

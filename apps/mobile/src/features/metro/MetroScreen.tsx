@@ -10,7 +10,7 @@ import {
   Header,
   Screen,
   ScreenControls,
-  Segmented,
+  SegmentBar,
   TravelChips,
 } from '../../kit/index.ts';
 import { usePreferences } from '../../storage/preferences.ts';
@@ -57,7 +57,7 @@ export function MetroScreen(): ReactElement {
           ))}
         </ChipBar>
         {mapped && (
-          <Segmented<MetroView>
+          <SegmentBar<MetroView>
             options={views.map((value) => ({ value, label: t(`metro.views.${value}`) }))}
             value={view}
             onChange={chooseView}

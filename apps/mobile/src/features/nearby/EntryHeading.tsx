@@ -26,7 +26,9 @@ export function EntryHeading({ entry, children }: EntryHeadingProps): ReactEleme
         {children}
       </Inline>
       <Leader />
-      <Caption style={styles.distance}>{distance(entry.metres)}</Caption>
+      <Caption maxFontSizeMultiplier={1.4} style={styles.distance}>
+        {distance(entry.metres)}
+      </Caption>
     </Inline>
   );
 }

@@ -14,7 +14,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Banner, Button, Segmented, Sheet, Text, TextField } from '../../kit/index.ts';
+import { Banner, Button, SegmentBar, Sheet, Text, TextField } from '../../kit/index.ts';
 import { useSavedPlaces } from './store.ts';
 import { usePlaceActions } from './usePlaceActions.ts';
 
@@ -56,7 +56,7 @@ export function PlaceSheet({
   return (
     <Sheet title={t(isSaved ? 'places.editTitle' : 'places.saveTitle')} onClose={onClose}>
       <Text colour="muted">{place.address}</Text>
-      <Segmented<Choice>
+      <SegmentBar<Choice>
         options={[
           ...PLACE_ROLES.map((value) => ({ value, label: say(ROLE_LABELS[value]) })),
           { value: 'custom', label: t('places.custom') },

@@ -4,7 +4,7 @@ import Split from 'lucide-react-native/icons/split';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Icon, Leader, Segmented, Text, Touchable } from '../../kit/index.ts';
+import { Caption, Icon, Leader, SegmentBar, Text, Touchable } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { wordVariant } from './variant-wording.ts';
 import { VariantSheet } from './VariantSheet.tsx';
@@ -31,7 +31,7 @@ export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): Reac
 
   return (
     <>
-      <Segmented
+      <SegmentBar
         options={directions}
         value={direction}
         onChange={(way) => way !== direction && onChoose(way)}

@@ -8,7 +8,7 @@ export const route: typeof zhHant = {
   showList: 'Show stops',
   map: 'Route map',
   timetable: 'Timetable',
-  every: 'every\u00a0{{minutes}}\u00a0min',
+  every: 'every {{minutes}} min',
   variants: 'Choose a variant',
   variantCount: '{{total}} variants',
   via: 'via {{stops}}',

@@ -62,7 +62,7 @@ export function OptionRow({
         onPress={() =>
           navigate('Route', { routeId, direction, patternId, stopId: ride.fromStop, visit })
         }
-        style={styles.route}
+        style={[styles.route, isMetro && styles.withoutBell]}
       >
         <Inline>
           <Inline grow wrap>
@@ -80,4 +80,5 @@ export function OptionRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   route: { flex: 1, paddingVertical: gap.xs },
+  withoutBell: { paddingRight: gap.md },
 });

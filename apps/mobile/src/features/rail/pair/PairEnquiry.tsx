@@ -11,7 +11,7 @@ import {
   Header,
   ScreenControls,
   ScreenScroll,
-  Segmented,
+  SegmentBar,
 } from '../../../kit/index.ts';
 import type { ScreenProps } from '../../../navigation.tsx';
 import { PairCard, PairChips, PairStar, type PairEnd } from '../../pairs/index.ts';
@@ -54,7 +54,7 @@ export function PairEnquiry({ screen, stations }: PairEnquiryProps): ReactElemen
         {pair && <PairStar store={railPairs} pair={pair} />}
       </Header>
       <ScreenControls>
-        <Segmented
+        <SegmentBar
           options={RAIL_KINDS.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
           value={draft.kind}
           onChange={switchTo}

@@ -3,7 +3,7 @@ import { areaOf, RAIL_AREAS, type RailArea } from '@lailo/transit/rail';
 import { useState, type ReactNode } from 'react';
 import { usePlaceNames } from '../../../hooks/usePlaceNames.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Segmented } from '../../../kit/index.ts';
+import { SegmentBar } from '../../../kit/index.ts';
 import { usePreferences } from '../../../storage/preferences.ts';
 import { StationGroup } from './StationGroup.tsx';
 
@@ -29,7 +29,7 @@ export function StationsByArea({ kind, stations, onPick }: StationsByAreaProps):
   }
   return (
     <>
-      <Segmented<RailArea> options={areas} value={area} onChange={setArea} />
+      <SegmentBar<RailArea> options={areas} value={area} onChange={setArea} />
       {CITY_CODES.filter((city) => areaOf({ city }) === area).map((city) => (
         <StationGroup
           key={city}

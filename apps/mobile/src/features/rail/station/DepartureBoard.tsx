@@ -7,12 +7,12 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useMinute } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Button, Card, EmptyState, ScreenScroll, Segmented } from '../../../kit/index.ts';
+import { Button, Card, EmptyState, ScreenScroll, SegmentBar } from '../../../kit/index.ts';
 import { Outside } from '../../outside/Outside.tsx';
 import { RailBanners } from '../RailBanners.tsx';
 import { Unanswered } from '../Unanswered.tsx';
 import { useRail } from '../useRail.ts';
-import { DepartureRow } from './DepartureRow.tsx';
+import { DepartingTrain } from './DepartingTrain.tsx';
 
 const BOUNDS = ['north', 'south'] as const;
 type Bound = (typeof BOUNDS)[number];
@@ -24,7 +24,7 @@ function Departures({ board, bound }: { board: StationBoard; bound: Bound }): Re
     .map((train) => ({ train, ...standingOf(train, board, now) }))
     .filter((row) => !row.left)
     .sort((a, b) => a.expectedAt - b.expectedAt)
-    .map((row) => <DepartureRow key={row.train.departsAt + row.train.trainNo} {...row} />);
+    .map((row) => <DepartingTrain key={row.train.departsAt + row.train.trainNo} {...row} />);
   if (rows.length === 0) return <EmptyState glyph={Moon} message={t('rail.station.noMore')} />;
   return <Card>{rows}</Card>;
 }
@@ -47,7 +47,7 @@ export function DepartureBoard({
   return (
     <ScreenScroll refresh={live.refresh}>
       <RailBanners kind={kind} live={live} />
-      <Segmented<Bound>
+      <SegmentBar<Bound>
         options={BOUNDS.map((value) => ({ value, label: t(`rail.station.bounds.${value}`) }))}
         value={bound}
         onChange={setChosen}

@@ -10,7 +10,7 @@ import {
   Icon,
   Row,
   SectionTitle,
-  Segmented,
+  SegmentBar,
   SkeletonRows,
   Stack,
   Text,
@@ -81,7 +81,7 @@ export function AlightingForm({
       {isCoach && (
         <Stack space="sm">
           <SectionTitle>{t('reminders.whenToAlert')}</SectionTitle>
-          <Segmented
+          <SegmentBar
             options={WARNINGS.map((value) => ({ value, label: t(`reminders.${value}`) }))}
             value={warning}
             onChange={(chosen) => setWarning(chosen)}

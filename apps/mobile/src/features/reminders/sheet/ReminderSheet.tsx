@@ -2,7 +2,7 @@ import { REMINDER_TYPES } from '@lailo/transit/reminders';
 import { useState, type ReactElement } from 'react';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Segmented, Sheet } from '../../../kit/index.ts';
+import { SegmentBar, Sheet } from '../../../kit/index.ts';
 import { useRouteEtas } from '../../arrivals/useArrivals.ts';
 import { closeReminderSheet, type SheetRequest } from '../open-sheet.ts';
 import { useArmedAt } from '../store.ts';
@@ -28,7 +28,7 @@ function Forms({ place, request }: { place: Place; request: SheetRequest }): Rea
   return (
     <>
       <SheetHeading place={place} eta={eta} departure={departure} loading={loading} />
-      <Segmented
+      <SegmentBar
         options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.types.${value}`) }))}
         value={type}
         onChange={(chosen) => setType(chosen)}

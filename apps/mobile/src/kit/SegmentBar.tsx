@@ -4,17 +4,17 @@ import { corner, gap, themed } from '../theme/index.ts';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
-interface SegmentedProps<Value> {
+interface SegmentBarProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
 }
 
-export function Segmented<Value extends string | number>({
+export function SegmentBar<Value extends string | number>({
   options,
   value,
   onChange,
-}: SegmentedProps<Value>): ReactElement {
+}: SegmentBarProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.well}>

@@ -10,7 +10,7 @@ import { TrainName } from '../TrainName.tsx';
 import { useStationNames } from '../useStations.ts';
 import { colourOfTimes, punctualityMark, wordTrain } from '../wording.ts';
 
-export const DepartureRow = memo(function DepartureRow({
+export const DepartingTrain = memo(function DepartingTrain({
   train,
   delay,
   expectedAt,
