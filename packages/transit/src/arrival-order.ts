@@ -46,10 +46,8 @@ export function compareServices(
 ): (a: StopService, b: StopService) => number {
   const rank = (service: StopService): number => {
     const setsDownOnly = service.terminates || service.boarding === 'alightOnly';
-    return Math.max(
-      rankOf(service) ?? untimedRank('unknown'),
-      setsDownOnly ? untimedRank('skipped') - 1 : 0,
-    );
+    const own = rankOf(service) ?? untimedRank('unknown');
+    return setsDownOnly ? Math.max(own, untimedRank('unknown') + 1 + Math.min(own, DAY / 2)) : own;
   };
   return (a, b) => rank(a) - rank(b) || compareRouteNames(a.route.name.zh, b.route.name.zh);
 }
