@@ -40,7 +40,8 @@ function hasPassed(armed: Armed, { etas, eta, bus, approach }: Evidence, now: In
   if (armed.basis === 'scheduled') {
     return movedOn && armed.dueAt <= now && bus?.source === 'timetable';
   }
-  if (movedOn && armed.dueAt <= now + SLIP) return true;
+  // An early bus has passed too: it is at the stop, and the estimate is already another's.
+  if (movedOn && (armed.dueAt <= now + SLIP || (approach && bus?.plate))) return true;
   // "Departed" speaks of an earlier bus if the awaited one dropped out of every feed far away.
   const wasFar = !approach && (armed.stops ?? 0) > FEED_LAG_STOPS;
   return eta.status === 'passed' && (!wasFar || etas.some(({ plate }) => plate === armed.plate));
