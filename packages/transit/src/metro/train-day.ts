@@ -1,11 +1,8 @@
-import { groupBy } from '../collections.ts';
 import type { HeadwayBand } from '../schedule.ts';
 import { calendarDay, runsOn, type CalendarDay, type Service } from '../service-days.ts';
 import type { Name } from '../text.ts';
-import { addDays } from '../time.ts';
+import { distinctDays } from '../timetable/week.ts';
 
-/** Metros publish no special days, so any week stands for all. */
-const PLAIN_MONDAY = '2001-01-01';
 /** Trains further apart than this are caught by the timetable, not by turning up. */
 export const LONGEST_HEADWAY_MINUTES = 30;
 /** The share of a day's gaps, at each extreme, that are too odd to quote. */
@@ -58,19 +55,11 @@ export interface TrainDayKind {
 
 /** The kinds of day that differ at a station. */
 export function trainDayKinds(all: readonly Trains[]): TrainDayKind[] {
-  const signatureOf = (day: CalendarDay): string =>
-    JSON.stringify(
-      trainsOn(day, all).map((each) => [each.headsign, each.first, each.last, headwayAllDay(each)]),
-    );
-  const week = Array.from({ length: 7 }, (_, index) =>
-    calendarDay(addDays(PLAIN_MONDAY, index), new Set()),
-  );
-  const kinds = [...groupBy(week, signatureOf).values()].map((alike) => ({
-    weekdays: alike.map(({ weekday }) => weekday),
-    trains: trainsOn(alike[0], all),
-  }));
-  const holiday = calendarDay(PLAIN_MONDAY, new Set([PLAIN_MONDAY]));
-  return signatureOf(holiday) === signatureOf(week[0]!)
-    ? kinds
-    : [...kinds, { weekdays: [], trains: trainsOn(holiday, all) }];
+  return distinctDays(
+    (date, holidays) => trainsOn(calendarDay(date, holidays), all),
+    (day) =>
+      JSON.stringify(
+        day.map((each) => [each.headsign, each.first, each.last, headwayAllDay(each)]),
+      ),
+  ).map(({ weekdays, day }) => ({ weekdays, trains: day }));
 }

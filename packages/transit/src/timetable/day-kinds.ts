@@ -1,17 +1,9 @@
-import { groupBy } from '../collections.ts';
 import type { Schedule } from '../schedule.ts';
-import { addDays, DAY, weekdayOf } from '../time.ts';
+import { DAY } from '../time.ts';
 import { stopDay, type StopDay, type Way } from './stop-day.ts';
+import { distinctDays, type AlikeDays } from './week.ts';
 
-/** A Monday so long ago that no operator's special days touch its week. */
-const PLAIN_MONDAY = '2001-01-01';
-
-/** The days of the week that share one timetable. */
-export interface DayKind {
-  /** From Monday on, with 0 for Sunday. Empty for national holidays. */
-  weekdays: number[];
-  day: StopDay;
-}
+export type DayKind = AlikeDays<StopDay>;
 
 function signatureOf({ departures, bands, span }: StopDay): string {
   return [
@@ -21,17 +13,7 @@ function signatureOf({ departures, bands, span }: StopDay): string {
   ].join(';');
 }
 
-/** An ordinary week's distinct timetables, then the holiday one if the operator has its own. */
+/** The kinds of day that differ at a stop. */
 export function dayKinds(ways: readonly Way[], schedule: Schedule): DayKind[] {
-  const week = Array.from({ length: 7 }, (_, index) => {
-    const date = addDays(PLAIN_MONDAY, index);
-    return { weekday: weekdayOf(date), day: stopDay(date, ways, schedule, new Set()) };
-  });
-  const kinds = [...groupBy(week, ({ day }) => signatureOf(day)).values()].map((alike) => ({
-    weekdays: alike.map(({ weekday }) => weekday),
-    day: alike[0].day,
-  }));
-  const holiday = stopDay(PLAIN_MONDAY, ways, schedule, new Set([PLAIN_MONDAY]));
-  const isOrdinary = signatureOf(holiday) === signatureOf(week[0]!.day);
-  return isOrdinary ? kinds : [...kinds, { weekdays: [], day: holiday }];
+  return distinctDays((date, holidays) => stopDay(date, ways, schedule, holidays), signatureOf);
 }
