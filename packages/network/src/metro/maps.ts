@@ -1,7 +1,7 @@
 import type { MetroSystemId, Size } from '@lailo/transit/metro';
 import type { Bundle } from '../driver.ts';
 
-export interface OfficialMap extends Size {
+export interface MapImage extends Size {
   /** A data URI. */
   uri: string;
 }
@@ -11,8 +11,8 @@ export async function systemsWithOfficialMap(bundle: Bundle): Promise<MetroSyste
   return rows.map(({ id }) => id);
 }
 
-export async function officialMap(bundle: Bundle, id: MetroSystemId): Promise<OfficialMap | null> {
-  const [map] = await bundle.all<OfficialMap>(
+export async function officialMap(bundle: Bundle, id: MetroSystemId): Promise<MapImage | null> {
+  const [map] = await bundle.all<MapImage>(
     'SELECT width, height, uri FROM metro_maps WHERE system_id = ?',
     [id],
   );

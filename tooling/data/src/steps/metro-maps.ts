@@ -1,5 +1,5 @@
 import { parse } from 'node:path';
-import type { OfficialMap } from '@lailo/network/metro';
+import type { MapImage } from '@lailo/network/metro';
 import type { MetroSystemId } from '@lailo/transit/metro';
 import { imageSize } from 'image-size';
 import { METRO_MAPS_FOLDER } from '../snapshot/layout.ts';
@@ -20,7 +20,7 @@ const MEDIA_TYPES: Record<string, string> = {
 };
 
 /** Goes by the content, since operators serve JPEGs named `.png`. */
-function readMap(bytes: Buffer): OfficialMap {
+function readMap(bytes: Buffer): MapImage {
   const { width, height, type = '' } = imageSize(bytes);
   if (!MEDIA_TYPES[type]) throw new Error('it is not a JPEG, PNG or WebP image');
   return { width, height, uri: `data:${MEDIA_TYPES[type]};base64,${bytes.toString('base64')}` };
