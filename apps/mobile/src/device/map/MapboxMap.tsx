@@ -44,8 +44,10 @@ export function MapboxMap({ hasToken, ...props }: MapProps & { hasToken: boolean
       accessibilityLabel={props.label}
       style={StyleSheet.absoluteFill}
       {...(streets.url
-        ? { styleURL: streets.url, localizeLabels: { locale: language } }
+        ? { styleURL: streets.url }
         : { styleJSON: JSON.stringify(blankStyle(palette)) })}
+      // Even without streets, since Android throws when this prop is taken away.
+      localizeLabels={{ locale: language }}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}

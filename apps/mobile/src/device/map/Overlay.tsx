@@ -1,5 +1,6 @@
 import { ShapeSource, Style } from '@rnmapbox/maps';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import type { MapProps } from '../../ports/map.ts';
 import { TOUCH_SIZE, usePalette } from '../../theme/index.ts';
 import { touchedDot } from './geojson.ts';
@@ -8,7 +9,9 @@ import { useSources } from './useSources.ts';
 
 type StyleJson = ComponentProps<typeof Style>['json'];
 
-const THUMB = { width: TOUCH_SIZE, height: TOUCH_SIZE };
+/** Android takes a hitbox in pixels, and iOS in points. */
+const THUMB_SIZE = TOUCH_SIZE * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+const THUMB = { width: THUMB_SIZE, height: THUMB_SIZE };
 
 /** Our own drawing on Mapbox's. Labels need the fonts that come with its streets. */
 export function Overlay({ labelled, ...props }: MapProps & { labelled: boolean }): ReactElement {

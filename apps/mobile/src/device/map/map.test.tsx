@@ -76,6 +76,7 @@ test.each([
   show();
   act(() => void happen());
   expect(propsOf(MapView).styleURL).toBeUndefined();
+  expect(propsOf(MapView).localizeLabels).toBeDefined();
   act(() => onlineManager.setOnline(false));
   act(() => onlineManager.setOnline(true));
   expect(propsOf(MapView).styleURL).toContain('light');
