@@ -56,6 +56,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/with-scenes.ts',
+    './plugins/with-release-plist.ts',
     './plugins/with-reminders.ts',
     './plugins/with-android-widget.ts',
     './plugins/with-apple-targets.ts',

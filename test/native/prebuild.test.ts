@@ -27,12 +27,19 @@ beforeAll(async () => {
 afterAll(() => app?.remove());
 
 describe('iOS', () => {
-  it('builds and embeds the widget and the watch app', async () => {
+  it('builds and embeds the two extensions and the watch app', async () => {
     const project = await app.read('ios/Lailo.xcodeproj/project.pbxproj');
     expect(new Set(allOf(/PRODUCT_BUNDLE_IDENTIFIER = "?([\w.]+)/g, project))).toEqual(
-      new Set(['tw.lailo.app', 'tw.lailo.app.watch', 'tw.lailo.app.widget']),
+      new Set([
+        'tw.lailo.app',
+        'tw.lailo.app.notices',
+        'tw.lailo.app.watch',
+        'tw.lailo.app.widget',
+      ]),
     );
     expect(project).toContain('LailoWidget.appex in Embed Foundation Extensions');
+    expect(project).toContain('LailoNotices.appex in Embed Foundation Extensions');
+    expect(await app.read('targets/notices/Info.plist')).toContain(').NotificationService<');
     expect(project).toContain('LailoWatch.app in Embed Watch Content');
     expect(project).toMatch(/WKCompanionAppBundleIdentifier = "?tw\.lailo\.app"?;/);
   });
@@ -46,9 +53,7 @@ describe('iOS', () => {
   });
 
   it('has the entitlements that it uses and no others', async () => {
-    const [main, widget] = ['Lailo/Lailo', '.targets/LailoWidget/generated'].map(
-      (name) => `ios/${name}.entitlements`,
-    );
+    const main = 'ios/Lailo/Lailo.entitlements';
     expect(await keysIn(main)).toEqual([
       'aps-environment',
       'com.apple.developer.icloud-container-environment',
@@ -58,11 +63,15 @@ describe('iOS', () => {
       'com.apple.developer.usernotifications.time-sensitive',
       'com.apple.security.application-groups',
     ]);
-    expect(await keysIn(widget)).toEqual(['com.apple.security.application-groups']);
     expect(await app.read(main)).toMatch(/time-sensitive<\/key>\s*<true\/>/);
     expect(await app.read(main)).toContain('iCloud.tw.lailo.app');
     expect(await app.read(main)).toMatch(APP_GROUP);
-    expect(await app.read(widget)).toMatch(APP_GROUP);
+  });
+
+  it.each(['LailoWidget', 'LailoNotices'])('entitles %s to the app group alone', async (target) => {
+    const entitlements = `ios/.targets/${target}/generated.entitlements`;
+    expect(await keysIn(entitlements)).toEqual(['com.apple.security.application-groups']);
+    expect(await app.read(entitlements)).toMatch(APP_GROUP);
   });
 
   it('allows Live Activities, and asks only for the location while in use', async () => {
@@ -70,9 +79,22 @@ describe('iOS', () => {
     expect(keys).toContain('NSSupportsLiveActivities');
     expect(keys).not.toContain('UIBackgroundModes');
     expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([
-      // The development client's, which a release build strips.
-      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+    ]);
+  });
+
+  it('asks for the local network in a debug build alone', async () => {
+    const project = await app.read('ios/Lailo.xcodeproj/project.pbxproj');
+    const plists = project.matchAll(/INFOPLIST_FILE = "?Lailo\/([\w.-]+).*?name = (\w+);/gs);
+    expect([...plists].map(([, file, build]) => `${build} ${file}`)).toEqual([
+      'Debug Debug-Info.plist',
+      'Release Info.plist',
+    ]);
+    const released = await keysIn('ios/Lailo/Info.plist');
+    const debugged = await keysIn('ios/Lailo/Debug-Info.plist');
+    expect(debugged.filter((key) => !released.includes(key))).toEqual([
+      'NSBonjourServices',
+      'NSLocalNetworkUsageDescription',
     ]);
   });
 
@@ -85,7 +107,8 @@ describe('iOS', () => {
   });
 
   it('declares that it does not track, and why it reads the app group', async () => {
-    for (const target of ['ios/Lailo', 'targets/widget']) {
+    const extensions = ['widget', 'notices'].map((name) => `targets/${name}/generated/app-group`);
+    for (const target of ['ios/Lailo', ...extensions]) {
       const manifest = await app.read(`${target}/PrivacyInfo.xcprivacy`);
       expect(manifest).toMatch(/NSPrivacyTracking<\/key>\s*<false\/>/);
       expect(manifest).toContain('1C8F.1');

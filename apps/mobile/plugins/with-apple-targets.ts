@@ -6,21 +6,23 @@ import { darkPalette } from '../src/theme/palette.ts';
 import { colourCatalogue, stringCatalogue, type Resources } from './apple-resources.ts';
 
 const COMMON = 'targets/common';
+const APP_GROUP = 'targets/app-group';
 
 /** What each target borrows from the rest of the app, so that nothing is written twice. */
-const BORROWED: Record<string, { swift: string[]; resources: Resources }> = {
+const BORROWED: Record<string, { files: string[]; resources: Resources }> = {
   widget: {
-    swift: [COMMON, 'modules/surfaces/ios/CountdownAttributes.swift'],
+    files: [COMMON, APP_GROUP, 'modules/surfaces/ios/CountdownAttributes.swift'],
     resources: { ...colourCatalogue(), ...stringCatalogue() },
   },
-  watch: { swift: [COMMON], resources: { ...colourCatalogue(darkPalette), ...stringCatalogue() } },
+  notices: { files: [APP_GROUP], resources: {} },
+  watch: { files: [COMMON], resources: { ...colourCatalogue(darkPalette), ...stringCatalogue() } },
 };
 
 async function generate(root: string): Promise<void> {
-  for (const [target, { swift, resources }] of Object.entries(BORROWED)) {
+  for (const [target, { files, resources }] of Object.entries(BORROWED)) {
     const folder = join(root, 'targets', target, 'generated');
     await rm(folder, { recursive: true, force: true });
-    for (const path of swift) {
+    for (const path of files) {
       await cp(join(root, path), join(folder, basename(path)), { recursive: true });
     }
     for (const [path, content] of Object.entries(resources)) {

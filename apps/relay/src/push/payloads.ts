@@ -25,7 +25,13 @@ export function alertPush(
     'loc-key': body,
     'loc-args': locArgs(body, values),
   };
-  const aps = { alert, sound: 'default', 'interruption-level': 'time-sensitive' };
+  // The app's extension picks the names in the rider's language, which takes `mutable-content`.
+  const aps = {
+    alert,
+    sound: 'default',
+    'interruption-level': 'time-sensitive',
+    'mutable-content': 1,
+  };
   const payload = { aps, ...data };
   return {
     token,

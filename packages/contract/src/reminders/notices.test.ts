@@ -1,6 +1,13 @@
 import { LANGUAGES } from '@lailo/transit';
 import { describe, expect, it } from 'vitest';
-import { NOTICE_TEXT, locArgs, localizableStrings, noticeOf, wordNotice } from './index.ts';
+import {
+  NOTICE_TEXT,
+  locArgs,
+  localizableStrings,
+  noticeOf,
+  noticeTemplates,
+  wordNotice,
+} from './index.ts';
 
 const names = { route: { zh: '紅5', en: 'R5' }, stop: { zh: '陽明山', en: 'Yangmingshan' } };
 const FIRED = { state: 'fired', minutes: 4, stops: 2, basis: 'live', lastBus: false };
@@ -33,17 +40,24 @@ describe('noticeOf', () => {
 
 /** As CFString.c does it: arguments go, in order, to the positions that the string names. */
 function formatAsIos(format, args) {
-  const specifier = /%(\d)\$(@|\.0s)/g;
+  const specifier = /%(\d)\$@/g;
   const named = [...new Set([...format.matchAll(specifier)].map(([, at]) => at))].sort();
-  return format.replace(specifier, (_, at, kind) => (kind === '@' ? args[named.indexOf(at)] : ''));
+  return format.replace(specifier, (_, at) => args[named.indexOf(at)]);
 }
 
 describe.each(Object.keys(NOTICE_TEXT))('%s on iOS', (key) => {
   const values = { ...names, count: { zh: '4', en: '4' } };
   const args = locArgs(key, values);
+  const own = (values, language) => wordNotice({ title: key, body: key, values }, language).title;
 
   it.each(LANGUAGES)("reads as the app's own notification in %s", (language) => {
+    const pushed = noticeTemplates(language)[key].replace(/\{(\d)\}/g, (_, index) => args[index]);
+    expect(pushed).toBe(own(values, language));
+  });
+
+  it.each(LANGUAGES)('has Chinese names in %s where the extension did not run', (language) => {
+    const chinese = Object.entries(values).map(([slot, { zh }]) => [slot, { zh, en: zh }]);
     const pushed = formatAsIos(localizableStrings(language)[key], args);
-    expect(pushed).toBe(wordNotice({ title: key, body: key, values }, language).title);
+    expect(pushed).toBe(own(Object.fromEntries(chinese), language));
   });
 });

@@ -28,22 +28,27 @@ export function locArgs(key: NoticeKey, values: Notice['values']): string[] {
   );
 }
 
-/**
- * Core Foundation takes an argument only for a position that the string names, so leaving one out
- * shifts all that follow. A C string cut to no characters names it, but neither reads nor prints it.
- */
-function passOver(count: number): string {
-  return Array.from({ length: count }, (_, index) => `%${index + 1}$.0s`).join('');
-}
-
-/** The entries of `Localizable.strings`, from which iOS words a pushed notice. */
-export function localizableStrings(language: Language): Record<string, string> {
+function linesIn(
+  language: Language,
+  placeholder: (index: number, count: number) => string,
+): Record<string, string> {
   return Object.fromEntries(
     (Object.keys(NOTICE_TEXT) as NoticeKey[]).map((key) => {
       const slots = slotsOf(key);
-      const before = LANGUAGES.indexOf(language) * slots.length;
-      const text = fill(key, language, (slot) => `%${before + slots.indexOf(slot) + 1}$@`);
-      return [key, text + passOver(before)];
+      return [key, fill(key, language, (slot) => placeholder(slots.indexOf(slot), slots.length))];
     }),
   );
+}
+
+/** What the app's extension words a pushed notice from: `{n}` stands for `loc-args[n]`. */
+export function noticeTemplates(language: Language): Record<string, string> {
+  return linesIn(language, (index, count) => `{${LANGUAGES.indexOf(language) * count + index}}`);
+}
+
+/**
+ * The entries of `Localizable.strings`, which iOS falls back on. A format may not pass over an
+ * argument, so in either language they take the Chinese names, which come first.
+ */
+export function localizableStrings(language: Language): Record<string, string> {
+  return linesIn(language, (index) => `%${index + 1}$@`);
 }

@@ -17,7 +17,7 @@ export function createSurfaceServices(core: CoreServices): SurfaceServices {
   return loadPlatform().createSurfaces(core);
 }
 
-/** Answers the Android widget and the Apple Watch, which wake the app without opening it. */
+/** Serves what runs while the app isn't open: the Android widget, the Apple Watch and iOS's alerts. */
 export function serveSurfacesInBackground(surfaces: SurfaceServices): void {
   loadPlatform().serve(surfaces);
 }

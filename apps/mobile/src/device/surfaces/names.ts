@@ -1,7 +1,7 @@
 /** The class of the Android widget's receiver. */
 export const ANDROID_WIDGET = 'PinnedStops';
 
-/** Where the iOS app leaves things for its widget. PinnedStore.swift names it the same way. */
+/** AppGroup.swift names it the same way. */
 export function appGroupOf(appId: string): string {
   return `group.${appId}`;
 }

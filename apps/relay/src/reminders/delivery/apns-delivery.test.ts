@@ -35,6 +35,7 @@ it('sends one time-sensitive alert to the latest token, then forgets the token',
   });
   expect(payload.aps).toMatchObject({
     'interruption-level': 'time-sensitive',
+    'mutable-content': 1,
     alert: {
       'title-loc-key': 'BOARD_MINUTES',
       'title-loc-args': ['307', '4', '307', '4'],

@@ -5,8 +5,10 @@ import { addFavourite, pinFavourite } from '@lailo/transit/favourites';
 import { WatchLink } from '../../../../modules/surfaces/watch-link.ts';
 import { useFavourites } from '../../../features/favourites/store.ts';
 import { timeline } from '../../../features/surfaces/frames/widget-script.ts';
+import { setPreferences } from '../../../storage/preferences.ts';
 import { createRider } from '../../../testing/rider.ts';
 import { createSurfaces, serve } from './index.ts';
+import { shareNoticeWords } from './notices.ts';
 
 jest.mock('expo-application', () => ({ applicationId: 'tw.lailo.app' }));
 
@@ -60,6 +62,14 @@ it('keeps a favourite that isn’t pinned off the widget', async () => {
   await surfaces.widget.redraw();
   expect(appGroup.has('etaUrl')).toBe(false);
   expect(onWidget([]).notice).toContain('圖釘');
+});
+
+it('leaves the words for pushed reminders, in whichever language is chosen', async () => {
+  await shareNoticeWords();
+  setPreferences({ language: 'en' });
+  expect(appGroup.get('BOARD_MINUTES')).toBe('{2} arrives in {3} min');
+  setPreferences({ language: 'zh-Hant' });
+  expect(appGroup.get('BOARD_MINUTES')).toBe('{0} 再 {1} 分鐘到站');
 });
 
 it('answers the watch with minutes, and with clock times for when they have aged', async () => {
