@@ -25,13 +25,22 @@ function otherTombstones(tombstones: Tombstone[], id: string, now: Instant): Tom
   );
 }
 
+/** Later than the item's last change, even if the device that made it has a clock that is ahead. */
+function nextStamp({ items, tombstones }: Ledger<LedgerItem>, id: string, now: Instant): string {
+  const last =
+    items.find((item) => item.id === id)?.updatedAt ??
+    tombstones.find((tombstone) => tombstone.id === id)?.deletedAt;
+  return new Date(last ? Math.max(now, Date.parse(last) + 1) : now).toISOString();
+}
+
 /** Adds an item, changes it in place or brings it back. */
 export function putItem<Item extends LedgerItem>(
-  { items, tombstones }: Ledger<Item>,
+  ledger: Ledger<Item>,
   item: Omit<Item, 'updatedAt'>,
   now: Instant,
 ): Ledger<Item> {
-  const stamped = { ...item, updatedAt: new Date(now).toISOString() } as Item;
+  const { items, tombstones } = ledger;
+  const stamped = { ...item, updatedAt: nextStamp(ledger, item.id, now) } as Item;
   return {
     items: items.some(({ id }) => id === stamped.id)
       ? items.map((other) => (other.id === stamped.id ? stamped : other))
@@ -41,11 +50,12 @@ export function putItem<Item extends LedgerItem>(
 }
 
 export function removeItem<Item extends LedgerItem>(
-  { items, tombstones }: Ledger<Item>,
+  ledger: Ledger<Item>,
   id: string,
   now: Instant,
 ): Ledger<Item> {
-  const deletedAt = new Date(now).toISOString();
+  const { items, tombstones } = ledger;
+  const deletedAt = nextStamp(ledger, id, now);
   return {
     items: items.filter((item) => item.id !== id),
     tombstones: [...otherTombstones(tombstones, id, now), { id, deletedAt }],

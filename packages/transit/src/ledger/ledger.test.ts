@@ -22,7 +22,7 @@ test('a deletion leaves a tombstone, which bringing the item back removes', () =
 });
 
 test('a tombstone lasts 30 days', () => {
-  const deleted = removeItem(two, 'a', NOW);
-  expect(putItem(deleted, { id: 'c' }, NOW + 30 * DAY).tombstones).toHaveLength(1);
-  expect(putItem(deleted, { id: 'c' }, NOW + 30 * DAY + 1).tombstones).toEqual([]);
+  const deleted = removeItem(two, 'a', NOW + DAY);
+  expect(putItem(deleted, { id: 'c' }, NOW + 31 * DAY).tombstones).toHaveLength(1);
+  expect(putItem(deleted, { id: 'c' }, NOW + 31 * DAY + 1).tombstones).toEqual([]);
 });

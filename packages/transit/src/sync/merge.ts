@@ -28,10 +28,29 @@ export function mergeSeen(all: readonly Seen[]): Seen {
   return merged;
 }
 
+/** An item as one copy has it. */
+interface Version {
+  item: LedgerItem;
+  origin: Origin | undefined;
+}
+
+function latestOf<Each>(all: readonly Each[], timeOf: (each: Each) => string): Each {
+  return minBy(all, (each) => -Date.parse(timeOf(each)))!;
+}
+
+/**
+ * A device that has seen an item's origin and has no trace of it deleted it long ago, which is how
+ * a deletion outlasts its tombstone.
+ */
+function deletedLongAgo(copy: Copy<LedgerItem>, { item, origin }: Version): boolean {
+  const isSame = ({ id }: { id: string }): boolean => id === item.id;
+  const hasTrace = copy.origins[item.id] || copy.items.some(isSame) || copy.tombstones.some(isSame);
+  return !hasTrace && hasSeen(copy, origin);
+}
+
 /**
  * Merges every device's copy: the latest change to an item wins, and the first copy wins a tie.
- * A device that has seen an item's origin and has no trace of it deleted it long ago, which is
- * how a deletion outlasts its tombstone. Items that are new, or that came back, get `fresh`.
+ * Items that are new, or that came back after a deletion, get the origin `fresh`.
  */
 export function mergeCopies<Item extends LedgerItem>(
   copies: readonly Copy<Item>[],
@@ -39,40 +58,37 @@ export function mergeCopies<Item extends LedgerItem>(
   now: Instant,
 ): SharedLedger<Item> {
   const merged: SharedLedger<Item> = { items: [], tombstones: [], origins: {} };
-  const held = copies.flatMap((copy) =>
-    copy.items.map((item) => ({ item, origin: copy.origins[item.id] })),
+  const versionsById = groupBy(
+    copies.flatMap((copy) => copy.items.map((item) => ({ item, origin: copy.origins[item.id] }))),
+    ({ item }) => item.id,
   );
-  const deletions = groupBy(
+  const deletionsById = groupBy(
     copies.flatMap((copy) => copy.tombstones.map((tombstone) => ({ ...tombstone, copy }))),
     ({ id }) => id,
   );
 
-  for (const [id, versions] of groupBy(held, ({ item }) => item.id)) {
-    const latest = minBy(versions, ({ item }) => -Date.parse(item.updatedAt))!.item;
-    const buried = deletions.get(id) ?? [];
-    if (buried.some(({ deletedAt }) => Date.parse(deletedAt) >= Date.parse(latest.updatedAt)))
-      continue;
-
-    const deleters = buried.map(({ copy }) => copy);
-    const forgetters = copies.filter(
-      (copy) =>
-        !copy.origins[id] && !deleters.includes(copy) && !copy.items.some((item) => item.id === id),
+  for (const [id, versions] of versionsById) {
+    const { item } = latestOf(versions, (version) => version.item.updatedAt);
+    const deletions = deletionsById.get(id) ?? [];
+    const isDeleted = deletions.some(
+      ({ deletedAt }) => Date.parse(deletedAt) >= Date.parse(item.updatedAt),
     );
     const living = versions.filter(
-      ({ origin }) => !forgetters.some((copy) => hasSeen(copy, origin)),
+      (version) => !copies.some((copy) => deletedLongAgo(copy, version)),
     );
-    if (living.length === 0) continue;
+    if (isDeleted || living.length === 0) continue;
 
-    merged.items.push(latest);
-    merged.origins[id] =
-      living.find(({ origin }) => origin && !deleters.some((copy) => hasSeen(copy, origin)))
-        ?.origin ?? fresh;
+    const neverDeleted = living.find(
+      ({ origin }) => origin && !deletions.some(({ copy }) => hasSeen(copy, origin)),
+    );
+    merged.items.push(item);
+    merged.origins[id] = neverDeleted?.origin ?? fresh;
   }
 
-  for (const [id, all] of deletions) {
-    const { deletedAt } = minBy(all, (tombstone) => -Date.parse(tombstone.deletedAt))!;
-    const recent = now - Date.parse(deletedAt) <= TOMBSTONE_LIFE;
-    if (recent && !merged.origins[id]) merged.tombstones.push({ id, deletedAt });
+  for (const [id, deletions] of deletionsById) {
+    const { deletedAt } = latestOf(deletions, (deletion) => deletion.deletedAt);
+    const isRecent = now - Date.parse(deletedAt) <= TOMBSTONE_LIFE;
+    if (isRecent && !merged.origins[id]) merged.tombstones.push({ id, deletedAt });
   }
   return merged;
 }

@@ -18,12 +18,10 @@ function joinTwins<Item extends LedgerItem>(
     ...minBy(twins, (twin) => -Date.parse(twin.updatedAt))!,
     id: twins[0].id,
   }));
-  return groups
+  const { tombstones } = groups
     .flatMap((twins) => twins.slice(1))
-    .reduce<Ledger<Item>>((joined, { id }) => removeItem(joined, id, now), {
-      items,
-      tombstones: ledger.tombstones,
-    });
+    .reduce((joined, { id }) => removeItem(joined, id, now), ledger);
+  return { items, tombstones };
 }
 
 /** After a merge, pins past the limit are let go. No favourite is, however many there are. */

@@ -1,76 +1,9 @@
-import { createMemorySyncStore } from '@lailo/dev/browser/sync/memory-store.ts';
-import { DAY, MINUTE } from '@lailo/transit';
-import {
-  addFavourite,
-  moveFavourite,
-  pinFavourite,
-  restoreFavourite,
-  starredStop,
-} from '@lailo/transit/favourites';
-import { removeItem } from '@lailo/transit/ledger';
-import { savePlace } from '@lailo/transit/places';
+import { damaged } from '@lailo/dev/testing/odd-input.ts';
+import { DAY } from '@lailo/transit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { exchange } from './exchange.ts';
-
-function household() {
-  const cloud = createMemorySyncStore();
-  let time = Date.parse('2027-01-07');
-  let ids = 0;
-  const now = () => (time += MINUTE);
-  const newId = () => `id${(++ids * 7919) % 10_007}`;
-
-  function phone() {
-    const empty = { items: [], tombstones: [] };
-    const state = {
-      device: null,
-      file: { format: 1, seen: {}, origins: {}, favourites: empty, places: empty },
-    };
-    const find = (stop) => state.file.favourites.items.find(({ refId }) => refId === stop);
-    const starred = (id) => ({
-      id: newId(),
-      ...starredStop({ id, name: { zh: id, en: id }, lat: 25, lon: 121, heading: null }),
-    });
-    function edit(change, subject) {
-      const result = change(state.file.favourites, subject, now());
-      if (typeof result !== 'string') state.file.favourites = result;
-    }
-    return {
-      state,
-      find,
-      stops: () => state.file.favourites.items.map(({ refId }) => refId).sort(),
-      star: (stop) => edit(addFavourite, starred(stop)),
-      pin: (stop) => edit(pinFavourite, starred(stop)),
-      raise: (stop) => find(stop) && edit(moveFavourite, { id: find(stop).id, to: 0 }),
-      restore: (favourite) => edit(restoreFavourite, favourite),
-      unstar(stop) {
-        const id = find(stop)?.id;
-        if (id) edit(removeItem, id);
-        delete state.file.origins[id];
-      },
-      moveHome(address) {
-        state.file.places = savePlace(
-          state.file.places,
-          { id: newId(), label: 'Home', address, lat: 25, lon: 121 },
-          now(),
-        );
-      },
-      sync: () =>
-        exchange(cloud, {
-          now,
-          newDeviceId: newId,
-          read: () => state,
-          save: (device, file) => Object.assign(state, { device, file }),
-        }),
-      waitAMonth: () => (time += 31 * DAY),
-    };
-  }
-  const phones = [phone(), phone(), phone()];
-  async function syncAll() {
-    for (const each of [...phones, ...phones, ...phones]) await each.sync();
-  }
-  return { cloud, phones, syncAll };
-}
+import { readSyncFile } from './file.ts';
+import { household } from './testing/household.ts';
 
 test('three devices converge under any order of edits and syncs, and lose nothing undeleted', async () => {
   const step = fc.tuple(
@@ -104,10 +37,7 @@ test('three devices converge under any order of edits and syncs, and lose nothin
 });
 
 test("a device that was away for over 30 days doesn't bring a deleted favourite back", async () => {
-  const {
-    phones: [home, away],
-    syncAll,
-  } = household();
+  const { home, away, syncAll } = household();
   home.star('A');
   await syncAll();
   away.pin('A');
@@ -121,10 +51,7 @@ test("a device that was away for over 30 days doesn't bring a deleted favourite 
 });
 
 test('an undone deletion holds against a device that only saw the deletion', async () => {
-  const {
-    phones: [home, away],
-    syncAll,
-  } = household();
+  const { home, away, syncAll } = household();
   home.star('A');
   await syncAll();
   const favourite = home.find('A');
@@ -138,16 +65,28 @@ test('an undone deletion holds against a device that only saw the deletion', asy
   expect(away.stops()).toEqual(['A', 'B']);
 });
 
+test("a phone whose clock is behind another's can still change, delete and restore", async () => {
+  const { home, away, syncAll } = household();
+  away.state.clockError = -DAY;
+  for (const stop of 'ABC') home.star(stop);
+  const undone = home.find('C');
+  home.unstar('C');
+  await syncAll();
+  away.pin('A');
+  away.unstar('B');
+  away.restore(undone);
+  await syncAll();
+  expect(home.stops()).toEqual(['A', 'C']);
+  expect(home.find('A').pinnedToWidget).toBe(true);
+});
+
 test('a phone that lost its stored favourites gets them back', async () => {
-  const {
-    phones: [unlucky, other],
-    syncAll,
-  } = household();
-  other.star('A');
+  const { home, away, syncAll } = household();
+  away.star('A');
   await syncAll();
-  unlucky.state.file.favourites = { items: [], tombstones: [] };
+  home.state.file.favourites = { items: [], tombstones: [] };
   await syncAll();
-  expect([unlucky.stops(), other.stops()]).toEqual([['A'], ['A']]);
+  expect([home.stops(), away.stops()]).toEqual([['A'], ['A']]);
 });
 
 test('a merge past the limit of 50 loses no favourite', async () => {
@@ -160,28 +99,41 @@ test('a merge past the limit of 50 loses no favourite', async () => {
 test.each(['{"format":2}', '{"format":1,"favou'])(
   'leaves %s alone, even as its own file',
   async (text) => {
-    const {
-      cloud,
-      phones: [first, second],
-      syncAll,
-    } = household();
-    first.star('A');
-    await first.sync();
+    const { cloud, home, away, syncAll } = household();
+    home.star('A');
+    await home.sync();
     const [name] = cloud.files.keys();
     cloud.files.set(name, text);
     await syncAll();
     expect(cloud.files.get(name)).toBe(text);
-    expect(second.stops()).toEqual(['A']);
+    expect(away.stops()).toEqual(['A']);
   },
 );
 
+test("no damage to another phone's file stops an exchange or costs a favourite", async () => {
+  const { cloud, away } = household();
+  away.pin('A');
+  away.star('B');
+  away.unstar('B');
+  away.moveHome('1 Main Road');
+  await away.sync();
+  const [sound] = cloud.files.values();
+
+  const survives = fc.asyncProperty(damaged(JSON.parse(sound)), async (file) => {
+    const { cloud, home } = household(1000);
+    cloud.files.set('lailo-other.json', JSON.stringify(file));
+    home.star('C');
+    await home.sync();
+    expect(home.stops()).toContain('C');
+    expect(readSyncFile(JSON.stringify(home.state.file))).toBeDefined();
+  });
+  await fc.assert(survives, { seed: 1, numRuns: 1000 });
+});
+
 test('signed out, data stays local without an error', async () => {
-  const {
-    cloud,
-    phones: [phone],
-  } = household();
+  const { cloud, home } = household();
   cloud.signedIn = false;
-  phone.star('A');
-  expect(await phone.sync()).toBe(false);
-  expect([phone.stops(), cloud.files.size]).toEqual([['A'], 0]);
+  home.star('A');
+  expect(await home.sync()).toBe(false);
+  expect([home.stops(), cloud.files.size]).toEqual([['A'], 0]);
 });
