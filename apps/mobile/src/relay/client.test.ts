@@ -17,6 +17,12 @@ test("keeps the rider's text as text, and sends no secret unasked", async () => 
   expect(headers).toEqual({});
 });
 
+test('asks even when the text ends in half a character', async () => {
+  const fetch = vi.fn(async () => Response.json([]));
+  await clientOf(fetch).call('/geocode', z.unknown(), { query: { q: '中正 𠀀'.slice(0, -1) } });
+  expect(new URL(fetch.mock.calls[0][0]).searchParams.get('q')).toBe('中正 \ufffd');
+});
+
 test("tells the relay's refusal from a proxy's error page", async () => {
   const fail = (response) =>
     clientOf(async () => response)

@@ -36,10 +36,9 @@ interface RelayClientOptions {
 }
 
 function queryString(query: RelayRequest['query'] = {}): string {
-  const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
-  );
-  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  const params = new URLSearchParams(given.map(([name, value]) => [name, String(value)]));
+  return given.length > 0 ? `?${params}` : '';
 }
 
 export function createRelayClient({ url, fetch, onResponse }: RelayClientOptions): RelayClient {
