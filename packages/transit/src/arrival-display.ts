@@ -27,12 +27,17 @@ export const UNKNOWN_ARRIVAL: ArrivalDisplay = {
 /** What a rider is told about an ETA at `now`. */
 export function displayArrival(eta: Eta | undefined, now: Instant): ArrivalDisplay {
   if (!eta) return UNKNOWN_ARRIVAL;
-  const age = now - Date.parse(eta.updatedAt);
   return {
     ...read(eta, now),
     lastBus: isLastBus(eta),
-    staleSeconds: age > STALE_AFTER ? Math.floor(age / SECOND) : null,
+    staleSeconds: staleSecondsAt(Date.parse(eta.updatedAt), now),
   };
+}
+
+/** The age of something heard at `since`, or null while it can be trusted. */
+export function staleSecondsAt(since: Instant, now: Instant): number | null {
+  const age = now - since;
+  return age > STALE_AFTER ? Math.floor(age / SECOND) : null;
 }
 
 /** Whether the coming bus is the day's last, by the feed or by the timetable. */

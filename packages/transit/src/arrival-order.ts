@@ -3,6 +3,7 @@ import type { Eta } from './live.ts';
 import type { StopService } from './network.ts';
 import { DAY, MINUTE, type Instant } from './time.ts';
 
+/** Those after `unknown` mean that no bus is coming. */
 const UNTIMED_ORDER = [
   'notDeparted',
   'departed',
@@ -13,9 +14,13 @@ const UNTIMED_ORDER = [
   'dayOff',
 ] as const;
 
+const LONGER_THAN_ANY_WAIT = 2 * DAY;
+
 function untimedRank(kind: (typeof UNTIMED_ORDER)[number]): number {
-  return (2 + UNTIMED_ORDER.indexOf(kind)) * DAY;
+  return LONGER_THAN_ANY_WAIT + UNTIMED_ORDER.indexOf(kind);
 }
+
+const UNKNOWN_RANK = untimedRank('unknown');
 
 /** Lowest for the soonest, and highest for routes that aren't running. */
 export function arrivalRank(eta: Eta | undefined, now: Instant): number {
@@ -40,14 +45,24 @@ export function compareRouteNames(a: string, b: string): number {
   return Number(first > second) - Number(first < second);
 }
 
-/** By `arrivalRank`, then by name. A bus that can't be boarded follows all that are running. */
+const TIERS = { boardable: 0, setsDownOnly: 1, notRunning: 2 };
+
+function tierOf({ terminates, boarding }: StopService, rank: number): number {
+  if (rank > UNKNOWN_RANK) return TIERS.notRunning;
+  return terminates || boarding === 'alightOnly' ? TIERS.setsDownOnly : TIERS.boardable;
+}
+
+/** By tier, then by the `arrivalRank` that `rankOf` gives, then by name. */
 export function compareServices(
   rankOf: (service: StopService) => number | undefined,
 ): (a: StopService, b: StopService) => number {
-  const rank = (service: StopService): number => {
-    const setsDownOnly = service.terminates || service.boarding === 'alightOnly';
-    const own = rankOf(service) ?? untimedRank('unknown');
-    return setsDownOnly ? Math.max(own, untimedRank('unknown') + 1 + Math.min(own, DAY / 2)) : own;
+  return (a, b) => {
+    const rankA = rankOf(a) ?? UNKNOWN_RANK;
+    const rankB = rankOf(b) ?? UNKNOWN_RANK;
+    return (
+      tierOf(a, rankA) - tierOf(b, rankB) ||
+      rankA - rankB ||
+      compareRouteNames(a.route.name.zh, b.route.name.zh)
+    );
   };
-  return (a, b) => rank(a) - rank(b) || compareRouteNames(a.route.name.zh, b.route.name.zh);
 }

@@ -90,6 +90,11 @@ export interface Pattern {
   calls: Call[];
 }
 
+export interface PatternCall {
+  pattern: Pattern;
+  call: Call;
+}
+
 /** A route direction as seen from one stop. */
 export interface StopService {
   stop: Stop;

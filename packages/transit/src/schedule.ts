@@ -3,6 +3,7 @@ import {
   daysReaching,
   mayNotRunOn,
   runsOn,
+  type CalendarDay,
   type Holidays,
   type Period,
   type Service,
@@ -42,6 +43,20 @@ export interface Schedule {
   trips: Trip[];
   bands: HeadwayBand[];
   hours: ServiceHours[];
+}
+
+/** One pattern's part. Stated hours are the roughest of the three, so they count only alone. */
+export function scheduleOfPattern(schedule: Schedule, { id }: Pick<Pattern, 'id'>): Schedule {
+  const isOwn = ({ patternId }: { patternId: string }): boolean => patternId === id;
+  const trips = schedule.trips.filter(isOwn);
+  const bands = schedule.bands.filter(isOwn);
+  const hours = trips.length + bands.length > 0 ? [] : schedule.hours.filter(isOwn);
+  return { trips, bands, hours };
+}
+
+/** The typical time from the first stop, to the minute. */
+export function timeFromFirstStop({ runSeconds }: Pick<Call, 'runSeconds'>): number {
+  return Math.round(runSeconds / 60) * MINUTE;
 }
 
 export interface CallTime {
@@ -130,4 +145,14 @@ export function bandsDuring(
     )
     .filter(({ from, to }) => from < period.to && to > period.from)
     .sort((a, b) => a.from - b.from);
+}
+
+/** From the first stated departure to the last, at the first stop. */
+export function hoursOn(day: CalendarDay, hours: readonly ServiceHours[]): Period[] {
+  return hours
+    .filter(({ service }) => runsOn(service, day))
+    .map(({ first, last }) => ({
+      from: day.start + first * MINUTE,
+      to: day.start + last * MINUTE,
+    }));
 }

@@ -1,5 +1,5 @@
 import { MAX_ADDRESS_LENGTH, type AddressMatch } from '@lailo/contract/geocode';
-import { groupBy, type CityCode } from '@lailo/transit';
+import { ownCityFirst } from '@lailo/transit/addresses';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { usePreferences } from '../storage/preferences.ts';
@@ -15,14 +15,6 @@ export interface AddressSearch {
   /** While loading, those of the text before. */
   matches: AddressMatch[];
   retry(): void;
-}
-
-/** Many towns have a 中正路, and the relay is never told which the rider is in. */
-function ownCityFirst(matches: AddressMatch[], city: CityCode): AddressMatch[] {
-  const namesakes = groupBy(matches, ({ kind, name, label }) => `${kind} ${name ?? label}`);
-  return [...namesakes.values()].flatMap((group) =>
-    group.sort((a, b) => Number(b.city === city) - Number(a.city === city)),
-  );
 }
 
 /** Addresses and landmarks for what the rider is typing, asked for once they pause. */

@@ -14,22 +14,28 @@ export interface Words {
   dotted(...parts: Part[]): string;
   /** Joins the parts that are present into one sentence for a screen reader. */
   sentence(...parts: Part[]): string;
+  /** 臺北客運、首都客運 */
+  listed(names: readonly string[]): string;
   /** 1 時 49 分 */
   duration(minutes: number): string;
   /** 120 公尺 */
   distance(metres: number): string;
+  /** 0 is Sunday. */
+  weekday(index: number): string;
   /** 1 月 7 日 週四 */
   day(date: LocalDate): string;
 }
 
 function createWords(language: Language): Words {
   const t = i18n.getFixedT(language);
+  const weekday = (index: number): string => t('common.weekdays').split(' ')[index]!;
   return {
     t,
     language,
     say: (name) => nameIn(name, language),
     dotted: (...parts) => parts.filter(Boolean).join(t('common.dot')),
     sentence: (...parts) => parts.filter(Boolean).join(t('common.comma')),
+    listed: (names) => names.join(t('common.listComma')),
     duration(total) {
       const [hours, minutes] = [Math.floor(total / 60), total % 60];
       if (hours === 0) return t('common.minutes', { minutes });
@@ -41,11 +47,12 @@ function createWords(language: Language): Words {
       metres < 995
         ? t('common.metres', { metres: Math.max(10, Math.round(metres / 10) * 10) })
         : t('common.kilometres', { kilometres: (metres / 1000).toFixed(metres < 9950 ? 1 : 0) }),
+    weekday,
     day: (date) =>
       t('common.day', {
         month: t('common.months').split(' ')[Number(date.slice(5, 7)) - 1],
         day: Number(date.slice(8)),
-        weekday: t('common.weekdays').split(' ')[weekdayOf(date)],
+        weekday: weekday(weekdayOf(date)),
       }),
   };
 }

@@ -1,7 +1,7 @@
 import { groupBy, uniqueBy } from '../collections.ts';
-import type { Call } from '../network.ts';
+import type { Call, PatternCall } from '../network.ts';
 import { MINUTE, SECOND, type Instant } from '../time.ts';
-import type { PatternCall, RouteLayout } from './layout.ts';
+import type { RouteLayout } from './layout.ts';
 import { isCurrent, type EstimateReport, type ReportedBus } from './reports.ts';
 
 /** A row that promised a bus this long ago, and has not been renewed, is about one that has gone. */

@@ -1,11 +1,6 @@
 import { groupBy } from '../collections.ts';
-import type { Call, Pattern } from '../network.ts';
+import type { Pattern, PatternCall } from '../network.ts';
 import type { CallReport } from './reports.ts';
-
-export interface PatternCall {
-  pattern: Pattern;
-  call: Call;
-}
 
 /** The calls that share one ETA: the same visit to the same stop in one direction, main one first. */
 export type SharedCall = readonly [PatternCall, ...PatternCall[]];

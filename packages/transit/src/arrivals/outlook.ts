@@ -1,7 +1,7 @@
-import type { Pattern } from '../network.ts';
-import { timeAtCall } from '../schedule.ts';
-import { MINUTE, SECOND, type Instant } from '../time.ts';
-import type { PatternCall, SharedCall } from './layout.ts';
+import type { Pattern, PatternCall } from '../network.ts';
+import { timeAtCall, timeFromFirstStop } from '../schedule.ts';
+import { MINUTE, type Instant } from '../time.ts';
+import type { SharedCall } from './layout.ts';
 import type { PatternDay, Run } from './pattern-day.ts';
 
 export interface Passing {
@@ -26,8 +26,7 @@ function passingOfRun({ trip, midnight, from }: Run, { pattern, call }: PatternC
 }
 
 function passingAfter(setsOutAt: Instant, { call }: PatternCall): Passing {
-  const minutes = Math.round((call.runSeconds * SECOND) / MINUTE);
-  return { at: setsOutAt + minutes * MINUTE, estimated: call.order > 1, setsOutAt };
+  return { at: setsOutAt + timeFromFirstStop(call), estimated: call.order > 1, setsOutAt };
 }
 
 /** Undefined if no pattern that calls here has a timetable. */

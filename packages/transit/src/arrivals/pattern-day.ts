@@ -2,13 +2,14 @@ import type { Pattern } from '../network.ts';
 import {
   bandsDuring,
   departuresDuring,
+  hoursOn,
+  scheduleOfPattern,
   timeAtCall,
   type Schedule,
   type Trip,
 } from '../schedule.ts';
 import {
   calendarDay,
-  runsOn,
   serviceDateOf,
   servicePeriod,
   type Holidays,
@@ -45,11 +46,7 @@ export function patternDay(
   holidays: Holidays,
   now: Instant,
 ): PatternDay | undefined {
-  const isOwn = ({ patternId }: { patternId: string }): boolean => patternId === pattern.id;
-  const trips = schedule.trips.filter(isOwn);
-  const bands = schedule.bands.filter(isOwn);
-  // Stated hours are the roughest of the three, so they count only alone.
-  const hours = trips.length + bands.length > 0 ? [] : schedule.hours.filter(isOwn);
+  const { trips, bands, hours } = scheduleOfPattern(schedule, pattern);
   if (trips.length + bands.length + hours.length === 0) return undefined;
 
   const day = calendarDay(serviceDateOf(now), holidays);
@@ -60,15 +57,7 @@ export function patternDay(
     const arrival = timeAtCall(trip, pattern.calls, pattern.calls.length);
     return { trip, midnight, from: at, to: midnight + arrival.minutes * MINUTE };
   });
-  const spells = [
-    ...bandsDuring(today, bands, holidays),
-    ...hours
-      .filter(({ service }) => runsOn(service, day))
-      .map(({ first, last }) => ({
-        from: day.start + first * MINUTE,
-        to: day.start + last * MINUTE,
-      })),
-  ];
+  const spells = [...bandsDuring(today, bands, holidays), ...hoursOn(day, hours)];
   const ownRuns = runs.filter((run) => run.from >= today.from);
   return {
     runs: runs.filter((run) => run.to >= now - MINUTE),

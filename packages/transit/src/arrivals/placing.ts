@@ -1,8 +1,8 @@
 import { minBy } from '../collections.ts';
 import { distanceMetres, type LatLon } from '../geo.ts';
-import type { Pattern } from '../network.ts';
+import type { Pattern, PatternCall } from '../network.ts';
 import { MINUTE, SECOND } from '../time.ts';
-import type { PatternCall, RouteLayout } from './layout.ts';
+import type { RouteLayout } from './layout.ts';
 import type { PositionReport, Report, StopEventReport } from './reports.ts';
 
 const AT_STOP_METRES = 50;

@@ -1,6 +1,7 @@
+import type { PatternCall } from '../network.ts';
 import type { Schedule } from '../schedule.ts';
 import { DAY } from '../time.ts';
-import { stopDay, type StopDay, type Way } from './stop-day.ts';
+import { stopDay, type StopDay } from './stop-day.ts';
 import { distinctDays, type AlikeDays } from './week.ts';
 
 export type DayKind = AlikeDays<StopDay>;
@@ -14,6 +15,6 @@ function signatureOf({ departures, bands, span }: StopDay): string {
 }
 
 /** The kinds of day that differ at a stop. */
-export function dayKinds(ways: readonly Way[], schedule: Schedule): DayKind[] {
+export function dayKinds(ways: readonly PatternCall[], schedule: Schedule): DayKind[] {
   return distinctDays((date, holidays) => stopDay(date, ways, schedule, holidays), signatureOf);
 }

@@ -1,20 +1,22 @@
 import { uniqueBy } from '../collections.ts';
-import type { Call, Direction, Pattern } from '../network.ts';
-import { bandsDuring, departuresDuring } from '../schedule.ts';
-import type { RunningBand, Schedule, ScheduledDeparture } from '../schedule.ts';
-import { calendarDay, runsOn, servicePeriod, type Holidays } from '../service-days.ts';
-import { MINUTE, type Instant, type LocalDate } from '../time.ts';
-
-/** One pattern's call at the stop that a timetable is for. */
-export interface Way {
-  pattern: Pattern;
-  call: Call;
-}
+import type { Call, Direction, Pattern, PatternCall } from '../network.ts';
+import {
+  bandsDuring,
+  departuresDuring,
+  hoursOn,
+  scheduleOfPattern,
+  timeFromFirstStop,
+  type RunningBand,
+  type Schedule,
+  type ScheduledDeparture,
+} from '../schedule.ts';
+import { calendarDay, servicePeriod, type Holidays, type Period } from '../service-days.ts';
+import type { Instant, LocalDate } from '../time.ts';
 
 /** One direction of a route at one stop, over one service day. */
 export interface StopDay {
-  departures: (ScheduledDeparture & Way)[];
-  bands: (RunningBand & Way)[];
+  departures: (ScheduledDeparture & PatternCall)[];
+  bands: (RunningBand & PatternCall)[];
   /** The first and last bus; null on a day without service. */
   span: { first: Instant; last: Instant } | null;
   /** Some of these times are worked out from the times at other stops. */
@@ -32,7 +34,7 @@ export function isTimetabled(
 }
 
 /** The same call in another pattern. Variants can leave a terminal from different sides of it. */
-function counterpartOf({ pattern, call }: Way, other: Pattern): Call | undefined {
+function counterpartOf({ pattern, call }: PatternCall, other: Pattern): Call | undefined {
   const atSite = ({ calls }: Pattern): Call[] =>
     calls.filter(({ stop }) => stop.siteId === call.stop.siteId);
   const candidates = atSite(other);
@@ -42,8 +44,8 @@ function counterpartOf({ pattern, call }: Way, other: Pattern): Call | undefined
 }
 
 /** `chosen`, then the direction's other patterns that a rider could board at the same stop. */
-export function waysThrough(chosen: Way, patterns: readonly Pattern[]): Way[] {
-  const endsHere = ({ pattern, call }: Way): boolean => call.order === pattern.calls.length;
+export function waysThrough(chosen: PatternCall, patterns: readonly Pattern[]): PatternCall[] {
+  const endsHere = ({ pattern, call }: PatternCall): boolean => call.order === pattern.calls.length;
   const others = patterns.flatMap((pattern) => {
     if (pattern.id === chosen.pattern.id || pattern.direction !== chosen.pattern.direction) {
       return [];
@@ -54,44 +56,34 @@ export function waysThrough(chosen: Way, patterns: readonly Pattern[]): Way[] {
   return [chosen, ...others.filter((way) => endsHere(way) === endsHere(chosen))];
 }
 
-const fromFirstStop = ({ call }: Way): number => Math.round(call.runSeconds / 60) * MINUTE;
+/** A spell of departures from the first stop, as it falls at a later call. */
+function reaching<Spell extends Period>(way: PatternCall, spell: Spell): Spell & PatternCall {
+  const later = timeFromFirstStop(way.call);
+  return { ...spell, ...way, from: spell.from + later, to: spell.to + later };
+}
 
 export function stopDay(
   date: LocalDate,
-  ways: readonly Way[],
+  ways: readonly PatternCall[],
   schedule: Schedule,
   holidays: Holidays,
 ): StopDay {
   const period = servicePeriod(date);
   const day = calendarDay(date, holidays);
-  const own = <Entry extends { patternId: string }>(entries: Entry[], way: Way): Entry[] =>
-    entries.filter(({ patternId }) => patternId === way.pattern.id);
+  const scheduled = ways.map((way) => ({ way, ...scheduleOfPattern(schedule, way.pattern) }));
 
-  const departures = ways.flatMap((way) =>
-    departuresDuring(period, way.pattern, way.call.order, schedule.trips, holidays).map(
-      (departure) => ({ ...departure, ...way }),
-    ),
-  );
-  const bands = ways.flatMap((way) =>
-    bandsDuring(period, own(schedule.bands, way), holidays).map(({ band, from, to }) => ({
+  const departures = scheduled.flatMap(({ way, trips }) =>
+    departuresDuring(period, way.pattern, way.call.order, trips, holidays).map((departure) => ({
+      ...departure,
       ...way,
-      band,
-      from: from + fromFirstStop(way),
-      to: to + fromFirstStop(way),
     })),
   );
-  // Stated hours are coarser than a timetable, so they count only for a pattern that has none.
-  const hours = ways
-    .filter((way) => own(schedule.trips, way).length + own(schedule.bands, way).length === 0)
-    .flatMap((way) =>
-      own(schedule.hours, way)
-        .filter(({ service }) => runsOn(service, day))
-        .map(({ first, last }) => ({
-          ...way,
-          from: day.start + first * MINUTE + fromFirstStop(way),
-          to: day.start + last * MINUTE + fromFirstStop(way),
-        })),
-    );
+  const bands = scheduled.flatMap(({ way, bands }) =>
+    bandsDuring(period, bands, holidays).map((band) => reaching(way, band)),
+  );
+  const hours = scheduled.flatMap(({ way, hours }) =>
+    hoursOn(day, hours).map((spell) => reaching(way, spell)),
+  );
 
   const spells = [...bands, ...hours];
   const times = [

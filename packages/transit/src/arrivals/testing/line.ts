@@ -1,3 +1,4 @@
+import { serviceWith } from '../../testing/network.ts';
 import { instantAt, parseClock } from '../../time.ts';
 import { RouteLayout, readEtas } from '../index.ts';
 
@@ -6,14 +7,8 @@ export const at = (clock, date = '2027-01-07') => instantAt(date, parseClock(clo
 export const NOW = at('08:00');
 export const iso = (clock, date = '2027-01-07') => `${date}T${clock}:00+08:00`;
 
-export const DAILY = {
-  weekdays: 0b1111111,
-  holidays: null,
-  added: [],
-  cancelled: [],
-  doubtful: [],
-};
-export const SUNDAYS = { ...DAILY, weekdays: 1 };
+export const DAILY = serviceWith();
+export const SUNDAYS = serviceWith({ weekdays: 1 });
 
 /** Stops lie north of A in the alphabet's order, about 1.1 km apart. */
 export const positionOf = (letter) => ({ lat: 25 + (letter.charCodeAt(0) - 65) / 100, lon: 121.5 });
