@@ -26,7 +26,7 @@ for (const locale of LOCALES) {
           await page.setViewportSize(size);
           for (const colorScheme of ['light', 'dark']) {
             await page.emulateMedia({ colorScheme });
-            await page.waitForTimeout(500);
+            await app.settled();
             const picture = [name, locale, colorScheme, size.width].join('.');
             await page.screenshot({ path: join(ROOT, `.cache/screenshots/${picture}.png`) });
             if (IN_README.includes(picture))

@@ -1,3 +1,14 @@
+import { expect } from '@playwright/test';
+
+async function layoutOfNextFrame() {
+  // The page's clock fakes requestAnimationFrame, but an observer still waits for a real frame.
+  await new Promise((drawn) => {
+    new ResizeObserver((_, observer) => drawn(observer.disconnect())).observe(document.body);
+  });
+  const boxes = [...document.body.querySelectorAll('*')].map((e) => e.getBoundingClientRect());
+  return boxes.map(({ x, y, width, height }) => [x, y, width, height].map(Math.round)).join();
+}
+
 /** The app in the pretend phone, as a journey handles it. */
 export class App {
   constructor(page, simulatorUrl, control) {
@@ -35,6 +46,15 @@ export class App {
 
   started() {
     return this.page.getByRole('button').first().waitFor({ timeout: 60_000 });
+  }
+
+  /** Waits until nothing moves: sheets slide and lists measure with no signal that they are done. */
+  async settled() {
+    const layouts = [];
+    await expect(async () => {
+      layouts.push(await this.page.evaluate(layoutOfNextFrame));
+      expect(layouts.length >= 4 && new Set(layouts.slice(-4)).size === 1).toBe(true);
+    }).toPass({ intervals: [80], timeout: 30_000 });
   }
 
   /** Changes the pretend phone: `online`, `position` or a permission. */
