@@ -33,7 +33,6 @@ export function SegmentBar<Value extends string | number>({
                 variant="control"
                 colour={selected ? 'text' : 'muted'}
                 centred
-                numberOfLines={2}
                 maxFontSizeMultiplier={1.4}
                 style={!selected && styles.idle}
               >
@@ -57,6 +56,6 @@ const useStyles = themed((palette) => ({
     paddingVertical: gap.xs,
     borderRadius: corner.control - 3,
   },
-  raised: { backgroundColor: palette.card, boxShadow: `0 1px 3px ${palette.shadow}` },
+  raised: { backgroundColor: palette.raised, boxShadow: `0 1px 3px ${palette.shadow}` },
   idle: { fontWeight: '400' },
 }));

@@ -5,6 +5,7 @@ import { darkPalette, lightPalette, tones } from './palette.ts';
 const inks = ['text', 'muted', 'brand', 'arriving', 'rail'];
 const pairs = [
   ...Object.values(tones),
+  { ink: 'text', fill: 'raised' },
   ...inks.flatMap((ink) => ['background', 'card'].map((fill) => ({ ink, fill }))),
 ];
 

@@ -1,13 +1,16 @@
-import { uniqueBy, variantsOf, type Direction, type Pattern, type Variant } from '@lailo/transit';
+import { variantsOf, type Direction, type Pattern, type Variant } from '@lailo/transit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Split from 'lucide-react-native/icons/split';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Icon, Leader, SegmentBar, Text, Touchable } from '../../kit/index.ts';
+import { Caption, Icon, Leader, Text, Touchable } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
+import { DirectionPicker } from './DirectionPicker.tsx';
 import { wordVariant } from './variant-wording.ts';
 import { VariantSheet } from './VariantSheet.tsx';
+
+const MAX_SCALE = 1.4;
 
 interface WayPickerProps {
   patterns: Pattern[];
@@ -18,32 +21,22 @@ interface WayPickerProps {
 /** Chooses the direction by its destination and, where there are several, the variant. */
 export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): ReactElement {
   const words = useWords();
-  const { t, say } = words;
+  const { t } = words;
   const [choosing, setChoosing] = useState(false);
   const { direction } = variant.pattern;
   const variants = useMemo(() => variantsOf(patterns, direction), [direction, patterns]);
-  const directions = uniqueBy([variant.pattern, ...patterns], (pattern) => pattern.direction)
-    .sort((a, b) => a.direction - b.direction)
-    .map((pattern) => ({
-      value: pattern.direction,
-      label: t('common.towards', { place: say(pattern.headsign) }),
-    }));
 
   return (
     <>
-      <SegmentBar
-        options={directions}
-        value={direction}
-        onChange={(way) => way !== direction && onChoose(way)}
-      />
+      <DirectionPicker patterns={patterns} shown={variant.pattern} onChoose={onChoose} />
       {variants.length > 1 && (
         <Touchable onPress={() => setChoosing(true)} style={styles.variant}>
           <Icon glyph={Split} size={16} colour="brand" />
-          <Text variant="control" numberOfLines={1}>
+          <Text variant="caption" bold numberOfLines={3} maxFontSizeMultiplier={MAX_SCALE}>
             {wordVariant(words, variant, variants).title}
           </Text>
           <Leader />
-          <Caption bold colour="brand" style={styles.count}>
+          <Caption bold colour="brand" maxFontSizeMultiplier={MAX_SCALE} style={styles.count}>
             {t('route.variantCount', { total: variants.length })}
           </Caption>
           <Icon glyph={ChevronDown} size={16} colour="brand" />
@@ -71,6 +64,7 @@ const styles = StyleSheet.create({
     gap: gap.sm,
     marginVertical: -gap.sm,
     paddingHorizontal: gap.xs,
+    paddingVertical: gap.sm,
   },
   count: { flexShrink: 0 },
 });

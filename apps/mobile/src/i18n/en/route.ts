@@ -9,6 +9,7 @@ export const route: typeof zhHant = {
   map: 'Route map',
   timetable: 'Timetable',
   every: 'every {{minutes}} min',
+  reverse: 'Switch direction, to {{place}}',
   variants: 'Choose a variant',
   variantCount: '{{total}} variants',
   via: 'via {{stops}}',

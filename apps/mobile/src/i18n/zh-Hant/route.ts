@@ -7,6 +7,7 @@ export const route = {
   map: '路線地圖',
   timetable: '時刻表',
   every: '{{minutes}} 分一班',
+  reverse: '改看往 {{place}}',
   variants: '選擇行駛路線',
   variantCount: '{{total}} 種走法',
   via: '經{{stops}}',
