@@ -88,7 +88,7 @@ test('a countdown ticks on the lock screen, and ends when swiped away there', as
   await press('Countdown');
   await tap('設定 307 的提醒');
   await tap('只開倒數');
-  await expect(figure('Lock screen')).toContainText(/307臺北車站\(忠孝\)往 .+\d+:\d\d還有 \d+ 站/);
+  await expect(figure('Lock screen')).toContainText(/307往 .+\d+:\d\d臺北車站\(忠孝\)還有 \d+ 站/);
   const first = await figure('Minimal island').textContent();
   await expect(figure('Minimal island')).not.toHaveText(first);
 

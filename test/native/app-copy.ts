@@ -4,7 +4,7 @@ import { prepareNetwork } from '@lailo/dev/stack/index.ts';
 import Database from 'better-sqlite3';
 import { execa } from 'execa';
 
-export const MOBILE = join(import.meta.dirname, '../../apps/mobile');
+const MOBILE = join(import.meta.dirname, '../../apps/mobile');
 
 const PARTS = 'app.config.ts index.ts package.json assets modules plugins src targets'.split(' ');
 const LEFT_OUT = /\.test\.tsx?$|network\.db$|[\\/](generated|Assets\.xcassets)$/;

@@ -6,7 +6,6 @@ import { Card } from '../parts.tsx';
 import { phoneWindow } from '../phone-frame.ts';
 import {
   CountdownBadge,
-  CountdownPlace,
   CountdownProgress,
   CountdownReading,
   type Countdown,
@@ -20,7 +19,7 @@ function Sizes(countdown: Countdown): ReactNode {
       <figure aria-label="Lock screen" className="dev-lock-screen">
         <header className="dev-across">
           <CountdownBadge {...countdown} />
-          <CountdownPlace {...countdown} />
+          <span className="dev-two-lines">{countdown.attributes.caption}</span>
           <CountdownReading {...countdown} size={30} />
         </header>
         <CountdownProgress {...countdown} />
@@ -31,7 +30,7 @@ function Sizes(countdown: Countdown): ReactNode {
           <CountdownReading {...countdown} size={15} />
         </figure>
         <figure aria-label="Minimal island">
-          <CountdownReading {...countdown} size={10} />
+          <CountdownReading {...countdown} size={11} minimal />
         </figure>
       </div>
       <figure aria-label="Expanded island" className="dev-expanded-island">
@@ -39,7 +38,6 @@ function Sizes(countdown: Countdown): ReactNode {
           <CountdownBadge {...countdown} />
           <CountdownReading {...countdown} size={26} />
         </header>
-        <CountdownPlace {...countdown} />
         <CountdownProgress {...countdown} />
       </figure>
     </div>

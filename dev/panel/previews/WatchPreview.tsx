@@ -22,7 +22,7 @@ const ask = (): void => void phoneWindow()?.surfaces?.refreshWatch();
 function StopCard({ stop }: { stop: FrameStop }): ReactNode {
   return (
     <article>
-      <strong>{stop.name}</strong>
+      <strong className="dev-two-lines">{stop.name}</strong>
       {stop.notice && <span data-doubt>{stop.notice}</span>}
       {stop.rows.map(({ id, badge, headsign, mark, time }) => (
         <div key={id}>

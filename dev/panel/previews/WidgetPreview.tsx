@@ -8,7 +8,7 @@ import { openInPhone, phoneWindow } from '../phone-frame.ts';
 import { frameAt, PillView, useNow } from './parts.tsx';
 import './widget.css';
 
-const { padding, heading, row, gap, footer } = WIDGET_METRICS;
+const { padding, heading, row, gap, gutter, footer } = WIDGET_METRICS;
 
 const refresh = (): void => void phoneWindow()?.surfaces?.refreshWidget();
 const open = (url: string): void => openInPhone(parseLink(url)!);
@@ -25,7 +25,7 @@ function StopCell({ stop }: { stop: FrameStop }): ReactNode {
         <span key={id} className="dev-across" style={{ height: row }}>
           <PillView pill={badge} look="badge" />
           <span className="dev-grow">{headsign}</span>
-          {mark && <small className="dev-clipped">{mark}</small>}
+          {mark && <small className="dev-widget-mark">{mark}</small>}
           <PillView pill={time} look="time" />
         </span>
       ))}
@@ -40,7 +40,7 @@ function StopLine({ stop }: { stop: FrameStop }): ReactNode {
       <span className="dev-grow">
         <small className="dev-clipped">{stop.name}</small>
         <small className="dev-clipped" data-doubt={!next}>
-          <strong>{next?.badge.text}</strong> {stop.notice ?? next?.mark}
+          <strong>{next?.badge.text}</strong> {stop.notice ?? <i>{next?.mark}</i>}
         </small>
       </span>
       {next && <PillView pill={next.time} look="time" />}
@@ -67,7 +67,7 @@ function Widget({ family, now }: { family: WidgetFamily; now: number }): ReactNo
         <>
           <div className="dev-widget-lines" style={{ gap: frame?.compact ? 0 : gap }}>
             {frame?.lines.map((line, index) => (
-              <div key={index}>
+              <div key={index} style={{ gap: gutter }}>
                 {line.map((stop) => (
                   <Stop key={stop.id} stop={stop} />
                 ))}

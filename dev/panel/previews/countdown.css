@@ -6,6 +6,7 @@
   gap: 12px;
 }
 
+.dev-countdown > figure,
 .dev-countdown footer,
 .dev-countdown footer .dev-across {
   gap: 6px;
@@ -18,7 +19,11 @@
 
 .dev-countdown strong {
   font-size: 17px;
-  line-height: 24px;
+}
+
+.dev-countdown .dev-two-lines {
+  flex: 1;
+  line-height: 16px;
 }
 
 .dev-lock-screen {

@@ -1,5 +1,6 @@
 import type { Pill } from '@lailo/contract/surfaces';
 import { epochSeconds } from '@lailo/mobile/src/features/surfaces/frames/list-frame.ts';
+import { isLong } from '@lailo/mobile/src/features/surfaces/frames/shorten.ts';
 import type { ReactNode } from 'react';
 import { paint } from '../colours.ts';
 import { control, useControl } from '../simulation.ts';
@@ -25,7 +26,7 @@ export function PillView({ pill, look }: { pill: Pill; look: 'badge' | 'time' })
     background: fill && paint(fill),
   };
   return (
-    <b className="dev-pill" data-look={look} data-long={text.length > 5} style={colours}>
+    <b className="dev-pill" data-look={look} data-long={isLong(text)} style={colours}>
       {text}
     </b>
   );

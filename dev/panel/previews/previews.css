@@ -1,5 +1,7 @@
 .dev-preview {
   color: var(--muted);
+  /* About as wide as a phone's type, which a desktop's own often isn't. */
+  font-family: -apple-system, BlinkMacSystemFont, Roboto, Arial, sans-serif;
   font-size: 13px;
 }
 
@@ -46,12 +48,19 @@
   white-space: nowrap;
 }
 
+.dev-two-lines {
+  display: -webkit-box;
+  overflow: hidden;
+  white-space: normal;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .dev-pill {
   --height: var(--pill-height, 22px);
   box-sizing: border-box;
   flex: none;
   min-width: calc(var(--height) * 1.7);
-  max-width: 50%;
   padding: 0 4px;
   border: 1px solid;
   border-radius: 7px;
@@ -62,7 +71,6 @@
 
 .dev-pill[data-look='time'] {
   min-width: calc(var(--height) * 2.3);
-  max-width: 70%;
   border-radius: var(--height);
 }
 

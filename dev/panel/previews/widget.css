@@ -18,7 +18,9 @@
   flex-direction: column;
   border-radius: 22px;
   background: var(--card);
-  box-shadow: 0 2px 10px var(--shadow);
+  box-shadow:
+    0 0 0 1px var(--rule),
+    0 2px 10px var(--shadow);
   text-align: end;
 }
 
@@ -35,7 +37,6 @@
 
 .dev-widget-lines > div {
   display: flex;
-  gap: 16px;
   min-width: 0;
 }
 
@@ -52,8 +53,17 @@
   font-size: 12px;
 }
 
-.dev-widget-stop .dev-clipped {
+.dev-widget small.dev-widget-mark {
   margin: 0 3px 0 2px;
+  line-height: 11px;
+  text-align: end;
+  white-space: pre;
+}
+
+.dev-widget :empty + small.dev-widget-mark,
+.dev-widget-line i {
+  font-size: 9px;
+  font-style: normal;
 }
 
 .dev-widget-line {

@@ -17,7 +17,7 @@ export const frameRowSchema = z.object({
   badge: pillSchema,
   /** Absent where there is no room. */
   headsign: z.string().optional(),
-  /** "Last bus", "scheduled" or both. */
+  /** "Last bus", "scheduled" or both, which a narrow widget puts on two lines. */
   mark: z.string().optional(),
   time: pillSchema,
 });

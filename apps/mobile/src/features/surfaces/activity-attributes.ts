@@ -1,20 +1,25 @@
 import type { CountdownAttributes } from '@lailo/contract/surfaces';
 import { currentWords } from '../../i18n/useWords.ts';
 import type { CountdownCard } from '../../ports/countdown.ts';
+import { shortenRoute } from './frames/shorten.ts';
 
 /** The content changes as each minute passes, so by then several updates were missed. */
 export const ACTIVITY_FRESH_SECONDS = 180;
+/** What the compact Dynamic Island has room for. */
+const BADGE_DIGITS = 7;
 
 export function activityAttributes(card: CountdownCard): CountdownAttributes {
-  const { t } = currentWords();
+  const { t, dotted } = currentWords();
   const { id, url, route, stop, type, headsign } = card;
+  const badge = shortenRoute(route, BADGE_DIGITS);
+  const purpose =
+    type === 'board' ? t('common.towards', { place: headsign }) : t('surfaces.countdown.getOff');
   return {
     id,
     url,
-    route,
+    route: badge,
     stop,
-    caption:
-      type === 'board' ? t('common.towards', { place: headsign }) : t('surfaces.countdown.getOff'),
+    caption: dotted(badge !== route && route, purpose),
     words: {
       arriving: t('arrivals.arriving'),
       arrived: t('surfaces.countdown.arrived'),

@@ -11,8 +11,6 @@ import { READING_WORDS, TIME_SLOT, type Board, type ReadingWords } from './frame
 
 export type Audience = 'widget' | 'watch';
 
-const FAVOURITES_URL = formatLink({ to: 'favourites' });
-
 async function favouritesFor(audience: Audience): Promise<Favourite[]> {
   await storesLoaded();
   const { items } = useFavourites.getState();
@@ -48,7 +46,7 @@ function wordStop(words: Words, { id, stop }: Favourite, rows: StopService[]): B
     ...(stop.heading && { side: t(`common.headings.${stop.heading}`) }),
     ...(rows.length > 0
       ? { url: formatLink({ to: 'stop', id: stop.id }) }
-      : { url: FAVOURITES_URL, notice: t('surfaces.stopGone') }),
+      : { url: formatLink({ to: 'favourites' }), notice: t('surfaces.stopGone') }),
     rows: rows.map((service) => ({
       id: callKey(service),
       badge: badgeOf(words, service.route),
@@ -65,10 +63,10 @@ export async function readBoard(bundle: Bundle, audience: Audience): Promise<Boa
   const services = stopIds.length > 0 ? await servicesAtStops(bundle, stopIds) : [];
   const words = currentWords();
   const { t } = words;
-  const readings = READING_WORDS.map((key) => [key, t(`arrivals.${key}`)]);
+  const readings = READING_WORDS.map((key) => [key, t(`surfaces.readings.${key}`)]);
   return {
     stops: favourites.map((each) => wordStop(words, each, worthARow(each, services))),
-    url: favourites.length > 0 ? FAVOURITES_URL : formatLink({ to: 'nearby' }),
+    url: formatLink({ to: 'nearby' }),
     words: {
       ...(Object.fromEntries(readings) as ReadingWords),
       updated: t('surfaces.updated', { time: TIME_SLOT }),

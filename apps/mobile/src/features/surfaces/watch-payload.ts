@@ -6,8 +6,10 @@ import { tones } from '../../theme/palette.ts';
 import type { Arrivals, Board } from './frames/board.ts';
 import { clockPill, type WordPill } from './frames/clock-pill.ts';
 import { listFrame } from './frames/list-frame.ts';
+import { shortenBadge } from './frames/shorten.ts';
 
 const LOOK = { freshFor: STALE_AFTER, rowsPerStop: 3 };
+const BADGE_DIGITS = 8;
 
 const minutesPill: WordPill = (arrival, eta, words) => {
   const { t } = currentWords();
@@ -19,10 +21,15 @@ const minutesPill: WordPill = (arrival, eta, words) => {
 
 /** Minutes while they are fresh, and then grey clock times in case the phone says no more. */
 export function watchPayload(
-  board: Board,
+  favourites: Board,
   arrivals: Arrivals | undefined,
   now: Instant,
 ): WatchPayload {
+  const stops = favourites.stops.map((stop) => ({
+    ...stop,
+    rows: stop.rows.map((row) => shortenBadge(row, BADGE_DIGITS)),
+  }));
+  const board = { ...favourites, stops };
   const staleAt = Math.max(now, (arrivals?.fetchedAt ?? 0) + STALE_AFTER);
   const frames = [listFrame(board, arrivals, { ...LOOK, at: staleAt })];
   if (now < staleAt) {

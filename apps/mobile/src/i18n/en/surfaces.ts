@@ -3,7 +3,18 @@ import type { surfaces as zhHant } from '../zh-Hant/surfaces.ts';
 export const surfaces: typeof zhHant = {
   updated: 'Updated {{time}}',
   noTimes: 'No live times yet',
-  stopGone: 'Stop or route has changed',
+  stopGone: 'Stop has changed',
+  readings: {
+    departed: 'Departed',
+    notDeparted: 'Not started',
+    skipped: 'Skipped',
+    ended: 'Ended',
+    dayOff: 'No service',
+    noService: 'No service',
+    scheduled: 'sched.',
+    estimated: 'est.',
+    lastBus: 'Last',
+  },
   countdown: {
     getOff: 'Get off here',
     arrived: 'Arrived',

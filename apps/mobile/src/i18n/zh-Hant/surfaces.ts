@@ -2,6 +2,18 @@ export const surfaces = {
   updated: '{{time}} 更新',
   noTimes: '尚無即時資訊',
   stopGone: '站牌或路線已異動',
+  // Shorter than the app's own, to fit a small widget and a watch.
+  readings: {
+    departed: '已離站',
+    notDeparted: '未發車',
+    skipped: '不停靠',
+    ended: '末班已過',
+    dayOff: '今日停駛',
+    noService: '未營運',
+    scheduled: '表定',
+    estimated: '預估',
+    lastBus: '末班',
+  },
   countdown: {
     getOff: '在這站下車',
     arrived: '已到站',

@@ -35,7 +35,13 @@ function Stops({ frame, palette }: FrameProps): ReactElement {
       {frame.lines.map((line, index) => (
         <FlexWidget
           key={index}
-          style={{ ...FILL, height: 0, flex: 1, flexDirection: 'row', flexGap: gap.lg }}
+          style={{
+            ...FILL,
+            height: 0,
+            flex: 1,
+            flexDirection: 'row',
+            flexGap: WIDGET_METRICS.gutter,
+          }}
         >
           {line.map((stop) => (
             <Stop key={stop.id} stop={stop} palette={palette} />

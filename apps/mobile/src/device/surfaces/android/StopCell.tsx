@@ -16,13 +16,17 @@ function speak({ name, side, notice, rows }: FrameStop): string {
 }
 
 function Row({ row, palette }: Painted & { row: FrameRow }): ReactElement {
-  const note = currentWords().dotted(row.mark, row.headsign);
   return (
     <FlexWidget style={{ ...ACROSS, height: WIDGET_METRICS.row }}>
       <PillView pill={row.badge} look="badge" palette={palette} />
       <FlexWidget style={{ ...GROW, paddingHorizontal: gap.xs }}>
-        <Label text={note} size={row.headsign ? 12 : 10} palette={palette} />
+        {!!row.headsign && <Label text={row.headsign} size={12} palette={palette} />}
       </FlexWidget>
+      {!!row.mark && (
+        <FlexWidget style={{ marginRight: 3 }}>
+          <Label text={row.mark} size={row.headsign ? 10 : 9} palette={palette} />
+        </FlexWidget>
+      )}
       <PillView pill={row.time} look="time" palette={palette} />
     </FlexWidget>
   );

@@ -1,13 +1,10 @@
 import type { Pill } from '@lailo/contract/surfaces';
 import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget, type HexColor } from 'react-native-android-widget';
+import { isLong } from '../../../features/surfaces/frames/shorten.ts';
 import { WIDGET_METRICS } from '../../../features/surfaces/frames/widget-frame.ts';
 import { corner } from '../../../theme/metrics.ts';
 import type { Colour, Palette } from '../../../theme/palette.ts';
-
-const SHORT_TEXT = 5;
-/** Left to grow, a long route name would push the time out of its row. */
-const WIDEST_BADGE = 64;
 
 /** The widget's library calls components without React, so there is no context to read. */
 export interface Painted {
@@ -29,7 +26,7 @@ export function Label({ text, size, colour = 'muted', bold, palette }: LabelProp
   return (
     <TextWidget
       text={text}
-      maxLines={1}
+      maxLines={text.split('\n').length}
       truncate="END"
       allowFontScaling={false}
       style={{ fontSize: size, fontWeight: bold ? '700' : '400', color: paint(palette, colour) }}
@@ -44,15 +41,14 @@ interface PillViewProps extends Painted {
 
 export function PillView({ pill, look, palette }: PillViewProps): ReactElement {
   const { text, ink, fill } = pill;
-  const long = text.length > SHORT_TEXT;
+  const long = isLong(text);
   return (
     <FlexWidget
       style={{
-        width: long && look === 'badge' ? WIDEST_BADGE : 'wrap_content',
         height: WIDGET_METRICS.row - 3,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: long ? 3 : 7,
+        paddingHorizontal: long ? 5 : 6,
         borderRadius: look === 'badge' ? corner.badge : corner.control,
         borderWidth: 1,
         borderColor: paint(palette, fill ?? ink),

@@ -23,7 +23,7 @@ export type BoardRow = Pick<FrameRow, 'id' | 'badge' | 'headsign'>;
 /** Favourites in words, without times. It is plain JSON, so that the iOS widget can keep it. */
 export interface Board {
   stops: (Omit<FrameStop, 'rows'> & { rows: BoardRow[] })[];
-  /** Where the rider changes what is on it. */
+  /** Where the rider finds a stop to put on it. */
   url: string;
   words: ReadingWords & Record<'updated' | 'noTimes' | 'empty', string>;
 }

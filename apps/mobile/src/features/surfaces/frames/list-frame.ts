@@ -21,6 +21,8 @@ export interface FrameOptions {
   wordPill?: WordPill;
 }
 
+export const MARK_JOINT = ' · ';
+
 export const epochSeconds = (instant: Instant): number => Math.floor(instant / SECOND);
 
 /** Once a bus should have gone, the one after it takes its place, if that one is known. */
@@ -52,7 +54,7 @@ export function listFrame(
       arrival.lastBus && words.lastBus,
       arrival.kind === 'scheduled' && (arrival.estimated ? words.estimated : words.scheduled),
     ];
-    const mark = marks.filter(Boolean).join(' · ');
+    const mark = marks.filter(Boolean).join(MARK_JOINT);
     return { ...row, ...(mark && { mark }), time: wordPill(arrival, eta, words) };
   }
 

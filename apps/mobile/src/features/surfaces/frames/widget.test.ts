@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { boardOf, etaOf, NOW } from '../testing/board.ts';
 import { WIDGET_METRICS, widgetFrame } from './widget-frame.ts';
+import { timeline } from './widget-script.ts';
 import { widgetTimeline } from './widget-timeline.ts';
 
 const SMALL = { width: 158, height: 158 };
@@ -12,8 +13,8 @@ const LARGE = { width: 338, height: 354 };
 const MANY_ROUTES = Array.from({ length: 30 }, (_, index) => `${index}`);
 
 function play(etas, routes) {
-  const timeline = widgetTimeline(boardOf('A', routes), etas, MEDIUM, NOW);
-  return widgetTimelineSchema.parse(timeline).frames.map(({ from, lines, ...frame }) => ({
+  const planned = widgetTimeline(boardOf('A', routes), etas, MEDIUM, NOW);
+  return widgetTimelineSchema.parse(planned).frames.map(({ from, lines, ...frame }) => ({
     ...frame,
     at: formatClock(from * 1000),
     rows: lines[0][0].rows,
@@ -31,6 +32,15 @@ describe('over time', () => {
       ['08:11', '18 —, 307 —'],
       ['08:20', '18 —, 307 —'],
     ]);
+  });
+
+  it('gives a time of day however near the bus is, since minutes would freeze', () => {
+    const readsAsClock = (seconds) => {
+      expect(play([etaOf('307', seconds)])[0].reads).toBe(
+        `307 ${formatClock(NOW + seconds * 1000)}`,
+      );
+    };
+    fc.assert(fc.property(fc.nat(7200), readsAsClock), { seed: 8, examples: [[0], [59], [180]] });
   });
 
   it('turns grey once a refresh was missed, and keeps the time of the update', () => {
@@ -105,9 +115,31 @@ describe('in each size', () => {
     fc.assert(fc.property(fc.integer({ min: 1, max: 4 }), side, side, fits), { seed: 8 });
   });
 
-  it('opens the one stop on show wherever it is tapped', () => {
-    expect(frameOf('A', SMALL).url).toBe('lailo://stop/A');
-    expect(frameOf('AB', LARGE).url).toBe('lailo://favourites');
+  it('opens the first stop when tapped beside the stops', () => {
+    expect(frameOf('AB', LARGE).url).toBe('lailo://stop/A');
+  });
+
+  it('shows only the stop that it opens where the system allows one link', () => {
+    const { frames } = JSON.parse(
+      timeline(JSON.stringify(boardOf('ABC')), '', 158, 158, NOW, true),
+    );
+    expect(frames).toMatchObject([{ url: 'lailo://stop/A', lines: [[{ name: 'A' }]] }]);
+  });
+
+  it('shortens the route, and neither the time nor its marks, where a row is narrow', () => {
+    const route = '內科通勤專車16';
+    const scheduled = { at: '2027-01-07T08:30:00+08:00', estimated: false, last: true };
+    const etas = [etaOf(route, null, { status: 'notDeparted', scheduled })];
+    const [narrow, wide] = [SMALL, MEDIUM].map(
+      (size) =>
+        widgetFrame(boardOf('A', [route]), { etas, fetchedAt: NOW }, size, NOW).lines[0][0].rows[0],
+    );
+    expect(narrow).toMatchObject({
+      badge: { text: '內…16' },
+      mark: 'lastBus\nscheduled',
+      time: { text: '08:30' },
+    });
+    expect(wide.badge.text).toBe(route);
   });
 
   it('says how to add a pin when there is none', () => {

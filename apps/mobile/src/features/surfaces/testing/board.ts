@@ -5,7 +5,7 @@ export const NOW = Date.parse('2027-01-07T08:00:00+08:00');
 /** Stops are letters, and the same routes call at each. */
 export function boardOf(stops, routes = ['307']) {
   return {
-    url: 'lailo://favourites',
+    url: 'lailo://nearby',
     words: {
       ...Object.fromEntries(READING_WORDS.map((key) => [key, key])),
       updated: 'Updated %t',
