@@ -33,15 +33,20 @@ it('answers generated input to every documented endpoint without an internal err
   for (const [template, operations] of Object.entries(document.paths)) {
     for (const [method, operation] of Object.entries(operations)) {
       const requests = requestsFor({ template, method, operation, document, known });
+      let accepted = 0;
       const isAnswered = fc.asyncProperty(requests, async ({ path, ...init }) => {
         const response = await stack.get(path, init);
-        // Cancelled, since an event stream never ends.
-        if (response.ok) return void (await response.body?.cancel());
+        if (response.ok) {
+          accepted++;
+          // An event stream never ends.
+          return response.body?.cancel();
+        }
         const { code } = await response.json();
         expect(code).not.toBe('internal');
         expect(response.status).toBe(ERROR_STATUS[code]);
       });
-      await fc.assert(isAnswered, { seed: 307, numRuns: 100, endOnFailure: true });
+      await fc.assert(isAnswered, { seed: 307, numRuns: 150, endOnFailure: true });
+      expect(accepted, `requests that ${method} ${template} accepted`).toBeGreaterThan(0);
     }
   }
 });

@@ -1,15 +1,13 @@
+import { oddText } from '@lailo/dev/testing/odd-input.ts';
 import fc from 'fast-check';
 
-const oddText = fc.oneof(
-  fc.string({ unit: 'binary' }),
-  fc.constantFrom('', ' ', '\0', "King's", '100%', '３０７', '臺北', '1e999', 'a,b', 'constructor'),
-  fc.constant('x'.repeat(1500)),
-);
 const mostly = (usual, odd) => fc.oneof({ weight: 19, arbitrary: usual }, odd);
 const instants = mostly(
   fc.date({ min: new Date('2027-01-06'), max: new Date('2027-01-09'), noInvalidDate: true }),
   fc.date({ noInvalidDate: true }),
 ).map((date) => date.toISOString());
+
+const USUALLY_ABSENT = { weight: 3, arbitrary: fc.constant(undefined) };
 
 const FORMATS = {
   uuid: fc.uuid({ version: 4 }),
@@ -38,10 +36,20 @@ function valuesFor(schema = {}, name, context) {
   return mostly(fitting(schema, name, context), fc.oneof(oddText, fc.jsonValue({ maxDepth: 1 })));
 }
 
-function recordOf(fields, requiredKeys = [], context) {
-  const model = fields.map(([name, schema]) => [name, valuesFor(schema, name, context)]);
-  return fc.record(Object.fromEntries(model), { requiredKeys });
+/** Each optional field is usually left out, or a dozen of them would never agree. */
+function recordOf(fields, required = [], context) {
+  const model = fields.map(([name, schema]) => {
+    const values = valuesFor(schema, name, context);
+    return [name, required.includes(name) ? values : fc.oneof(USUALLY_ABSENT, values)];
+  });
+  return fc.record(Object.fromEntries(model));
 }
+
+/** Few enough that a `GET` or a `DELETE` meets what an earlier `PUT` made. */
+const callers = fc.nat(199).map((number) => ({
+  id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
+  secret: String(number).padStart(64, '0'),
+}));
 
 const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
 
@@ -50,19 +58,24 @@ export function requestsFor({ template, method, operation, ...context }) {
   const inQuery = (operation.parameters ?? []).filter((parameter) => parameter.in === 'query');
   const bodySchema = operation.requestBody?.content['application/json'].schema;
   const parts = fc.record({
-    id: mostly(FORMATS.uuid, oddText),
+    caller: callers.chain(({ id, secret }) =>
+      fc.record({
+        id: mostly(fc.constant(id), oddText),
+        secret: mostly(fc.constant(secret), fc.string()),
+      }),
+    ),
     query: recordOf(
       inQuery.map(({ name, schema }) => [name, schema]),
       inQuery.filter(({ required }) => required).map(({ name }) => name),
       context,
     ),
     body: ['put', 'post'].includes(method) ? valuesFor(bodySchema, '', context) : fc.constant(),
-    secret: mostly(fc.stringMatching(/^[0-9a-f]{64}$/), fc.string()),
   });
-  return parts.map(({ id, query, body, secret }) => {
-    const search = new URLSearchParams(Object.entries(query).map(([key, v]) => [key, asText(v)]));
+  return parts.map(({ caller: { id, secret }, query, body }) => {
+    const given = Object.entries(query).filter(([, value]) => value !== undefined);
+    const search = new URLSearchParams(given.map(([name, value]) => [name, asText(value)]));
     return {
-      path: `${template.replace(/\{\w+\}/g, encodeURIComponent(id))}?${search}`,
+      path: `${template.replace(/\{\w+\}/g, encodeURIComponent(id.toWellFormed()))}?${search}`,
       method: method.toUpperCase(),
       headers: {
         authorization: `Bearer ${secret}`,
