@@ -1,4 +1,5 @@
 import './stack/env-file.ts';
+import { PlannerPool } from '@lailo/relay/plan/planner-pool.ts';
 import { formatClock } from '@lailo/transit';
 import { seedSnapshotAddresses } from './stack/addresses.ts';
 import { planDev, type DevPlan } from './stack/dev-plan.ts';
@@ -15,7 +16,8 @@ function announce({ usesRealTdx, morning }: DevPlan, url: string): void {
     const [real, shown] = [Date.now(), morning].map(formatClock);
     console.log(`It is ${real} in Taiwan and few buses run, so the clock starts at ${shown}.`);
   }
-  console.log(`\n  來囉 Lailo  ${url}\n\nCtrl-C stops everything.`);
+  console.log(`\n  來囉 Lailo  ${url}\n`);
+  console.log('The first visit waits while the app is compiled. Ctrl-C stops everything.');
 }
 
 async function run(signal: AbortSignal): Promise<void> {
@@ -36,6 +38,7 @@ async function run(signal: AbortSignal): Promise<void> {
       const seeding = { databaseUrl: database.url, onProgress: console.log, signal };
       await seedSnapshotAddresses(nationalSnapshotDir, seeding);
     }
+    await stack.relay.get(PlannerPool).warm();
     // Building the bundle has left the clock behind.
     if (!plan.morning) stack.clock.set(Date.now());
     const app = await startWebApp(plan.ports.APP_PORT, stack.simulatorUrl, signal);

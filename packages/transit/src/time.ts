@@ -28,6 +28,10 @@ export function toTaipeiIso(instant: Instant): string {
   return lastWritten.iso;
 }
 
+export function epochSeconds(instant: Instant): number {
+  return Math.floor(instant / SECOND);
+}
+
 export function dateOf(instant: Instant): LocalDate {
   return toTaipeiIso(instant).slice(0, 10);
 }
