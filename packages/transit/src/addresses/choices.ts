@@ -1,8 +1,8 @@
 import { groupBy, uniqueBy } from '../collections.ts';
 import { distanceMetres, type LatLon } from '../geo.ts';
+import { best, ranked, type Score } from '../ranking.ts';
 import { isSameDoor, plateGap, type Door } from './door.ts';
 import { nameKey, withoutSection } from './keys.ts';
-import { best, ranked, type Score } from './ranking.ts';
 import type { Reading } from './readings.ts';
 import { townOfCode, type AddressTown } from './towns.ts';
 

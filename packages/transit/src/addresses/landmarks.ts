@@ -1,8 +1,8 @@
 import type { CityCode } from '../cities.ts';
 import { minBy, uniqueBy } from '../collections.ts';
 import type { LatLon } from '../geo.ts';
+import { ranked } from '../ranking.ts';
 import { readAreas, type AreaReading } from './areas.ts';
-import { ranked } from './ranking.ts';
 import { TOWNS } from './towns.ts';
 
 /** As much as a landmark's file tells of where it is. */
