@@ -3,5 +3,4 @@ export * from './errors.ts';
 export * from './points.ts';
 export * from './request.ts';
 export * from './rows.ts';
-export type { TdxCredentials } from './token.ts';
 export type { WireAnswer } from './wire.ts';

@@ -7,7 +7,6 @@ import {
   type OnModuleInit,
 } from '@nestjs/common';
 import pg from 'pg';
-import { BehaviorSubject, Subject, distinctUntilChanged, type Observable } from 'rxjs';
 import { SETTINGS } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
 import { RelayError } from '../http/relay-error.ts';
@@ -22,22 +21,15 @@ const TIMEOUT = 5 * SECOND;
 @Injectable()
 export class LeadershipService implements OnModuleInit, OnApplicationShutdown {
   private readonly logger = new Logger(LeadershipService.name);
-  private readonly active = new BehaviorSubject(false);
-  private readonly lockTaken = new Subject<void>();
+  private active = false;
   private session: { client: pg.Client; locked: boolean } | undefined;
   private contest: Repetition | undefined;
   private reachable = true;
 
-  /** The present role at once, then each change. */
-  readonly active$: Observable<boolean> = this.active.pipe(distinctUntilChanged());
-
-  /** Also when taken again after a lost connection, during which another may have held it. */
-  readonly lockTaken$: Observable<void> = this.lockTaken.asObservable();
-
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
   get isActive(): boolean {
-    return this.active.value;
+    return this.active;
   }
 
   get reachesDatabase(): boolean {
@@ -60,9 +52,7 @@ export class LeadershipService implements OnModuleInit, OnApplicationShutdown {
 
   private async contend(): Promise<void> {
     try {
-      const held = this.session?.locked;
-      this.active.next(await this.holdLock());
-      if (this.isActive && !held) this.lockTaken.next();
+      this.active = await this.holdLock();
       this.reachable = true;
     } catch {
       if (this.reachable) this.logger.warn('PostgreSQL is out of reach. Keeping the present role.');

@@ -2,21 +2,16 @@ import type { DailyListing } from '@lailo/transit/coach';
 import { z } from 'zod';
 import { busPath, oneOf } from '../request.ts';
 import type { TdxQuery } from '../rows.ts';
-import { clock, direction, listOf, maybe, text } from '../static/fields.ts';
+import { stopTime } from '../static/bus-schedules.ts';
+import { direction, listOf, maybe, text } from '../static/fields.ts';
 import { operatorId } from './ids.ts';
 
 const ESTIMATED_TIME = 0;
 
-const stopTime = z.object({
-  StopUID: text,
-  StopSequence: z.int(),
-  ArrivalTime: maybe(clock),
-  DepartureTime: maybe(clock),
-  TimeType: maybe(z.number()),
-});
+const typedTime = stopTime.extend({ TimeType: maybe(z.number()) });
 
 /** TDX's own estimates after the first stop are left out, so that those times show as estimated. */
-const trip = z.object({ StopTimes: listOf(stopTime) }).transform(({ StopTimes }) =>
+const trip = z.object({ StopTimes: listOf(typedTime) }).transform(({ StopTimes }) =>
   StopTimes.sort((a, b) => a.StopSequence - b.StopSequence).flatMap((time, index) => {
     const minutes = time.DepartureTime ?? time.ArrivalTime;
     if (minutes === null || (index > 0 && time.TimeType === ESTIMATED_TIME)) return [];

@@ -1,4 +1,4 @@
-import type { Region } from '@lailo/transit';
+import type { Region, ServiceAlert } from '@lailo/transit';
 import type { AlertReport } from '@lailo/transit/arrivals';
 import { z } from 'zod';
 import { busPath } from '../request.ts';
@@ -27,24 +27,28 @@ const scopeSchema = z.object({
   Stations: listOf('StationName', chineseName),
 });
 
-const alertSchema = z
-  .object({
-    AlertID: lenient(z.string()),
-    Title: z.string().trim(),
-    Description: lenient(z.string().trim()),
+/** What bus and rail alerts have in common. */
+export const alertFields = z.object({
+  AlertID: lenient(z.string()),
+  Title: z.string().trim(),
+  Description: lenient(z.string().trim()),
+  AlertURL: lenient(z.url({ protocol: /^https?$/ })),
+});
+
+export function toAlert(row: z.output<typeof alertFields>): ServiceAlert {
+  const { AlertID, Title: title, Description: description = '', AlertURL: url } = row;
+  return { id: AlertID ?? title, title, description, url };
+}
+
+const alertSchema = alertFields
+  .extend({
     Status: lenient(z.number()),
-    AlertURL: lenient(z.url({ protocol: /^https?$/ })),
     StartTime: lenient(instantSchema),
     EndTime: lenient(instantSchema),
     Scope: z.preprocess((scope) => scope ?? {}, scopeSchema),
   })
   .transform(({ Scope, ...row }): AlertReport => ({
-    alert: {
-      id: row.AlertID ?? row.Title,
-      title: row.Title,
-      description: row.Description ?? '',
-      url: row.AlertURL,
-    },
+    alert: toAlert(row),
     disrupts: row.Status !== ALL_NORMAL,
     from: row.StartTime ?? -Infinity,
     to: row.EndTime ?? Infinity,

@@ -1,6 +1,7 @@
 import type { RailKind } from '@lailo/transit';
 import type { RailNotice } from '@lailo/transit/rail';
 import { z } from 'zod';
+import { alertFields, toAlert } from '../live/alerts.ts';
 import { instantSchema, lenient } from '../live/fields.ts';
 import type { TdxQuery } from '../rows.ts';
 import { stationId } from './fields.ts';
@@ -10,22 +11,18 @@ const PATHS = { tra: '/v3/Rail/TRA/Alert', thsr: '/v2/Rail/THSR/AlertInfo' };
 const ALL_NORMAL: unknown[] = [1, '', undefined];
 const MINOR = 3;
 
-const notice = z
-  .object({
-    AlertID: lenient(z.string()),
-    Title: z.string().trim(),
-    Description: lenient(z.string().trim()),
+const notice = alertFields
+  .extend({
     Status: lenient(z.union([z.number(), z.string().trim()])),
     Level: lenient(z.number()),
-    AlertURL: lenient(z.url({ protocol: /^https?$/ })),
     // A time that isn't set can come as the year 1.
     EndTime: lenient(instantSchema.refine((instant) => instant > 0)),
     Scope: lenient(z.object({ Stations: z.array(z.object({ StationID: stationId })) })),
   })
-  .transform(({ AlertID, Title: title, Description = '', AlertURL: url, ...row }): RailNotice => {
+  .transform((row): RailNotice => {
     const level = row.Level === MINOR ? 'minor' : 'major';
     return {
-      alert: { id: AlertID ?? title, title, description: Description, url },
+      alert: toAlert(row),
       severity: ALL_NORMAL.includes(row.Status) ? 'normal' : level,
       stationIds: row.Scope?.Stations.map((station) => station.StationID) ?? [],
       until: row.EndTime ?? Infinity,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clock, direction, listOf, maybe, text } from './fields.ts';
 import { headway, runningDays, toService } from './service.ts';
 
-const stopTime = z.object({
+export const stopTime = z.object({
   StopUID: text,
   StopSequence: z.int(),
   ArrivalTime: maybe(clock),
@@ -17,7 +17,6 @@ const trip = runningDays.extend({ StopTimes: listOf(stopTime) }).transform((row)
     return minutes === null ? [] : [{ stopId: time.StopUID, sequence: time.StopSequence, minutes }];
   }).sort((a, b) => a.sequence - b.sequence),
 }));
-export type BusTrip = z.output<typeof trip>;
 
 const band = headway.and(runningDays.transform((days) => ({ service: toService(days) })));
 

@@ -1,5 +1,5 @@
 export type { BusRoute } from './bus-routes.ts';
-export type { BusSchedule, BusTrip } from './bus-schedules.ts';
+export type { BusSchedule } from './bus-schedules.ts';
 export type { BusShape, StopSequence } from './bus-stops.ts';
 export { BUS_DATASETS } from './bus.ts';
 export { STATIC_DATASETS } from './catalogue.ts';
