@@ -1,26 +1,27 @@
 import { boundsAround, distanceMetres, type LatLon, type Stop } from '@lailo/transit';
-import { JSON_LIST, type Bundle, type SqlValue } from './driver.ts';
-import type { NamedRow } from './reference.ts';
+import { JSON_LIST, selectTuples, type Bundle, type SqlValue } from './driver.ts';
 import { DEGREE_SCALE } from './schema.ts';
 
-interface StopRow extends NamedRow, Pick<Stop, 'id' | 'kind' | 'lat' | 'lon' | 'heading' | 'city'> {
-  key: number;
-  site_key: number;
-  town_id: number | null;
-}
+const STOP_COLUMNS = `stops.key, stops.id, sites.kind, sites.name_zh, sites.name_en,
+  stops.lat, stops.lon, stops.heading, stops.city, stops.town_id, stops.site_key`;
 
-function toStop(row: StopRow): Stop {
-  return {
-    id: row.id,
-    kind: row.kind,
-    name: { zh: row.name_zh, en: row.name_en },
-    lat: row.lat / DEGREE_SCALE,
-    lon: row.lon / DEGREE_SCALE,
-    heading: row.heading,
-    city: row.city,
-    townId: row.town_id,
-    siteId: row.site_key,
-  };
+type StopRow = [
+  key: number,
+  id: string,
+  kind: Stop['kind'],
+  zh: string,
+  en: string,
+  lat: number,
+  lon: number,
+  heading: Stop['heading'],
+  city: Stop['city'],
+  townId: Stop['townId'],
+  siteId: number,
+];
+
+function toStop([, id, kind, zh, en, y, x, heading, city, townId, siteId]: StopRow): Stop {
+  const [lat, lon] = [y / DEGREE_SCALE, x / DEGREE_SCALE];
+  return { id, kind, name: { zh, en }, lat, lon, heading, city, townId, siteId };
 }
 
 /** The stops that meet an SQL condition on `stops` and `sites`, by key. */
@@ -29,12 +30,9 @@ export async function stopsWhere(
   condition: string,
   params: SqlValue[] = [],
 ): Promise<Map<number, Stop>> {
-  const rows = await bundle.all<StopRow>(
-    `SELECT stops.*, sites.kind, sites.name_zh, sites.name_en
-     FROM stops JOIN sites ON sites.key = stops.site_key WHERE ${condition}`,
-    params,
-  );
-  return new Map(rows.map((row) => [row.key, toStop(row)]));
+  const source = `stops JOIN sites ON sites.key = stops.site_key WHERE ${condition}`;
+  const rows = await selectTuples<StopRow>(bundle, STOP_COLUMNS, source, params);
+  return new Map(rows.map((row) => [row[0], toStop(row)]));
 }
 
 export function stopsByKey(bundle: Bundle, keys: Iterable<number>): Promise<Map<number, Stop>> {
