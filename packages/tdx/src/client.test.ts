@@ -42,10 +42,9 @@ describe('a call to TDX', () => {
     const rows = Array(500).fill({ id: 1 });
     const body = compress(JSON.stringify(rows));
     const sizes = [];
-    const { client } = await scriptedTdx([{ body, headers: { 'content-encoding': encoding } }], {
-      onAnswer: ({ bytes }) => sizes.push(bytes.length),
-    });
-    expect(await client.rows(query)).toEqual(rows);
+    const { client } = await scriptedTdx([{ body, headers: { 'content-encoding': encoding } }]);
+    const onAnswer = ({ bytes }) => sizes.push(bytes.length);
+    expect(await client.rows(query, { onAnswer })).toEqual(rows);
     expect(sizes).toEqual([body.length]);
   });
 

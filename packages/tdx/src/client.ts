@@ -22,7 +22,12 @@ export interface TdxClientOptions extends TdxCredentials {
     get(url: string): WireAnswer | undefined;
     set(url: string, answer: WireAnswer): unknown;
   };
-  /** Hears of each answer to a data call. Those of status 200 cost points. */
+}
+
+export interface CallOptions {
+  /** Higher ones go first. */
+  priority?: number;
+  /** Hears of each answer. Those of status 200 cost points. */
   onAnswer?: (answer: WireAnswer) => void;
 }
 
@@ -41,18 +46,18 @@ export class TdxClient {
     this.turnstile = new Turnstile(MINUTE / options.callsPerMinute);
   }
 
-  async rows<Row>(query: TdxQuery<Row>, priority = 0): Promise<Row[]> {
+  async rows<Row>(query: TdxQuery<Row>, call: CallOptions = {}): Promise<Row[]> {
     const read: Read<RowReader<Row>> = async (answer) => {
       const reader = new RowReader(query);
       for await (const piece of jsonPiecesOf(answer)) reader.add(piece);
       return reader;
     };
-    return (await this.fetch(query, priority, read)).finish();
+    return (await this.fetch(query, call, read)).finish();
   }
 
-  /** The answer as TDX gave it, envelope and all. Calls of higher `priority` go first. */
-  json(request: TdxRequest, priority = 0): Promise<unknown> {
-    return this.fetch(request, priority, jsonOf);
+  /** The answer as TDX gave it, envelope and all. */
+  json(request: TdxRequest): Promise<unknown> {
+    return this.fetch(request, {}, jsonOf);
   }
 
   /** Fails the calls under way. */
@@ -61,10 +66,10 @@ export class TdxClient {
     return this.wire.close();
   }
 
-  private fetch<Body>(request: TdxRequest, priority: number, read: Read<Body>): Promise<Body> {
+  private fetch<Body>(request: TdxRequest, call: CallOptions, read: Read<Body>): Promise<Body> {
     const { retries = 4, retryDelay = SECOND } = this.options;
     const attempt = (): Promise<Body> =>
-      this.download(request, priority, read).catch((error: TdxError) => {
+      this.download(request, call, read).catch((error: TdxError) => {
         throw error.passing ? error : new AbortError(error);
       });
     return pRetry(attempt, { retries, minTimeout: retryDelay });
@@ -72,15 +77,15 @@ export class TdxClient {
 
   private async download<Body>(
     request: TdxRequest,
-    priority: number,
+    call: CallOptions,
     read: Read<Body>,
   ): Promise<Body> {
     const { baseUrl = TDX_BASE_URL, answers } = this.options;
     const url = urlOf(baseUrl, request);
     const known = answers?.get(url);
-    let answer = await this.call(url, priority, known);
+    let answer = await this.send(url, call, known);
     // The refused token is discarded by now, so this goes with a new one.
-    if (answer.status === 401) answer = await this.call(url, priority, known);
+    if (answer.status === 401) answer = await this.send(url, call, known);
 
     const { status } = answer;
     if (status === 304 && known) return read(known);
@@ -92,16 +97,16 @@ export class TdxClient {
     return body;
   }
 
-  private async call(url: string, priority: number, known?: WireAnswer): Promise<WireAnswer> {
+  private async send(url: string, call: CallOptions, known?: WireAnswer): Promise<WireAnswer> {
     const token = await this.tokens.get();
-    if (!(await this.turnstile.pass(priority, this.options.patience ?? Infinity))) {
+    if (!(await this.turnstile.pass(call.priority ?? 0, this.options.patience ?? Infinity))) {
       throw new TdxError('throttled', "More calls are waiting than the TDX plan's rate allows.");
     }
     const answer = await this.wire.send(url, {
       authorization: `Bearer ${token}`,
       'if-modified-since': known?.headers['last-modified'],
     });
-    this.options.onAnswer?.(answer);
+    call.onAnswer?.(answer);
     if (answer.status === 401) this.tokens.discard(token);
     if (faultOfStatus(answer.status) === 'throttled') this.backOff(answer);
     else this.throttledInARow = 0;

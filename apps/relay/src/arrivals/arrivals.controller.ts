@@ -10,7 +10,9 @@ import { Controller, Get, Query, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { createZodDto } from 'nestjs-zod';
+import { Rider } from '../http/caller.ts';
 import { Read } from '../http/read.ts';
+import type { Payer } from '../tdx/ration.ts';
 import { LookupsService } from './lookups.service.ts';
 import { RecentReads } from './recent-reads.ts';
 
@@ -33,23 +35,35 @@ export class ArrivalsController {
   @Get('eta')
   @ApiOperation({ summary: 'Arrivals along a route, or of every route at some stops' })
   @ApiOkResponse({ type: [Eta] })
-  eta(@Query() { route, dir, stop = [] }: EtaQuery, @Res() reply: FastifyReply): Promise<void> {
+  eta(
+    @Query() { route, dir, stop = [] }: EtaQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
     return this.recent.answer(reply, () =>
-      route ? this.lookups.etasOfRoute(route, dir) : this.lookups.etasAtStops(stop),
+      route ? this.lookups.etasOfRoute(route, dir, payer) : this.lookups.etasAtStops(stop, payer),
     );
   }
 
   @Get('vehicles')
   @ApiOperation({ summary: 'The buses in service on a route' })
   @ApiOkResponse({ type: [Vehicle] })
-  vehicles(@Query() { route, dir }: VehiclesQuery, @Res() reply: FastifyReply): Promise<void> {
-    return this.recent.answer(reply, () => this.lookups.vehicles(route, dir));
+  vehicles(
+    @Query() { route, dir }: VehiclesQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    return this.recent.answer(reply, () => this.lookups.vehicles(route, dir, payer));
   }
 
   @Get('alerts')
   @ApiOperation({ summary: "A route's disruptions, from a day before they start" })
   @ApiOkResponse({ type: [ServiceAlert] })
-  async alerts(@Query() { route }: AlertsQuery, @Res() reply: FastifyReply): Promise<void> {
-    new Read(await this.lookups.alerts(route), ALERTS_MAX_AGE_SECONDS).send(reply);
+  async alerts(
+    @Query() { route }: AlertsQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    new Read(await this.lookups.alerts(route, payer), ALERTS_MAX_AGE_SECONDS).send(reply);
   }
 }

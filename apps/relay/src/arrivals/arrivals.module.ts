@@ -9,6 +9,6 @@ import { RouteCatalog } from './route-catalog.ts';
 @Module({
   controllers: [ArrivalsController],
   providers: [ArrivalsService, LiveFeeds, LookupsService, RecentReads, RouteCatalog],
-  exports: [ArrivalsService, RouteCatalog],
+  exports: [ArrivalsService, RecentReads, RouteCatalog],
 })
 export class ArrivalsModule {}

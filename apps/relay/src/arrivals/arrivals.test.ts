@@ -114,15 +114,17 @@ it('answers made-up ids and metro lines without asking TDX', async () => {
 
 it('polls a held route until its last holder lets go', async () => {
   const arrivals = stack.relay.get(ArrivalsService);
-  const [releaseOne, releaseOther] = [arrivals.hold(TAIPEI_307), arrivals.hold(TAIPEI_307)];
+  const [one, other] = [{ routeId: TAIPEI_307 }, { routeId: TAIPEI_307 }];
+  arrivals.hold(one);
+  arrivals.hold(other);
   const first = await firstValueFrom(arrivals.updates$);
   expect(first.vehicles.length).toBeGreaterThan(0);
 
-  releaseOne();
-  releaseOne();
+  arrivals.release(one);
+  arrivals.release(one);
   stack.clock.advance(20 * SECOND);
   expect((await firstValueFrom(arrivals.updates$)).fetchedAt).toBeGreaterThan(first.fetchedAt);
 
-  releaseOther();
+  arrivals.release(other);
   expect(await (await stack.get('/metrics')).text()).toContain('lailo_held_routes 0');
 });

@@ -1,8 +1,9 @@
 import {
-  PACKED_ESTIMATES,
+  ESTIMATE_TEXTS,
   POSITIONS,
   STOP_EVENTS,
   liveQuery,
+  packEstimates,
   unpackEstimates,
   wholeIsCheaper,
   type LiveFeed,
@@ -29,20 +30,20 @@ import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { BundleService } from '../bundle/bundle.service.ts';
 import { CLOCK } from '../config/config.module.ts';
-import { PointsMeter } from '../tdx/points-meter.ts';
-import type { Purpose } from '../tdx/ration.ts';
+import type { Payer } from '../tdx/ration.ts';
 import type { Fetched } from '../tdx/slot.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
+import { ageOf } from '../timing/age.ts';
 import { RegionFeed } from './region-feed.ts';
 import { liveRoutes, type RouteFacts } from './route-catalog.ts';
 
 const KEPT_READINGS = 200;
 
-interface RegionFeeds {
+type RegionFeeds = {
   estimates: RegionFeed<PackedEstimates>;
   positions: RegionFeed<PositionReport>;
   stopEvents: RegionFeed<StopEventReport>;
-}
+};
 
 /** The live bus feeds of every region, and what they last said about a route. */
 @Injectable()
@@ -56,7 +57,6 @@ export class LiveFeeds implements OnModuleInit {
     @Inject(CLOCK) private readonly clock: Clock,
     private readonly bundle: BundleService,
     private readonly tdx: TdxService,
-    private readonly meter: PointsMeter,
   ) {}
 
   async onModuleInit(): Promise<void> {
@@ -64,29 +64,36 @@ export class LiveFeeds implements OnModuleInit {
     for (const [region, own] of groupBy(routes, (route) => route.region)) {
       const routeIds = own.map(({ id }) => id);
       this.regions.set(region, {
-        estimates: this.open(PACKED_ESTIMATES, region, routeIds),
-        positions: this.open(POSITIONS, region, routeIds),
-        stopEvents: this.open(STOP_EVENTS, region, routeIds),
+        estimates: this.open(ESTIMATE_TEXTS, region, routeIds, packEstimates),
+        positions: this.open(POSITIONS, region, routeIds, (rows) => rows),
+        stopEvents: this.open(STOP_EVENTS, region, routeIds, (rows) => rows),
       });
     }
   }
 
-  refreshEtas(route: Route, purpose: Purpose): Promise<void> {
-    return this.feedsOf(route).estimates.refresh(route.id, purpose);
+  refreshEtas(route: Route, payer: Payer): Promise<void> {
+    return this.feedsOf(route).estimates.refresh(route.id, payer);
   }
 
-  async refreshVehicles(route: Route, purpose: Purpose): Promise<void> {
+  async refreshVehicles(route: Route, payer: Payer): Promise<void> {
     const { positions, stopEvents } = this.feedsOf(route);
-    await Promise.all([
-      positions.refresh(route.id, purpose),
-      stopEvents.refresh(route.id, purpose),
-    ]);
+    await Promise.all([positions.refresh(route.id, payer), stopEvents.refresh(route.id, payer)]);
+  }
+
+  /** The age of the route's rows in whichever of the three feeds is furthest behind. */
+  greatestAge(route: Route): number {
+    const now = this.clock.now();
+    const feeds = Object.values(this.feedsOf(route));
+    return Math.max(...feeds.map((feed) => ageOf(feed.latest(route.id)?.fetchedAt, now)));
+  }
+
+  isLoading(route: Route): boolean {
+    return Object.values(this.feedsOf(route)).some((feed) => feed.isLoading(route.id));
   }
 
   /** When any of the three feeds last answered for the route. */
   lastFetchedAt(route: Route): Instant {
-    const { estimates, positions, stopEvents } = this.feedsOf(route);
-    const feeds = [estimates, positions, stopEvents];
+    const feeds = Object.values(this.feedsOf(route));
     return Math.max(...feeds.map((feed) => feed.latest(route.id)?.fetchedAt ?? 0));
   }
 
@@ -129,17 +136,18 @@ export class LiveFeeds implements OnModuleInit {
     return this.regions.get(route.region)!;
   }
 
-  private open<Row extends { routeId: string }>(
+  private open<Row, Kept extends { routeId: string }>(
     feed: LiveFeed<Row>,
     region: Region,
     routeIds: string[],
-  ): RegionFeed<Row> {
+    keep: (rows: Row[]) => Kept[],
+  ): RegionFeed<Kept> {
     return new RegionFeed(
       {
         routeIds,
-        load: (wanted, purpose) => this.tdx.rows(liveQuery(feed, region, wanted), purpose),
+        load: (wanted, payer) => this.tdx.rows(liveQuery(feed, region, wanted), payer).then(keep),
         wholeIsCheaper: (wanted) => wholeIsCheaper(feed, wanted, routeIds.length),
-        slowdown: (purpose) => this.meter.slowdown(purpose),
+        slowdown: (payer) => this.tdx.slowdown(payer),
       },
       this.clock,
     );

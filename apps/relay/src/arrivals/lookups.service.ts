@@ -16,7 +16,9 @@ import { Inject, Injectable } from '@nestjs/common';
 import { BundleService } from '../bundle/bundle.service.ts';
 import { CLOCK } from '../config/config.module.ts';
 import { RelayError } from '../http/relay-error.ts';
-import type { CachedFeed, Fetched } from '../tdx/cached-feed.ts';
+import type { CachedFeed } from '../tdx/cached-feed.ts';
+import type { Payer } from '../tdx/ration.ts';
+import type { Fetched } from '../tdx/slot.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
 import { freshest } from './freshest.ts';
 import { LiveFeeds } from './live-feeds.ts';
@@ -49,19 +51,23 @@ export class LookupsService {
     this.alertFeed = tdx.feed({
       ttl: 5 * MINUTE,
       max: REGIONS.length,
-      async load(region: Region) {
+      async load(region: Region, payer) {
         const query = alertsQuery(region);
-        return query ? tdx.rows(query) : [];
+        return query ? tdx.rows(query, payer) : [];
       },
     });
   }
 
-  async etasOfRoute(routeId: string, direction?: Direction): Promise<Fetched<Eta[]>> {
-    return only((await this.etas(routeId)) ?? noLiveData(), heading(direction));
+  async etasOfRoute(
+    routeId: string,
+    direction: Direction | undefined,
+    payer: Payer,
+  ): Promise<Fetched<Eta[]>> {
+    return only((await this.etas(routeId, payer)) ?? noLiveData(), heading(direction));
   }
 
   /** Leaves out the routes of a city whose feed is down, unless that is all of them. */
-  async etasAtStops(stopIds: string[]): Promise<Fetched<Eta[]>> {
+  async etasAtStops(stopIds: string[], payer: Payer): Promise<Fetched<Eta[]>> {
     const services = await servicesAtStops(this.bundle, stopIds);
     const byRoute = groupBy(
       services.filter(({ route }) => route.mode !== 'metro'),
@@ -70,7 +76,7 @@ export class LookupsService {
     if (byRoute.size === 0) return this.nothing();
     const answers = await Promise.all(
       [...byRoute].map(async ([routeId, calls]) => {
-        const etas = await this.etas(routeId);
+        const etas = await this.etas(routeId, payer);
         return etas ? [only(etas, (eta) => calls.some(({ stopId }) => stopId === eta.stopId))] : [];
       }),
     );
@@ -82,25 +88,29 @@ export class LookupsService {
     };
   }
 
-  async vehicles(routeId: string, direction?: Direction): Promise<Fetched<Vehicle[]>> {
+  async vehicles(
+    routeId: string,
+    direction: Direction | undefined,
+    payer: Payer,
+  ): Promise<Fetched<Vehicle[]>> {
     const facts = await this.catalog.get(routeId);
     if (!facts) return this.nothing();
-    const refreshing = this.feeds.refreshVehicles(facts.route, 'riders');
+    const refreshing = this.feeds.refreshVehicles(facts.route, payer);
     const vehicles = await freshest(refreshing, () => this.feeds.vehicles(facts));
     return only(vehicles ?? noLiveData(), heading(direction));
   }
 
-  async alerts(routeId: string): Promise<ServiceAlert[]> {
+  async alerts(routeId: string, payer: Payer): Promise<ServiceAlert[]> {
     const facts = await this.catalog.get(routeId);
     if (!facts) return [];
-    const { value } = await this.alertFeed.get(facts.route.region);
+    const { value } = await this.alertFeed.get(facts.route.region, payer);
     return alertsOfRoute(value, facts.route, facts.patterns, this.clock.now());
   }
 
-  private async etas(routeId: string): Promise<Fetched<Eta[]> | undefined> {
+  private async etas(routeId: string, payer: Payer): Promise<Fetched<Eta[]> | undefined> {
     const facts = await this.catalog.get(routeId);
     if (!facts) return this.nothing();
-    return freshest(this.feeds.refreshEtas(facts.route, 'riders'), () => this.feeds.etas(facts));
+    return freshest(this.feeds.refreshEtas(facts.route, payer), () => this.feeds.etas(facts));
   }
 
   private nothing(): Fetched<never[]> {

@@ -36,7 +36,7 @@ describe.skipIf(!nationalSnapshotDir)('the whole country', () => {
     const routes = await allRoutes(stack.relay.get(BundleService));
     for (const { id } of routes.filter((route) => route.region === region)) {
       // Gives the simulator time to load the city.
-      await stack.relay.get(ArrivalsService).live(id);
+      await stack.relay.get(ArrivalsService).live(await factsOf(id));
       const etas = etasSchema.parse(await stack.json(`/eta?route=${id}`));
       const vehicles = vehiclesSchema.parse(await stack.json(`/vehicles?route=${id}`));
       if (vehicles.length > 0 && etas.some((eta) => eta.status === 'normal' && eta.seconds)) return;

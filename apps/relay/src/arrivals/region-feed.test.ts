@@ -2,13 +2,14 @@ import { describe, expect, it, vi } from 'vitest';
 import { FRESH_FOR, RegionFeed } from './region-feed.ts';
 
 const routeIds = Array.from({ length: 200 }, (_, index) => `R${index}`);
+const RIDER = { purpose: 'riders', caller: 1 };
 
 function setUp(slowdown = () => 1) {
   const clock = { time: 1e9, now: () => clock.time };
   const load = vi.fn(async (ids = routeIds) => ids.map((routeId) => ({ routeId, at: clock.time })));
   const source = { routeIds, load, slowdown, wholeIsCheaper: (wanted) => wanted > 75 };
   const feed = new RegionFeed(source, clock);
-  const ask = (ids, purpose = 'riders') => Promise.all(ids.map((id) => feed.refresh(id, purpose)));
+  const ask = (ids, payer = RIDER) => Promise.all(ids.map((id) => feed.refresh(id, payer)));
   const asked = () => load.mock.calls.map(([ids]) => ids ?? 'all');
   return { clock, load, feed, ask, asked };
 }
@@ -56,15 +57,14 @@ describe("a region's feed", () => {
     expect(load).toHaveBeenCalledTimes(2);
   });
 
-  it('keeps to the routes of reminders when points are short', async () => {
-    const { ask, load, clock } = setUp((purpose) => (purpose === 'riders' ? 10 : 1));
+  it("renews no route of a payer who is short of points at another's expense", async () => {
+    const other = { purpose: 'reminders', caller: 2 };
+    const { ask, load, clock } = setUp((payer) => (payer === RIDER ? 10 : 1));
     await ask(['R0']);
+    await ask(['R2'], other);
     clock.time += FRESH_FOR;
-    await Promise.all([ask(['R0']), ask(['R1'], 'reminders')]);
-    expect(load.mock.calls).toEqual([
-      [['R0'], 'riders'],
-      [['R1'], 'reminders'],
-    ]);
+    await Promise.all([ask(['R0', 'R2']), ask(['R1'], other)]);
+    expect(load.mock.calls.slice(2)).toEqual([[['R1', 'R2'], other]]);
   });
 
   it('does not let a slow answer replace a newer one', async () => {

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_FILTER_VALUES } from '@lailo/tdx';
-import { HOUR, SECOND, groupBy, type Clock, type Instant } from '@lailo/transit';
+import { HOUR, SECOND, groupBy, minBy, type Clock, type Instant } from '@lailo/transit';
 import { isDue, type Fetched, type Slot } from '../tdx/slot.ts';
-import type { Purpose } from '../tdx/ration.ts';
+import type { Payer } from '../tdx/ration.ts';
 import { ageOf } from '../timing/age.ts';
 
 /** A little under the app's 20 s, so that each of its refreshes brings news. */
@@ -16,19 +16,21 @@ const GATHERING = 15;
 export interface RegionSource<Row> {
   routeIds: readonly string[];
   /** The rows of some routes, or of them all. */
-  load(routeIds: string[] | undefined, purpose: Purpose): Promise<Row[]>;
+  load(routeIds: string[] | undefined, payer: Payer): Promise<Row[]>;
   wholeIsCheaper(wanted: number): boolean;
-  slowdown(purpose: Purpose): number;
+  slowdown(payer: Payer): number;
 }
 
 interface RouteSlot<Row> extends Slot<Row[]> {
   routeId: string;
-  askedAt: Partial<Record<Purpose, Instant>>;
+  /** The request that keeps it watched: of the recent ones, the one least short of points. */
+  asked?: { at: Instant; payer: Payer };
 }
 
 interface Batch<Row> {
   slots: Set<RouteSlot<Row>>;
-  purpose: Purpose;
+  /** The most pressing first. */
+  payers: Payer[];
   sent: Promise<void>;
 }
 
@@ -47,7 +49,7 @@ export class RegionFeed<Row extends { routeId: string }> {
     private readonly source: RegionSource<Row>,
     private readonly clock: Clock,
   ) {
-    this.slots = new Map(source.routeIds.map((routeId) => [routeId, { routeId, askedAt: {} }]));
+    this.slots = new Map(source.routeIds.map((routeId) => [routeId, { routeId }]));
   }
 
   latest(routeId: string): Fetched<Row[]> | undefined {
@@ -56,59 +58,71 @@ export class RegionFeed<Row extends { routeId: string }> {
     return age < USELESS_AFTER ? fetched : undefined;
   }
 
+  isLoading(routeId: string): boolean {
+    return !!this.slots.get(routeId)?.loading;
+  }
+
   /** Watches a route. Resolves when its rows are fresh, or TDX has failed to renew them. */
-  async refresh(routeId: string, purpose: Purpose): Promise<void> {
+  async refresh(routeId: string, payer: Payer): Promise<void> {
     const slot = this.slots.get(routeId);
     if (!slot) return;
     const now = this.clock.now();
-    slot.askedAt[purpose] = now;
-    if (!isDue(slot, FRESH_FOR, () => this.source.slowdown(purpose), now)) return;
-    if (!slot.loading) await this.join(slot, purpose);
+    const slowdown = this.source.slowdown(payer);
+    if (slowdown <= this.slowdownOf(slot, now)) slot.asked = { at: now, payer };
+    if (!isDue(slot, FRESH_FOR * slowdown, now)) return;
+    if (!slot.loading) await this.join(slot, payer);
     await slot.loading;
   }
 
-  private join(slot: RouteSlot<Row>, purpose: Purpose): Promise<void> {
+  private join(slot: RouteSlot<Row>, payer: Payer): Promise<void> {
     const batch: Batch<Row> = (this.batch ??= {
       slots: new Set(),
-      purpose,
+      payers: [],
       sent: sleep(GATHERING).then(() => this.send(batch)),
     });
     batch.slots.add(slot);
-    if (purpose === 'reminders') batch.purpose = purpose;
+    if (payer.purpose === 'reminders') batch.payers.unshift(payer);
+    else batch.payers.push(payer);
     return batch.sent;
   }
 
-  private send({ slots: asked, purpose }: Batch<Row>): void {
+  private send({ slots: asked, payers }: Batch<Row>): void {
     this.batch = undefined;
+    const payer = minBy(payers, (each) => this.source.slowdown(each))!;
+    const slowdown = this.source.slowdown(payer);
+    if (slowdown === Infinity) return;
+
     const now = this.clock.now();
     const all = [...this.slots.values()];
-    const watched = all.filter((slot) => asked.has(slot) || this.isWatched(slot, purpose, now));
-    const whole = this.wholeIsCheaper(watched.length, purpose, now);
+    // A payer doesn't carry along the routes of those who are much shorter of points.
+    const watched = all.filter(
+      (slot) => asked.has(slot) || this.slowdownOf(slot, now) < 2 * slowdown,
+    );
+    const whole = this.wholeIsCheaper(watched.length, payer, now);
     const newRound = whole || ageOf(this.roundAt, now) >= FRESH_FOR;
     if (newRound) this.roundAt = now;
     else this.extraCalls.push(now);
-    if (whole) return this.fill(all, this.source.load(undefined, purpose));
+    if (whole) return this.fill(all, this.source.load(undefined, payer));
 
     const wanted = newRound ? watched : [...asked];
     while (wanted.length > 0) {
       const slots = wanted.splice(0, MAX_FILTER_VALUES);
       const routeIds = slots.map(({ routeId }) => routeId);
-      this.fill(slots, this.source.load(routeIds, purpose));
+      this.fill(slots, this.source.load(routeIds, payer));
     }
   }
 
   /** Extra calls count too, so that going through a region route by route costs little more. */
-  private wholeIsCheaper(watched: number, purpose: Purpose, now: Instant): boolean {
-    const keptFor = FRESH_FOR * this.source.slowdown(purpose);
+  private wholeIsCheaper(watched: number, payer: Payer, now: Instant): boolean {
+    const keptFor = FRESH_FOR * this.source.slowdown(payer);
     this.extraCalls = this.extraCalls.filter((at) => ageOf(at, now) < keptFor);
     return this.source.wholeIsCheaper(watched + this.extraCalls.length * MAX_FILTER_VALUES);
   }
 
-  /** When points are short, what is kept for reminders doesn't carry riders' routes along. */
-  private isWatched({ askedAt }: RouteSlot<Row>, purpose: Purpose, now: Instant): boolean {
-    const lately = (at?: Instant): boolean => ageOf(at, now) < WATCHED_ROUNDS * FRESH_FOR;
-    if (lately(askedAt.reminders)) return true;
-    return lately(askedAt.riders) && (purpose === 'riders' || this.source.slowdown('riders') === 1);
+  /** Infinity for a route that is not being watched. */
+  private slowdownOf({ asked }: RouteSlot<Row>, now: Instant): number {
+    const isWatched = asked && ageOf(asked.at, now) < WATCHED_ROUNDS * FRESH_FOR;
+    return isWatched ? this.source.slowdown(asked.payer) : Infinity;
   }
 
   private fill(slots: RouteSlot<Row>[], answer: Promise<Row[]>): void {

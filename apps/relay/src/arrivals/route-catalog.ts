@@ -4,12 +4,16 @@ import {
   oncePerBundle,
   patternsOfRoute,
   scheduleOfRoute,
+  stopsWhere,
 } from '@lailo/network';
-import type { Pattern, Route, Stop } from '@lailo/transit';
+import type { Pattern, Route } from '@lailo/transit';
 import { RouteLayout, type TimetabledRoute } from '@lailo/transit/arrivals';
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { BundleService } from '../bundle/bundle.service.ts';
-import { compact } from './compact.ts';
+
+/** The whole country would take 70 MB, and a route unpacks in a third of a millisecond. */
+const KEPT_ROUTES = 200;
 
 export interface RouteFacts extends TimetabledRoute {
   route: Route;
@@ -22,50 +26,39 @@ export const liveRoutes = oncePerBundle(async (bundle): Promise<Map<string, Rout
   return new Map(routes.map((route) => [route.id, route]));
 });
 
-/** What the bundle says about the buses and coaches in use, unpacked once and kept. */
+const everyStop = oncePerBundle((bundle) => stopsWhere(bundle, 'TRUE'));
+
+/** What the bundle says about buses and coaches. */
 @Injectable()
 export class RouteCatalog {
-  private readonly facts = new Map<string, Promise<RouteFacts>>();
-  private readonly stops = new Map<string, Stop>();
+  private readonly recent = new LRUCache<string, RouteFacts>({ max: KEPT_ROUTES });
 
   constructor(private readonly bundle: BundleService) {}
 
   /** Undefined for an unknown id or a metro line. */
-  async get(routeId: string): Promise<RouteFacts | undefined> {
-    const route = (await liveRoutes(this.bundle)).get(routeId);
-    if (!route) return undefined;
-    if (!this.facts.has(routeId)) this.facts.set(routeId, this.load(route));
-    return this.facts.get(routeId);
+  async find(routeId: string): Promise<Route | undefined> {
+    return (await liveRoutes(this.bundle)).get(routeId);
   }
 
-  private async load(route: Route): Promise<RouteFacts> {
+  /** For riders, who ask about the same routes again and again. */
+  async get(routeId: string): Promise<RouteFacts | undefined> {
+    const facts = await this.getOnce(routeId);
+    if (facts) this.recent.set(routeId, facts);
+    return facts;
+  }
+
+  /** For reminders, which run through every route in the country and would empty the cache. */
+  async getOnce(routeId: string): Promise<RouteFacts | undefined> {
+    const route = await this.find(routeId);
+    return route && (this.recent.peek(routeId) ?? this.unpack(route));
+  }
+
+  private async unpack(route: Route): Promise<RouteFacts> {
     const [patterns, schedule, holidays] = await Promise.all([
-      patternsOfRoute(this.bundle, route.id),
+      patternsOfRoute(this.bundle, route.id, await everyStop(this.bundle)),
       scheduleOfRoute(this.bundle, route.id),
       allHolidays(this.bundle),
     ]);
-    for (const pattern of patterns) {
-      for (const call of pattern.calls) {
-        call.stop = this.shared(call.stop);
-        call.stopId = compact(call.stopId);
-      }
-    }
-    return {
-      route,
-      patterns,
-      schedule,
-      holidays,
-      // Quick to make, and nearly as large as the patterns, so it is not kept.
-      get layout() {
-        return new RouteLayout(patterns);
-      },
-    };
-  }
-
-  /** Routes share one copy of each stop. */
-  private shared(stop: Stop): Stop {
-    const kept = this.stops.get(stop.id) ?? compact(stop);
-    this.stops.set(kept.id, kept);
-    return kept;
+    return { route, patterns, schedule, holidays, layout: new RouteLayout(patterns) };
   }
 }

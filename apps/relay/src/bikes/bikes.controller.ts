@@ -3,6 +3,8 @@ import { Controller, Get, Query, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { createZodDto } from 'nestjs-zod';
+import { Rider } from '../http/caller.ts';
+import type { Payer } from '../tdx/ration.ts';
 import { BikesService } from './bikes.service.ts';
 
 class BikesQuery extends createZodDto(bikesQuerySchema) {}
@@ -15,7 +17,11 @@ export class BikesController {
   @Get('bikes')
   @ApiOperation({ summary: 'Every bike-share station of the city at a point' })
   @ApiOkResponse({ type: [BikeStation] })
-  async stations(@Query() point: BikesQuery, @Res() reply: FastifyReply): Promise<void> {
-    (await this.bikes.ofCityAt(point)).send(reply);
+  async stations(
+    @Query() point: BikesQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    (await this.bikes.ofCityAt(point, payer)).send(reply);
   }
 }

@@ -7,6 +7,7 @@ import { BundleService } from '../bundle/bundle.service.ts';
 import { Read } from '../http/read.ts';
 import { RelayError } from '../http/relay-error.ts';
 import type { CachedFeed } from '../tdx/cached-feed.ts';
+import type { Payer } from '../tdx/ration.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
 
 const MAX_AGE_SECONDS = 20;
@@ -27,33 +28,29 @@ export class BikesService {
     private readonly tdx: TdxService,
   ) {
     const max = BIKE_CITIES.length;
-    this.sites = tdx.feed({ ttl: 12 * HOUR, max, load: (city) => this.loadSites(city) });
-    this.stations = tdx.feed({
-      ttl: 55 * SECOND,
-      max,
-      load: (city, previous) => this.loadStations(city, previous),
-    });
+    this.sites = tdx.feed({ ttl: 12 * HOUR, max, load: this.loadSites.bind(this) });
+    this.stations = tdx.feed({ ttl: 55 * SECOND, max, load: this.loadStations.bind(this) });
   }
 
-  async ofCityAt(point: LatLon): Promise<Read> {
+  async ofCityAt(point: LatLon, payer: Payer): Promise<Read> {
     const city = await cityAt(this.bundle, point);
     if (!city || !BIKE_CITIES.includes(city)) return NO_STATIONS;
-    return (await this.stations.get(city)).value;
+    return (await this.stations.get(city, payer)).value;
   }
 
-  private async loadSites(city: CityCode): Promise<BikeSite[]> {
-    const sites = await this.tdx.rows(bikeSitesQuery(city));
+  private async loadSites(city: CityCode, payer: Payer): Promise<BikeSite[]> {
+    const sites = await this.tdx.rows(bikeSitesQuery(city), payer);
     if (sites.length === 0) throw emptyAnswer();
     return sites;
   }
 
-  private async loadStations(city: CityCode, previous = NO_STATIONS): Promise<Read> {
-    const reports = await this.tdx.rows(bikeReportsQuery(city));
+  private async loadStations(city: CityCode, payer: Payer, previous = NO_STATIONS): Promise<Read> {
+    const reports = await this.tdx.rows(bikeReportsQuery(city), payer);
     if (reports.length === 0) {
       if (previous !== NO_STATIONS) throw emptyAnswer();
       return NO_STATIONS;
     }
-    const sites = await this.sites.get(city);
+    const sites = await this.sites.get(city, payer);
     return new Read(joinBikeStations(sites.value, reports), MAX_AGE_SECONDS);
   }
 }

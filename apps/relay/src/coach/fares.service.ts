@@ -4,6 +4,7 @@ import { fareTableOf, type FareTable } from '@lailo/transit/coach';
 import { Injectable } from '@nestjs/common';
 import { RouteCatalog } from '../arrivals/route-catalog.ts';
 import type { CachedFeed } from '../tdx/cached-feed.ts';
+import type { Payer } from '../tdx/ration.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
 
 const KEPT_ROUTES = 600;
@@ -23,16 +24,20 @@ export class CoachFaresService {
   }
 
   /** Empty for anything but a known pattern of a coach route. */
-  async along(routeId: string, patternId: string): Promise<FareTable[]> {
+  async along(routeId: string, patternId: string, payer: Payer): Promise<FareTable[]> {
     const facts = await this.catalog.get(routeId);
     if (facts?.route.mode !== 'coach' || !facts.patterns.some(({ id }) => id === patternId)) {
       return [];
     }
-    return (await this.routes.get(routeId)).value.get(patternId) ?? [];
+    return (await this.routes.get(routeId, payer)).value.get(patternId) ?? [];
   }
 
-  private async load(routeId: string, previous?: TablesByPattern): Promise<TablesByPattern> {
-    const listings = await this.tdx.rows(routeFares(routeId));
+  private async load(
+    routeId: string,
+    payer: Payer,
+    previous?: TablesByPattern,
+  ): Promise<TablesByPattern> {
+    const listings = await this.tdx.rows(routeFares(routeId), payer);
     if (listings.length === 0 && previous) return previous;
     const patterns = (await this.catalog.get(routeId))?.patterns ?? [];
     return new Map(

@@ -39,26 +39,49 @@ it.each([
   expect((await stack.json(path)).code).toBe(code);
 });
 
+it('refuses a body over 4 kB, and a URL or headers over 16 kB', async () => {
+  const headers = { 'content-type': 'application/json' };
+  const body = JSON.stringify('x'.repeat(4096));
+  for (const [method, path] of [
+    ['POST', '/plan'],
+    ['PUT', '/reminders/1'],
+    ['PUT', '/countdowns/1'],
+  ]) {
+    const response = await stack.get(path, { method, headers, body });
+    expect([response.status, (await response.json()).code]).toEqual([413, 'too_large']);
+  }
+  const long = 'x'.repeat(16_384);
+  expect((await stack.get(`/eta?stop=${long}`)).status).toBe(431);
+  expect((await stack.get('/health', { headers: { long } })).status).toBe(431);
+});
+
 describe('the rate limit', () => {
+  const [ONE, OTHER] = ['192.0.2.1', '192.0.2.2'];
+
   async function statusesOf(callers, TRUST_PROXY) {
     const { get } = await ownStack({ settings: { RATE_LIMIT_PER_MINUTE: 2, TRUST_PROXY } });
     const responses = [];
     for (const caller of callers) {
-      const headers = { 'x-forwarded-for': `192.0.2.${caller}` };
+      const headers = { 'x-forwarded-for': caller };
       responses.push(await get('/eta?route=none', { headers }));
     }
     return { statuses: responses.map(({ status }) => status), refusal: responses[2], get };
   }
 
   it('counts each caller behind a trusted proxy', async () => {
-    const { statuses, refusal } = await statusesOf([1, 1, 1, 2], 'loopback');
+    const { statuses, refusal } = await statusesOf([ONE, ONE, ONE, OTHER], 'loopback');
     expect(statuses).toEqual([200, 200, 429, 200]);
     expect((await refusal.json()).code).toBe('rate_limited');
     expect(Number(refusal.headers.get('retry-after'))).toBeGreaterThan(0);
   });
 
+  it('counts an IPv6 /64 as one caller', async () => {
+    const callers = ['2001:db8::1', '2001:db8:0:0:1:2:3:4', '2001:db8::5:0:0:6', '2001:db8:0:1::1'];
+    expect((await statusesOf(callers, 'loopback')).statuses).toEqual([200, 200, 429, 200]);
+  });
+
   it('believes no other forwarded address, and spares /health', async () => {
-    const { statuses, get } = await statusesOf([1, 2, 3]);
+    const { statuses, get } = await statusesOf([ONE, OTHER, ONE]);
     expect(statuses).toEqual([200, 200, 429]);
     expect((await get('/health')).status).toBe(200);
   });

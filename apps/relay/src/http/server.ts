@@ -6,6 +6,7 @@ import helmet from 'helmet';
 import type { RelayOptions } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
 import { Metrics } from '../operations/metrics.ts';
+import { networkOf } from './caller.ts';
 import { refuse } from './error.filter.ts';
 import { RelayError } from './relay-error.ts';
 
@@ -66,6 +67,7 @@ export async function addHooks(
     max: settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,
     cache: COUNTED_CALLERS,
+    keyGenerator: ({ ip }) => networkOf(ip),
     allowList: (request) => request.url === '/health',
     // One caller's count has no place in an answer that caches share.
     addHeadersOnExceeding: {

@@ -28,7 +28,7 @@ export class OperationsController {
     );
     metrics.gauge('lailo_tdx_points', 'Points spent this month', () => meter.spentThisMonth);
     metrics.gauge('lailo_tdx_slowdown', 'How many times longer data is kept, to save points', () =>
-      meter.slowdown('riders'),
+      meter.slowdown({ purpose: 'riders', caller: undefined }),
     );
   }
 

@@ -10,7 +10,9 @@ import {
 } from '@lailo/transit/rail';
 import { Inject, Injectable } from '@nestjs/common';
 import { CLOCK } from '../config/config.module.ts';
-import type { CachedFeed, Fetched } from '../tdx/cached-feed.ts';
+import type { CachedFeed } from '../tdx/cached-feed.ts';
+import type { Payer } from '../tdx/ration.ts';
+import type { Fetched } from '../tdx/slot.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
 import { ageOf } from '../timing/age.ts';
 import { ifAvailable } from './if-available.ts';
@@ -30,8 +32,8 @@ export class RailFeeds {
     this.reports = tdx.feed({
       ttl: 30 * SECOND,
       max: 1,
-      async load() {
-        const reports = await tdx.rows(trainReportsQuery(clock.now()));
+      async load(_kind, payer) {
+        const reports = await tdx.rows(trainReportsQuery(clock.now()), payer);
         // A train can be listed twice, and its newer report wins.
         reports.sort((a, b) => a.at - b.at);
         return new Map(reports.map((report) => [report.trainNo, report]));
@@ -40,35 +42,35 @@ export class RailFeeds {
     this.platforms = tdx.feed({
       ttl: MINUTE,
       max: 1,
-      load: async (): Promise<Map<string, PlatformReport[]>> =>
-        groupBy(await tdx.rows(PLATFORM_REPORTS), ({ trainNo }) => trainNo),
+      load: async (_kind, payer): Promise<Map<string, PlatformReport[]>> =>
+        groupBy(await tdx.rows(PLATFORM_REPORTS, payer), ({ trainNo }) => trainNo),
     });
     this.seats = tdx.feed({
       ttl: 2 * MINUTE,
       max: 1,
-      load: async (date) => new Map(await tdx.rows(seatsQuery(date))),
+      load: async (date, payer) => new Map(await tdx.rows(seatsQuery(date), payer)),
     });
     this.alerts = tdx.feed({
       ttl: 2 * MINUTE,
       max: 2,
-      load: (kind) => tdx.rows(noticesQuery(kind)),
+      load: (kind, payer) => tdx.rows(noticesQuery(kind), payer),
     });
   }
 
-  async live(kind: RailKind): Promise<RailLive> {
+  async live(kind: RailKind, payer: Payer): Promise<RailLive> {
     if (kind === 'thsr') {
-      const seats = await this.ifRecent(this.seats.get(dateOf(this.clock.now())));
+      const seats = await this.ifRecent(this.seats.get(dateOf(this.clock.now()), payer));
       return { at: seats?.fetchedAt, seats: seats?.value };
     }
     const [reports, platforms] = await Promise.all([
-      this.ifRecent(this.reports.get(kind)),
-      this.ifRecent(this.platforms.get(kind)),
+      this.ifRecent(this.reports.get(kind, payer)),
+      this.ifRecent(this.platforms.get(kind, payer)),
     ]);
     return { at: reports?.fetchedAt, reports: reports?.value, platforms: platforms?.value };
   }
 
-  async notices(kind: RailKind): Promise<RailNotice[]> {
-    return (await ifAvailable(this.alerts.get(kind)))?.value ?? [];
+  async notices(kind: RailKind, payer: Payer): Promise<RailNotice[]> {
+    return (await ifAvailable(this.alerts.get(kind, payer)))?.value ?? [];
   }
 
   private async ifRecent<Value>(

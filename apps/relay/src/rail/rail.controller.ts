@@ -14,6 +14,8 @@ import type { FastifyReply } from 'fastify';
 import { createZodDto } from 'nestjs-zod';
 import { RecentReads } from '../arrivals/recent-reads.ts';
 import { CLOCK } from '../config/config.module.ts';
+import { Rider } from '../http/caller.ts';
+import type { Payer } from '../tdx/ration.ts';
 import { RailService } from './rail.service.ts';
 
 class PairQuery extends createZodDto(railPairSchema) {}
@@ -35,29 +37,45 @@ export class RailController {
   @Get()
   @ApiOperation({ summary: "Today's trains between two stations, direct and with one change" })
   @ApiOkResponse({ type: PairTimetable })
-  pair(@Query() query: PairQuery, @Res() reply: FastifyReply): Promise<void> {
-    return this.answer(reply, () => this.rail.pair(query));
+  pair(
+    @Query() query: PairQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    return this.answer(reply, () => this.rail.pair(query, payer));
   }
 
   @Get('fares')
   @ApiOperation({ summary: 'The fares between two stations, by type of train and way round' })
   @ApiOkResponse({ type: RailTariffs })
-  fares(@Query() query: PairQuery, @Res() reply: FastifyReply): Promise<void> {
-    return this.answer(reply, () => this.rail.fares(query));
+  fares(
+    @Query() query: PairQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    return this.answer(reply, () => this.rail.fares(query, payer));
   }
 
   @Get('train')
   @ApiOperation({ summary: "A train's calls and position, and the fares for a part of its run" })
   @ApiOkResponse({ type: TrainDetail })
-  train(@Query() query: TrainQuery, @Res() reply: FastifyReply): Promise<void> {
-    return this.answer(reply, () => this.rail.train(query));
+  train(
+    @Query() query: TrainQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    return this.answer(reply, () => this.rail.train(query, payer));
   }
 
   @Get('station')
   @ApiOperation({ summary: "A station's next departures each way" })
   @ApiOkResponse({ type: StationBoard })
-  station(@Query() query: StationQuery, @Res() reply: FastifyReply): Promise<void> {
-    return this.answer(reply, () => this.rail.station(query));
+  station(
+    @Query() query: StationQuery,
+    @Rider() payer: Payer,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    return this.answer(reply, () => this.rail.station(query, payer));
   }
 
   private answer(reply: FastifyReply, lookUp: () => Promise<unknown>): Promise<void> {

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { RecentReads } from '../arrivals/recent-reads.ts';
+import { ArrivalsModule } from '../arrivals/arrivals.module.ts';
 import { RailFeeds } from './rail-feeds.ts';
 import { RailController } from './rail.controller.ts';
 import { RailService } from './rail.service.ts';
@@ -7,7 +7,8 @@ import { Tariffs } from './tariffs.ts';
 import { Timetables } from './timetables.ts';
 
 @Module({
+  imports: [ArrivalsModule],
   controllers: [RailController],
-  providers: [RailService, Timetables, RailFeeds, Tariffs, RecentReads],
+  providers: [RailService, Timetables, RailFeeds, Tariffs],
 })
 export class RailModule {}

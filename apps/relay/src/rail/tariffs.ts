@@ -1,59 +1,35 @@
-import { pointsOfCall } from '@lailo/tdx';
 import { THSR_FARES, traFaresQuery } from '@lailo/tdx/rail';
-import { dateOf, DAY, type Clock } from '@lailo/transit';
+import { DAY } from '@lailo/transit';
 import type { RailPair, Tariff } from '@lailo/transit/rail';
-import { Inject, Injectable } from '@nestjs/common';
-import { CLOCK, SETTINGS } from '../config/config.module.ts';
-import type { Settings } from '../config/settings.ts';
-import { RelayError } from '../http/relay-error.ts';
+import { Injectable } from '@nestjs/common';
 import type { CachedFeed } from '../tdx/cached-feed.ts';
+import type { Payer } from '../tdx/ration.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
 import { ifAvailable } from './if-available.ts';
-
-/** TRA has some 58,000 pairs, and a caller who asks for them all must not starve bus arrivals. */
-const DAILY_SHARE_OF_MONTH = 0.1 / 30;
 
 /** Fares, kept for a day. */
 @Injectable()
 export class Tariffs {
   private readonly tra: CachedFeed<string, Tariff[]>;
   private readonly thsr: CachedFeed<'thsr', Tariff[]>;
-  private readonly callsPerDay: number;
-  private spent = { date: '', calls: 0 };
 
-  constructor(
-    tdx: TdxService,
-    @Inject(SETTINGS) settings: Settings,
-    @Inject(CLOCK) private readonly clock: Clock,
-  ) {
-    this.callsPerDay = Math.round(
-      (settings.TDX_MONTHLY_POINTS * DAILY_SHARE_OF_MONTH) / pointsOfCall(0),
-    );
-    this.thsr = tdx.feed({ ttl: DAY, max: 1, load: () => tdx.rows(THSR_FARES) });
+  constructor(tdx: TdxService) {
+    this.thsr = tdx.feed({ ttl: DAY, max: 1, load: (_kind, payer) => tdx.rows(THSR_FARES, payer) });
     this.tra = tdx.feed({
       ttl: DAY,
       max: 10_000,
-      load: (pair) => {
+      load: (pair, payer) => {
         const [from = '', to = ''] = pair.split(',');
-        this.spendCall();
-        return tdx.rows(traFaresQuery(from, to));
+        return tdx.rows(traFaresQuery(from, to), payer);
       },
     });
   }
 
   /** Empty while they can't be had. */
-  async between({ kind, from, to }: RailPair): Promise<Tariff[]> {
-    const loading = kind === 'tra' ? this.tra.get(`${from},${to}`) : this.thsr.get(kind);
+  async between({ kind, from, to }: RailPair, payer: Payer): Promise<Tariff[]> {
+    const loading =
+      kind === 'tra' ? this.tra.get(`${from},${to}`, payer) : this.thsr.get(kind, payer);
     const tariffs = (await ifAvailable(loading))?.value ?? [];
     return tariffs.filter((tariff) => tariff.from === from && tariff.to === to);
-  }
-
-  private spendCall(): void {
-    const date = dateOf(this.clock.now());
-    if (this.spent.date !== date) this.spent = { date, calls: 0 };
-    if (this.spent.calls >= this.callsPerDay) {
-      throw new RelayError('source_unavailable', 'Today’s share of points for fares is spent.');
-    }
-    this.spent.calls++;
   }
 }

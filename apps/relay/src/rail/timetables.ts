@@ -11,7 +11,9 @@ import {
 import { Timetable, type Train } from '@lailo/transit/rail';
 import { Injectable } from '@nestjs/common';
 import { RelayError } from '../http/relay-error.ts';
-import type { CachedFeed, Fetched } from '../tdx/cached-feed.ts';
+import type { CachedFeed } from '../tdx/cached-feed.ts';
+import type { Payer } from '../tdx/ration.ts';
+import type { Fetched } from '../tdx/slot.ts';
 import { TdxService } from '../tdx/tdx.service.ts';
 import { ifAvailable } from './if-available.ts';
 
@@ -37,8 +39,8 @@ export class Timetables {
       tdx.feed({
         ttl: REFRESH_EVERY,
         max: 3,
-        async load(date) {
-          const trains = await tdx.rows(timetableQuery(kind, date));
+        async load(date, payer) {
+          const trains = await tdx.rows(timetableQuery(kind, date), payer);
           // Even in a typhoon, trains are marked as cancelled and not left out.
           if (trains.length > 0) return trains;
           throw new RelayError('source_unavailable', 'TDX has no timetable for today.');
@@ -47,12 +49,12 @@ export class Timetables {
     this.days = { tra: daysOf('tra'), thsr: daysOf('thsr') };
   }
 
-  async get(kind: RailKind, now: Instant): Promise<Fetched<Timetable>> {
+  async get(kind: RailKind, now: Instant, payer: Payer): Promise<Fetched<Timetable>> {
     const date = dateOf(now);
     const atNight = minutesIntoDay(now) < NIGHT_ENDS_MINUTE;
     const [{ value: today, fetchedAt }, dayBefore] = await Promise.all([
-      this.days[kind].get(date),
-      atNight ? ifAvailable(this.days[kind].get(addDays(date, -1))) : undefined,
+      this.days[kind].get(date, payer),
+      atNight ? ifAvailable(this.days[kind].get(addDays(date, -1), payer)) : undefined,
     ]);
     const yesterday = dayBefore?.value;
 

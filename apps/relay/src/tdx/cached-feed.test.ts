@@ -62,6 +62,14 @@ describe('a cached feed', () => {
     expect(await answer).toBe(before);
   });
 
+  it('loads nothing for a payer who is out of points, and holds that against no other', async () => {
+    const feed = new CachedFeed({ ttl: TTL, max: 1, load: async () => 1 }, Date, (payer) =>
+      payer === 'spent' ? Infinity : 1,
+    );
+    await expect(feed.get('a', 'spent')).rejects.toMatchObject({ code: 'source_unavailable' });
+    expect(await feed.get('a', 'other')).toBe(await feed.get('a', 'spent'));
+  });
+
   it('keeps no more keys than it may', async () => {
     const { feed } = setUp({ max: 1 });
     await feed.get('a');

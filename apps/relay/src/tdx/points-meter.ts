@@ -9,14 +9,15 @@ import { gte, sql } from 'drizzle-orm';
 import { CLOCK, SETTINGS } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
 import { DatabaseService } from '../database/database.service.ts';
+import type { CallerId } from '../http/caller.ts';
 import { repeat, type Repetition } from '../timing/repeat.ts';
-import { slowdown, spentInMonth, type Purpose } from './ration.ts';
+import { rationAt, slowdown, spentInMonth, type Payer } from './ration.ts';
 import { tdxSpending } from './tdx.tables.ts';
 
 const SYNC_EVERY = 5 * SECOND;
 
-function addTo(spending: Map<LocalDate, number>, day: LocalDate, points: number): void {
-  spending.set(day, (spending.get(day) ?? 0) + points);
+function addTo<Key>(spending: Map<Key, number>, key: Key, points: number): void {
+  spending.set(key, (spending.get(key) ?? 0) + points);
 }
 
 /** Counts the points spent at TDX in memory, and shares the count through PostgreSQL. */
@@ -24,6 +25,7 @@ function addTo(spending: Map<LocalDate, number>, day: LocalDate, points: number)
 export class PointsMeter implements OnModuleInit, BeforeApplicationShutdown {
   private spending = new Map<LocalDate, number>();
   private readonly unsaved = new Map<LocalDate, number>();
+  private callers = { day: '', spending: new Map<CallerId | undefined, number>() };
   private syncing: Repetition | undefined;
 
   constructor(
@@ -36,14 +38,20 @@ export class PointsMeter implements OnModuleInit, BeforeApplicationShutdown {
     return spentInMonth(this.spending, dateOf(this.clock.now()));
   }
 
-  spend(points: number): void {
+  spentTodayBy(caller: CallerId | undefined): number {
+    return this.callersToday().get(caller) ?? 0;
+  }
+
+  spend(points: number, { caller }: Payer): void {
     const today = dateOf(this.clock.now());
     addTo(this.spending, today, points);
     addTo(this.unsaved, today, points);
+    if (caller !== undefined) addTo(this.callersToday(), caller, points);
   }
 
-  slowdown(purpose: Purpose): number {
-    return slowdown(this.spending, this.settings.TDX_MONTHLY_POINTS, purpose, this.clock.now());
+  slowdown({ purpose, caller }: Payer): number {
+    const ration = rationAt(this.spending, this.settings.TDX_MONTHLY_POINTS, this.clock.now());
+    return slowdown(ration, purpose, this.spentTodayBy(caller));
   }
 
   async onModuleInit(): Promise<void> {
@@ -54,6 +62,12 @@ export class PointsMeter implements OnModuleInit, BeforeApplicationShutdown {
   async beforeApplicationShutdown(): Promise<void> {
     await this.syncing?.stop();
     await this.sync();
+  }
+
+  private callersToday(): Map<CallerId | undefined, number> {
+    const day = dateOf(this.clock.now());
+    if (this.callers.day !== day) this.callers = { day, spending: new Map() };
+    return this.callers.spending;
   }
 
   private async sync(): Promise<void> {

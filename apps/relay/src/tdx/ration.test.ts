@@ -1,11 +1,12 @@
 import { DAY, MINUTE, dateOf, instantAt } from '@lailo/transit';
 import { describe, expect, it } from 'vitest';
-import { slowdown, spentInMonth } from './ration.ts';
+import { rationAt, slowdown, spentInMonth } from './ration.ts';
 
 const NOON = instantAt('2027-01-01', 12 * 60);
 /** Ten a day. */
 const POINTS = 310;
-const pace = (spent, purpose) => slowdown(new Map(Object.entries(spent)), POINTS, purpose, NOON);
+const pace = (spent, ...asker) =>
+  slowdown(rationAt(new Map(Object.entries(spent)), POINTS, NOON), ...asker);
 
 describe('the ration of points', () => {
   it('leaves the pace alone while spending keeps up with the day', () => {
@@ -21,6 +22,16 @@ describe('the ration of points', () => {
     expect(pace({ '2027-01-01': 10 }, 'reminders')).toBe(Infinity);
   });
 
+  it.each(['riders', 'reminders'])(
+    'holds a caller to a tenth for %s, unless points are spare',
+    (purpose) => {
+      expect(pace({ '2027-01-01': 4 }, purpose, 0.5)).toBe(1);
+      expect(pace({ '2027-01-01': 4 }, purpose, 0.6)).toBeGreaterThan(1);
+      expect(pace({ '2027-01-01': 4 }, purpose, 1)).toBe(Infinity);
+      expect(pace({ '2027-01-01': 2.4 }, purpose, 2.4)).toBe(1);
+    },
+  );
+
   it('starts afresh each month', () => {
     expect(pace({ '2026-12-31': POINTS }, 'riders')).toBe(1);
   });
@@ -30,7 +41,7 @@ describe('the ration of points', () => {
     const start = instantAt('2027-01-01');
     const STEP = 5 * MINUTE;
     for (let now = start; now < start + 31 * DAY - 60 * MINUTE; now += STEP) {
-      const spent = (100 * STEP) / DAY / slowdown(spending, POINTS, 'riders', now);
+      const spent = (100 * STEP) / DAY / slowdown(rationAt(spending, POINTS, now), 'riders');
       expect(spent).toBeGreaterThan(0);
       spending.set(dateOf(now), (spending.get(dateOf(now)) ?? 0) + spent);
     }

@@ -19,12 +19,8 @@ export interface Slot<Value> {
   loading?: Promise<void> | undefined;
 }
 
-export function isDue(
-  { fetched, failure }: Slot<unknown>,
-  ttl: number,
-  slowdown: () => number,
-  now: Instant,
-): boolean {
-  const age = ageOf(fetched?.fetchedAt, now);
-  return age >= ttl && age >= ttl * slowdown() && ageOf(failure?.at, now) >= RETRY_AFTER;
+/** Nothing is due, even a value that has never loaded, if it is to be kept for ever. */
+export function isDue({ fetched, failure }: Slot<unknown>, keptFor: number, now: Instant): boolean {
+  const isOld = keptFor < Infinity && ageOf(fetched?.fetchedAt, now) >= keptFor;
+  return isOld && ageOf(failure?.at, now) >= RETRY_AFTER;
 }

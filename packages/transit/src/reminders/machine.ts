@@ -30,7 +30,11 @@ export function arm(plan: Plan, now: Instant): Armed {
 }
 
 /** What the passing of time alone does. It returns `armed` itself while nothing happens. */
-export function tick(plan: Plan, armed: Armed, now: Instant): Armed | Outcome {
+export function tick(
+  plan: Pick<Plan, 'kind' | 'type'>,
+  armed: Armed,
+  now: Instant,
+): Armed | Outcome {
   if (now >= armed.expiresAt) return { state: 'expired', reason: 'timeout' };
   if (armed.dueAt === null || armed.fireAt === null) return armed;
   const left = armed.dueAt - now;

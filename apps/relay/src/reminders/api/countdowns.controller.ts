@@ -2,8 +2,9 @@ import { countdownRequestSchema } from '@lailo/contract/reminders';
 import { Body, Controller, Delete, Get, Header, HttpCode, Param, Put } from '@nestjs/common';
 import { ApiBearerAuth, ApiOperation } from '@nestjs/swagger';
 import { createZodDto } from 'nestjs-zod';
+import { Caller, type CallerId } from '../../http/caller.ts';
 import type { Status } from '../watch.ts';
-import { IdParams, Owner, handleOf } from './caller.ts';
+import { IdParams, Owner, handleOf } from './owner.ts';
 import { WatchesService } from './watches.service.ts';
 
 class CountdownBody extends createZodDto(countdownRequestSchema) {}
@@ -19,8 +20,9 @@ export class CountdownsController {
     @Owner() owner: string,
     @Param() params: IdParams,
     @Body() body: CountdownBody,
+    @Caller() caller: CallerId,
   ): Promise<Status> {
-    return this.watches.put(handleOf(owner, 'countdown', params), body);
+    return this.watches.put(handleOf(owner, 'countdown', params), body, caller);
   }
 
   @Get()

@@ -1,11 +1,13 @@
-import { PassThrough } from 'node:stream';
+import type { OutgoingHttpHeaders } from 'node:http';
 import type { Clock } from '@lailo/transit';
 import { Controller, Get, Inject, Res } from '@nestjs/common';
 import { ApiBearerAuth, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { CLOCK } from '../../config/config.module.ts';
+import { Caller, type CallerId } from '../../http/caller.ts';
 import { ShiftsService } from '../engine/shifts.service.ts';
-import { Owner } from './caller.ts';
+import { Owner } from './owner.ts';
+import { Seats } from './seats.ts';
 
 const STREAM_HEADERS = {
   'content-type': 'text/event-stream',
@@ -19,6 +21,8 @@ const STREAM_HEADERS = {
 @ApiBearerAuth()
 @Controller('events')
 export class EventsController {
+  private readonly seats = new Seats();
+
   constructor(
     private readonly shifts: ShiftsService,
     @Inject(CLOCK) private readonly clock: Clock,
@@ -27,10 +31,16 @@ export class EventsController {
   @Get()
   @ApiProduces(STREAM_HEADERS['content-type'])
   @ApiOperation({ summary: "Server-sent events for an install's reminders and countdowns" })
-  listen(@Owner() owner: string, @Res() reply: FastifyReply): void {
-    const stream = new PassThrough();
-    this.shifts.activeEngine().listen(owner, stream, this.clock.now());
-    reply.raw.on('close', () => stream.destroy());
-    reply.headers(STREAM_HEADERS).send(stream);
+  listen(@Owner() owner: string, @Caller() caller: CallerId, @Res() reply: FastifyReply): void {
+    const engine = this.shifts.activeEngine();
+    // A phone that has hung up already would never give its seat back.
+    if (reply.raw.destroyed) return;
+    this.seats.take(caller);
+    reply.raw.on('close', () => this.seats.leave(caller));
+
+    // Straight to the response: a stream piped into it would add kilobytes to each connection.
+    const headers = reply.headers(STREAM_HEADERS).hijack().getHeaders() as OutgoingHttpHeaders;
+    reply.raw.writeHead(200, headers).flushHeaders();
+    engine.listen(owner, reply.raw, this.clock.now());
   }
 }

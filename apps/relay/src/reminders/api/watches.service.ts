@@ -4,8 +4,10 @@ import { etaAt, withoutStale } from '@lailo/transit/reminders';
 import { Inject, Injectable } from '@nestjs/common';
 import { ArrivalsService } from '../../arrivals/arrivals.service.ts';
 import { CLOCK } from '../../config/config.module.ts';
+import type { CallerId } from '../../http/caller.ts';
 import { RelayError } from '../../http/relay-error.ts';
 import { ApnsService } from '../../push/apns.service.ts';
+import { Pacer } from '../../timing/pacer.ts';
 import { runningStatus } from '../delivery/statuses.ts';
 import type { Engine } from '../engine/engine.ts';
 import { ShiftsService } from '../engine/shifts.service.ts';
@@ -22,6 +24,7 @@ function unreachable(): never {
 @Injectable()
 export class WatchesService {
   private readonly turns = new Turns();
+  private readonly pacer = new Pacer();
 
   constructor(
     private readonly shifts: ShiftsService,
@@ -31,7 +34,7 @@ export class WatchesService {
     @Inject(CLOCK) private readonly clock: Clock,
   ) {}
 
-  put(handle: Handle, request: ReminderRequest): Promise<Status> {
+  put(handle: Handle, request: ReminderRequest, caller: CallerId): Promise<Status> {
     const { channel } = request;
     if (channel.kind === 'apns' && !this.apns.serves(channel.environment)) {
       const cause = `channel: this relay has no APNs key for ${channel.environment}`;
@@ -43,7 +46,7 @@ export class WatchesService {
       if (running) {
         engine.redirect(running, channel);
         await engine.journal.flush().catch(unreachable);
-      } else if (!(await this.find(handle))) await this.arm(handle, request);
+      } else if (!(await this.find(handle))) await this.arm(handle, request, caller);
       return this.get(handle);
     });
   }
@@ -71,9 +74,9 @@ export class WatchesService {
     return journal.outcomeOf(key).catch(unreachable);
   }
 
-  private async arm(handle: Handle, request: ReminderRequest): Promise<void> {
-    const watch = await this.planning.watchFor(handle, request, this.clock.now());
-    const engine = await this.start(watch);
+  private async arm(handle: Handle, request: ReminderRequest, caller: CallerId): Promise<void> {
+    await this.pacer.wait();
+    const [engine, watch] = await this.start(handle, request, caller);
     await engine.journal.flush().catch(() => {
       // One that has fired already is on its way, stored or not.
       if (engine.watches.get(watch.key) !== watch) return;
@@ -82,17 +85,27 @@ export class WatchesService {
     });
   }
 
-  private async start(watch: Watch): Promise<Engine> {
+  private async start(
+    handle: Handle,
+    request: ReminderRequest,
+    caller: CallerId,
+  ): Promise<[Engine, Watch]> {
+    const { watch, plan, facts } = await this.planning.plan(
+      handle,
+      request,
+      caller,
+      this.clock.now(),
+    );
     // Other stops tell only what became of a bus that is already awaited.
-    const live = await this.arrivals.live(watch.routeId, watch.plan.target.stop.id);
+    const live = await this.arrivals.live(facts, caller, plan.target.stop.id);
     const now = this.clock.now();
-    if (live && etaAt(watch.plan.target, withoutStale(live, now).etas)?.reason === 'skipped') {
+    if (live && etaAt(plan.target, withoutStale(live, now).etas)?.reason === 'skipped') {
       throw new RelayError('not_served', 'Buses are skipping that stop.');
     }
 
     const engine = this.shifts.activeEngine();
     assertRoom(engine.watches, watch);
     engine.start(watch, live, now);
-    return engine;
+    return [engine, watch];
   }
 }

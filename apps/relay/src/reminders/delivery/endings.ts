@@ -17,22 +17,22 @@ export interface Ending {
 }
 
 /** A call to board is of no use once the bus has gone. */
-function usefulFor({ plan }: Watch, outcome: Outcome): number {
-  if (plan.type !== 'board' || outcome.state !== 'fired') return MESSAGE_LIFE;
+function usefulFor({ outline }: Watch, outcome: Outcome): number {
+  if (outline.type !== 'board' || outcome.state !== 'fired') return MESSAGE_LIFE;
   return Math.min(MESSAGE_LIFE, ((outcome.minutes ?? 0) + 2) * MINUTE);
 }
 
 function endReminder(watch: Watch, outcome: Outcome, now: Instant): Ending {
-  const { key, owner, id, routeId, channel, plan } = watch;
+  const { key, owner, id, routeId, channel, wish, outline } = watch;
   const status = { id, ...outcome, at: toTaipeiIso(now) };
   if (status.state === 'cancelled') return { status };
 
   const event: Message['event'] =
     status.state === 'fired' ? { type: 'fired', ...status } : { type: 'ended', ...status };
   const expiresAt = now + usefulFor(watch, outcome);
-  const { stop, direction, visit } = plan.target;
-  const notice = noticeOf({ ...plan, route: plan.route.name, stop: stop.name }, outcome);
-  const url = linkToCall({ routeId, direction, stopId: stop.id, visit });
+  const notice = noticeOf(outline, outcome);
+  const { direction, stopId } = wish;
+  const url = linkToCall({ routeId, direction, stopId, visit: outline.visit });
   const push =
     notice && channel.kind === 'apns' ? alertPush(channel, notice, { id, url }, expiresAt) : null;
   return { status, message: { key, owner, event, push, expiresAt } };

@@ -31,5 +31,5 @@ export class Streams {
 
 export function writeEvent(stream: Writable, event: RelayEvent): void {
   if (stream.writableLength > MAX_UNREAD_BYTES) stream.destroy();
-  else if (stream.writable) stream.write(`data: ${JSON.stringify(event)}\n\n`);
+  else if (!stream.writableEnded) stream.write(`data: ${JSON.stringify(event)}\n\n`);
 }

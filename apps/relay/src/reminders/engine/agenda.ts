@@ -23,8 +23,8 @@ export class Agenda {
 
   /** For a watch that is new or has changed. */
   review(watch: Watch): void {
-    const { kind, plan, armed } = watch;
-    const isNear = kind === 'countdown' || tick(plan, armed, this.drawnUpAt + HORIZON) !== armed;
+    const { kind, outline, armed } = watch;
+    const isNear = kind === 'countdown' || tick(outline, armed, this.drawnUpAt + HORIZON) !== armed;
     if (isNear) this.near.add(watch);
     else this.remove(watch);
   }

@@ -1,6 +1,13 @@
 import type { Writable } from 'node:stream';
 import { DAY, MINUTE, SECOND, STALE_AFTER, type Clock, type Instant } from '@lailo/transit';
-import { observe, tick, withoutStale, type Armed, type Outcome } from '@lailo/transit/reminders';
+import {
+  observe,
+  planWatch,
+  tick,
+  withoutStale,
+  type Armed,
+  type Outcome,
+} from '@lailo/transit/reminders';
 import type { Counter } from 'prom-client';
 import type { ArrivalsService, RouteLive } from '../../arrivals/arrivals.service.ts';
 import type { ApnsService } from '../../push/apns.service.ts';
@@ -81,17 +88,18 @@ export class Engine {
     this.collaborators.endings.inc({ kind, state: outcome.state });
   }
 
-  see(live: RouteLive, now: Instant, watches = this.watches.onRoute(live.routeId)): void {
+  see(live: RouteLive, now: Instant, watches = this.watches.onRoute(live.facts.route.id)): void {
     if (now - live.fetchedAt > STALE_AFTER) return;
     const sighting = withoutStale(live, now);
     for (const watch of watches) {
-      this.advance(watch, observe(watch.plan, watch.armed, sighting, now), now);
+      const plan = planWatch(watch.kind, watch.wish, live.facts)!;
+      this.advance(watch, observe(plan, watch.armed, sighting, now), now);
     }
   }
 
   tick(now: Instant): void {
     for (const watch of this.agenda.at(now)) {
-      const next = tick(watch.plan, watch.armed, now);
+      const next = tick(watch.outline, watch.armed, now);
       if (next !== watch.armed) this.advance(watch, next, now);
       else if (watch.kind === 'countdown') void this.updateCountdown(watch, now);
     }
@@ -127,7 +135,8 @@ export class Engine {
     const moved = next.stops !== watch.armed.stops || differs(next, watch.armed, 5 * SECOND);
     if (moved && watch.kind === 'reminder') this.heartbeats.owe(watch.owner);
     if (differs(next, watch.stored, MINUTE)) this.drifted.add(watch);
-    watch.armed = next;
+    // In place: a new object at each poll would live just long enough to reach the old heap.
+    Object.assign(watch.armed, next);
     this.agenda.review(watch);
   }
 

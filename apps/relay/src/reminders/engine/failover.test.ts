@@ -3,6 +3,7 @@ import { Install } from '@lailo/dev/stack/install.ts';
 import { MINUTE } from '@lailo/transit';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
+import { ownStack } from '../../testing/stack.ts';
 import { AT_STATION, BOARD, eventually } from '../testing/scene.ts';
 
 it(
@@ -76,3 +77,22 @@ it(
     await eventually(async () => expect(await count('outgoing_messages')).toBe(0));
   },
 );
+
+it('loses no reminder that it had accepted when it is stopped in a rush', async () => {
+  const first = await ownStack();
+  await first.control.setEta({ ...AT_STATION, seconds: 1200 });
+  const phones = Array.from({ length: 100 }, () => new Install(first.relayUrl));
+  const arming = phones.map(async (phone) => ({ phone, ...(await phone.put('reminders', BOARD)) }));
+  const settled = Promise.allSettled(arming);
+  await Promise.any(arming);
+  await first.stopRelay();
+  const answers = (await settled).flatMap(({ value }) => value ?? []);
+  const accepted = answers.filter(({ status }) => status !== 503);
+  expect(accepted.length).toBeGreaterThan(0);
+
+  const second = await ownStack({ settings: { DATABASE_URL: first.databaseUrl } });
+  for (const { phone, body } of accepted) {
+    phone.relayUrl = second.relayUrl;
+    expect((await phone.call('GET', `/reminders/${body.id}`)).status).toBe(200);
+  }
+});

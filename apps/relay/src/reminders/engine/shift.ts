@@ -29,7 +29,7 @@ export class Shift {
   ) {
     const { arrivals, clock } = collaborators;
     this.updates = arrivals.updates$.subscribe((live) => {
-      this.seenAt.set(live.routeId, live.fetchedAt);
+      this.seenAt.set(live.facts.route.id, live.fetchedAt);
       engine.see(live, clock.now());
     });
     this.ticking = repeat(TICK, () => this.tick());

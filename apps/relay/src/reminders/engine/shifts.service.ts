@@ -9,7 +9,6 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { ArrivalsService } from '../../arrivals/arrivals.service.ts';
-import { compact } from '../../arrivals/compact.ts';
 import { RouteCatalog } from '../../arrivals/route-catalog.ts';
 import { CLOCK } from '../../config/config.module.ts';
 import { DatabaseService } from '../../database/database.service.ts';
@@ -19,8 +18,9 @@ import { Metrics } from '../../operations/metrics.ts';
 import { ApnsService } from '../../push/apns.service.ts';
 import { repeat, type Repetition } from '../../timing/repeat.ts';
 import { Journal } from '../storage/journal.ts';
+import type { WatchRow } from '../storage/reminders.tables.ts';
 import { Store } from '../storage/store.ts';
-import { gistOf } from '../watch.ts';
+import { watchOf, type Watch } from '../watch.ts';
 import { Engine, type Collaborators } from './engine.ts';
 import { Shift } from './shift.ts';
 
@@ -77,21 +77,28 @@ export class ShiftsService implements OnApplicationBootstrap, OnModuleDestroy {
   private async takeOver(): Promise<void> {
     const store = await Store.takeOver(this.database);
     const [rows, messages] = await store.load();
-    const byRoute = groupBy(rows, (row) => row.routeId);
-    // Unpacking the whole country takes seconds, so other requests get a turn between routes.
-    for (const routeId of byRoute.keys()) await this.catalog.get(routeId).then(nextTurn);
+    const journal = new Journal(store);
+    const watches = await this.restore(rows, journal);
 
-    const engine = new Engine(new Journal(store), this.collaborators);
+    const engine = new Engine(journal, this.collaborators);
     for (const message of messages) engine.outbox.add(message);
-    for (const [routeId, onRoute] of byRoute) {
-      const line = await this.catalog.get(routeId);
+    for (const watch of watches) engine.watches.add(watch);
+    this.shift = new Shift(engine, store, this.collaborators);
+  }
+
+  private async restore(rows: WatchRow[], journal: Journal): Promise<Watch[]> {
+    const watches: Watch[] = [];
+    for (const [routeId, onRoute] of groupBy(rows, (row) => row.routeId)) {
+      // Unpacking the whole country takes seconds, so other requests get a turn between routes.
+      await nextTurn();
+      const facts = await this.catalog.getOnce(routeId);
       for (const row of onRoute) {
-        const plan = line && planWatch(row.kind, row.wish, line);
-        if (plan) engine.watches.add({ plan, stored: gistOf(row.armed), ...compact(row) });
+        const plan = facts && planWatch(row.kind, row.wish, facts);
+        if (plan) watches.push(watchOf(row, plan));
         // A new bundle no longer has its route or stop.
-        else engine.journal.erase(row.key);
+        else journal.erase(row.key);
       }
     }
-    this.shift = new Shift(engine, store, this.collaborators);
+    return watches;
   }
 }

@@ -8,7 +8,6 @@ export class Watchlist {
   private readonly byKey = new Map<string, Watch>();
   private readonly byOwner = new Groups<Watch>();
   private readonly byRoute = new Groups<Watch>();
-  private readonly releases = new Map<string, () => void>();
 
   constructor(private readonly arrivals: ArrivalsService) {}
 
@@ -41,7 +40,7 @@ export class Watchlist {
     this.byKey.set(key, watch);
     this.byOwner.add(owner, watch);
     this.byRoute.add(routeId, watch);
-    if (!this.releases.has(routeId)) this.releases.set(routeId, this.arrivals.hold(routeId));
+    this.arrivals.hold(watch);
   }
 
   remove(watch: Watch): void {
@@ -49,8 +48,6 @@ export class Watchlist {
     this.byKey.delete(key);
     this.byOwner.delete(owner, watch);
     this.byRoute.delete(routeId, watch);
-    if (this.byRoute.of(routeId).size > 0) return;
-    this.releases.get(routeId)?.();
-    this.releases.delete(routeId);
+    this.arrivals.release(watch);
   }
 }
