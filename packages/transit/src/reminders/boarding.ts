@@ -3,13 +3,11 @@ import { MINUTE, type Instant } from '../time.ts';
 import type { Armed } from './armed.ts';
 import { SLIP, awaitedBus } from './awaited-bus.ts';
 import { comingBuses, timetabledBus, type Coming } from './coming-buses.ts';
+import { FEED_LAG_STOPS, leapOf } from './leap.ts';
 import type { EndReason } from './model.ts';
 import { approachTo, etaAt, type Approach } from './place.ts';
 import type { Plan } from './plan.ts';
 import { vehicleOf, type Sighting } from './sighting.ts';
-
-/** The vehicle feed can be this many stops behind the estimates. */
-const FEED_LAG_STOPS = 2;
 
 interface Evidence extends Pick<Sighting, 'etas'> {
   eta: Eta | undefined;
@@ -40,8 +38,7 @@ function hasPassed(armed: Armed, { etas, eta, bus, approach }: Evidence, now: In
   if (armed.basis === 'scheduled') {
     return movedOn && armed.dueAt <= now && bus?.source === 'timetable';
   }
-  // An early bus has passed too: it is at the stop, and the estimate is already another's.
-  if (movedOn && (armed.dueAt <= now + SLIP || (approach && bus?.plate))) return true;
+  if (movedOn && armed.dueAt <= now + SLIP) return true;
   // "Departed" speaks of an earlier bus if the awaited one dropped out of every feed far away.
   const wasFar = !approach && (armed.stops ?? 0) > FEED_LAG_STOPS;
   return eta.status === 'passed' && (!wasFar || etas.some(({ plate }) => plate === armed.plate));
@@ -65,19 +62,25 @@ export function observeBoarding(
 
   const tracked = comingBuses(target, eta, sighting.vehicles, now);
   const { bus, letGo } = awaitedBus(plan, armed, tracked, timetabledBus(eta));
-  const approach = approachTo(target, vehicleOf(sighting, armed.plate));
+  const approachOf = (plate: string | undefined): Approach | undefined =>
+    approachTo(target, vehicleOf(sighting, plate));
+  const approach = approachOf(armed.plate);
   if (hasPassed(armed, { etas: sighting.etas, eta, bus, approach }, now)) return 'passed';
+  const leap = leapOf(armed, bus, approach, now);
+  if (leap?.movedOn && approachOf(leap.plate)?.hasLeft) return 'passed';
+
   if (armed.basis !== 'scheduled' && (!bus || standsIn(bus, armed, approach))) {
-    return { ...armed, letGo, basis: 'lost' };
+    return { ...armed, letGo, leap, basis: 'lost' };
   }
   if (!bus) return { ...armed, letGo };
 
   // While the awaited bus is missing from the vehicle feed, a match would be the one behind it.
   const plate = bus.source === 'matched' && !approach ? (armed.plate ?? bus.plate) : bus.plate;
-  const awaited = plate === armed.plate ? approach : approachTo(target, vehicleOf(sighting, plate));
+  const awaited = plate === armed.plate ? approach : approachOf(plate);
   return {
     ...armed,
     letGo,
+    leap,
     plate,
     dueAt: bus.dueAt,
     fireAt: bus.dueAt - leadMin * MINUTE,
