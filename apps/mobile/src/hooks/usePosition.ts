@@ -68,3 +68,9 @@ export function usePosition(): Whereabouts {
 
   return whereabouts;
 }
+
+/** Keeps the position and city fresh for a screen that needn't redraw as they change. */
+export function FollowRider(): null {
+  usePosition();
+  return null;
+}

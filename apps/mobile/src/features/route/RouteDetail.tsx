@@ -1,24 +1,19 @@
 import type { Call, Direction, Pattern, Route, Variant } from '@lailo/transit';
 import type { Wanted } from '@lailo/transit/route-diagram';
 import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWords } from '../../i18n/useWords.ts';
-import { Header, IconButton, LiveBanner, Screen, ScreenControls } from '../../kit/index.ts';
+import { LiveBanner, Screen, ScreenControls } from '../../kit/index.ts';
 import { corner, gap, themed } from '../../theme/index.ts';
 import { OutdatedBanner } from '../arrivals/OutdatedBanner.tsx';
 import { UpdatedAgo } from '../arrivals/UpdatedAgo.tsx';
-import { FavouriteRouteButton } from '../favourites/FavouriteButtons.tsx';
 import { openReminderSheet } from '../reminders/open-sheet.ts';
 import { RouteAlerts } from './RouteAlerts.tsx';
+import { RouteHeader } from './RouteHeader.tsx';
 import { RouteMap } from './RouteMap.tsx';
 import { StopList } from './StopList.tsx';
 import { useRouteDiagram } from './useRouteDiagram.ts';
-import { useRouteSummary } from './useRouteSummary.ts';
 import { WayPicker } from './WayPicker.tsx';
 
 interface RouteDetailProps {
@@ -37,7 +32,6 @@ export function RouteDetail({
   onChoose,
 }: RouteDetailProps): ReactElement {
   const styles = useStyles();
-  const { t, say } = useWords();
   const { navigate } = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const [onMap, setOnMap] = useState(false);
@@ -56,27 +50,15 @@ export function RouteDetail({
 
   return (
     <Screen>
-      <Header title={say(route.name)} subtitle={useRouteSummary(route, patterns, direction)}>
-        <IconButton
-          glyph={onMap ? List : MapIcon}
-          label={t(onMap ? 'route.showList' : 'route.showMap')}
-          onPress={() => setOnMap(!onMap)}
-        />
-        <IconButton
-          glyph={CalendarClock}
-          label={t('route.timetable')}
-          onPress={() =>
-            navigate('Timetable', { routeId: route.id, patternId, order: diagram.riderCall?.order })
-          }
-        />
-        {diagram.live && (
-          <FavouriteRouteButton
-            route={route}
-            direction={direction}
-            stop={diagram.openingCall.stop}
-          />
-        )}
-      </Header>
+      <RouteHeader
+        route={route}
+        patterns={patterns}
+        shown={variant.pattern}
+        stop={diagram.openingCall.stop}
+        riderCall={diagram.riderCall}
+        onMap={onMap}
+        onShowMap={setOnMap}
+      />
       <ScreenControls>
         <WayPicker patterns={patterns} variant={variant} onChoose={onChoose} />
         {diagram.live && <LiveBanner live={diagram.live} />}

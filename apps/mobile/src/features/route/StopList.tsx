@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { PullToRefresh } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
@@ -8,6 +8,11 @@ import type { DiagramRow, DiagramViewProps } from './useRouteDiagram.ts';
 
 /** The stops before the rider's own show which bus is coming. */
 const STOPS_BEFORE = 4;
+/** The list would otherwise fill its first screen two rows to a layout pass. */
+const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
+const DRAW_AHEAD = 250;
+
+const keyOf = (row: DiagramRow): string => String(row.call.order);
 
 /** Recycled cells lie in no order, and a bus on a row's top edge must cover the line above. */
 function LayeredCell({ index, style, ...cell }: ViewProps & { index: number }): ReactElement {
@@ -19,6 +24,12 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
   const dragged = useRef(false);
   const topIndex = Math.max(0, diagram.openingCall.order - 1 - STOPS_BEFORE);
   const [openedAt] = useState(topIndex);
+  // Rows off screen wait until the first screenful has been painted.
+  const [drawDistance, setDrawDistance] = useState(0);
+  const renderRow = useCallback<ListRenderItem<DiagramRow>>(
+    ({ item }) => <CallRow {...item} onPress={onCallPress} />,
+    [onCallPress],
+  );
 
   // The phone's first fix can come after the list has opened.
   useEffect(() => {
@@ -30,8 +41,11 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
     <FlashList
       ref={list}
       data={diagram.rows}
-      keyExtractor={(row) => String(row.call.order)}
-      renderItem={({ item }) => <CallRow {...item} onPress={onCallPress} />}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      overrideProps={FIRST_SCREEN_AT_ONCE}
+      drawDistance={drawDistance}
+      onLoad={() => setDrawDistance(DRAW_AHEAD)}
       CellRendererComponent={LayeredCell}
       initialScrollIndex={openedAt || undefined}
       onScrollBeginDrag={() => (dragged.current = true)}

@@ -2,6 +2,7 @@ import Grip from 'lucide-react-native/icons/grip';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
+import { FollowRider } from '../../hooks/usePosition.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import {
   ChipBar,
@@ -41,6 +42,7 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen>
+      <FollowRider />
       <Inline space="xs" style={styles.bar}>
         <Stack grow>
           <TextField
