@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OnboardingGate } from './features/onboarding/OnboardingGate.tsx';
 import { DeviceContext } from './hooks/useDevice.ts';
+import { useChosenWords, WordsContext } from './i18n/useWords.ts';
 import type { Device } from './ports/index.ts';
 import { RelayRefusal } from './relay/client.ts';
 import { CrashGuard } from './shell/CrashGuard.tsx';
@@ -24,6 +25,7 @@ function createQueryClient(): QueryClient {
 export function App({ device }: { device: Device }): ReactElement {
   const [queries] = useState(createQueryClient);
   const palette = useChosenPalette();
+  const words = useChosenWords();
   const loaded = useStorageStatus((status) => status.loading === 0);
   useLifecycle(device);
 
@@ -32,18 +34,20 @@ export function App({ device }: { device: Device }): ReactElement {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <PaletteContext value={palette}>
-            <QueryClientProvider client={queries}>
-              <StatusBar style={palette === darkPalette ? 'light' : 'dark'} />
-              <CrashGuard onRestart={() => queries.clear()}>
-                {loaded && (
-                  <OnboardingGate>
-                    <NavigationRoot />
-                    <Upkeep />
-                  </OnboardingGate>
-                )}
-              </CrashGuard>
-              <Toasts />
-            </QueryClientProvider>
+            <WordsContext value={words}>
+              <QueryClientProvider client={queries}>
+                <StatusBar style={palette === darkPalette ? 'light' : 'dark'} />
+                <CrashGuard onRestart={() => queries.clear()}>
+                  {loaded && (
+                    <OnboardingGate>
+                      <NavigationRoot />
+                      <Upkeep />
+                    </OnboardingGate>
+                  )}
+                </CrashGuard>
+                <Toasts />
+              </QueryClientProvider>
+            </WordsContext>
           </PaletteContext>
         </DeviceContext>
       </SafeAreaProvider>

@@ -2,6 +2,7 @@ import { stopsWithin, type Bundle } from '@lailo/network';
 import { distanceMetres, type LatLon } from '@lailo/transit';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { LocationService } from '../ports/location.ts';
 import type { Permission } from '../ports/permission.ts';
 import { setPreferences } from '../storage/preferences.ts';
@@ -51,7 +52,7 @@ export function openLocationSettings(location: LocationService): Promise<Permiss
 export function usePosition(): Whereabouts {
   const { bundle, location } = useDevice();
   const visible = useVisible();
-  const whereabouts = useWhereabouts();
+  const whereabouts = useWhereabouts(useShallow((all) => all));
   const following = visible && whereabouts.permission === 'granted';
 
   useEffect(() => {

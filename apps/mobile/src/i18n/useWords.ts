@@ -1,5 +1,6 @@
 import { nameIn, weekdayOf, type Language, type LocalDate, type Name } from '@lailo/transit';
 import type { TFunction } from 'i18next';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { i18n } from './index.ts';
 
@@ -67,8 +68,14 @@ export function currentWords(): Words {
   return wordsIn[i18n.language === 'en' ? 'en' : 'zh-Hant'];
 }
 
-export function useWords(): Words {
-  // Redraws when the language changes.
+/** Subscribing to i18next is slow, so the app does it once and hands the words down. */
+export function useChosenWords(): Words {
   useTranslation();
   return currentWords();
+}
+
+export const WordsContext = createContext<Words | undefined>(undefined);
+
+export function useWords(): Words {
+  return use(WordsContext) ?? currentWords();
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, usePalette, type Colour } from '../theme/index.ts';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
@@ -13,7 +13,7 @@ interface IconProps {
   fill?: Colour | undefined;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   size = 20,
   colour = 'text',
@@ -25,7 +25,7 @@ export function Icon({
       <Drawing size={size} color={palette[colour]} fill={fill ? palette[fill] : 'none'} />
     </View>
   );
-}
+});
 
 export function IconButton({
   label,

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { PullToRefresh } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
@@ -45,7 +52,7 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
       renderItem={renderRow}
       overrideProps={FIRST_SCREEN_AT_ONCE}
       drawDistance={drawDistance}
-      onLoad={() => setDrawDistance(DRAW_AHEAD)}
+      onLoad={() => startTransition(() => setDrawDistance(DRAW_AHEAD))}
       CellRendererComponent={LayeredCell}
       initialScrollIndex={openedAt || undefined}
       onScrollBeginDrag={() => (dragged.current = true)}
