@@ -4,7 +4,7 @@ import { ARMED, expired, fired, ride } from './testing/ride.ts';
 /** K is the eleventh stop. Each poll gives the estimate, and the stops that the two buses are at. */
 function waiting(kind) {
   const rider = ride({ type: 'board', stopId: 'K', leadMin: 5 }, { kind });
-  const poll = (minute, eta, ours, next = 2) =>
+  return (minute, eta, ours, next = 2) =>
     rider.poll(minute, {
       eta,
       buses: [
@@ -12,7 +12,6 @@ function waiting(kind) {
         ['NEXT', next],
       ],
     });
-  return poll;
 }
 
 describe.each(['reminder', 'countdown'])('a %s whose bus turns up beyond the stop', (kind) => {
@@ -26,6 +25,13 @@ describe.each(['reminder', 'countdown'])('a %s whose bus turns up beyond the sto
     expect(poll(0.3, eta, ours)).toMatchObject(ARMED);
     expect(poll(0.6, { ...eta, seconds: 1060 }, 12)).toEqual(expired('passed'));
   });
+});
+
+it('a countdown ends for a near bus too, when it comes early', () => {
+  const poll = waiting('countdown');
+  poll(0, { seconds: 200 }, 9);
+  expect(poll(0.3, { seconds: 1080 }, 9)).toMatchObject(ARMED);
+  expect(poll(0.6, { seconds: 1060 }, 11)).toEqual(expired('passed'));
 });
 
 describe('what only looks like such a leap', () => {

@@ -3,6 +3,7 @@ import type { Armed, Leap } from './armed.ts';
 import { SLIP } from './awaited-bus.ts';
 import type { Coming } from './coming-buses.ts';
 import type { Approach } from './place.ts';
+import type { Plan } from './plan.ts';
 
 /** The vehicle feed can be this many stops behind the estimates. */
 export const FEED_LAG_STOPS = 2;
@@ -10,10 +11,11 @@ export const FEED_LAG_STOPS = 2;
 const FEEDS_APART = MINUTE;
 
 /**
- * A bus whose tracking had frozen far upstream can turn up beyond the stop, in either feed first.
+ * A bus whose tracking had frozen can turn up beyond the stop, in either feed first.
  * Alone, that looks like a delay or a wrong match, so it is remembered until the other can agree.
  */
 export function leapOf(
+  { kind }: Plan,
   { leap, plate, dueAt, stops }: Armed,
   bus: Coming | undefined,
   approach: Approach | undefined,
@@ -21,8 +23,9 @@ export function leapOf(
 ): Leap | undefined {
   const movedOn = !!bus && dueAt !== null && bus.dueAt > dueAt + SLIP;
   if (leap && now - leap.at <= FEEDS_APART) return { ...leap, movedOn: leap.movedOn || movedOn };
-  const wasFar = (stops ?? 0) > FEED_LAG_STOPS;
-  return plate && wasFar && (movedOn || approach?.hasLeft)
+  // A near bus may be one just missed, and a reminder must not end in silence for that.
+  const mayEnd = kind === 'countdown' || (stops ?? 0) > FEED_LAG_STOPS;
+  return plate && mayEnd && (movedOn || approach?.hasLeft)
     ? { plate, at: now, movedOn }
     : undefined;
 }
