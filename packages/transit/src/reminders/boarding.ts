@@ -66,7 +66,7 @@ export function observeBoarding(
     approachTo(target, vehicleOf(sighting, plate));
   const approach = approachOf(armed.plate);
   if (hasPassed(armed, { etas: sighting.etas, eta, bus, approach }, now)) return 'passed';
-  const leap = leapOf(armed, bus, approach, now);
+  const leap = leapOf(plan, armed, bus, approach, now);
   if (leap?.movedOn && approachOf(leap.plate)?.hasLeft) return 'passed';
 
   if (armed.basis !== 'scheduled' && (!bus || standsIn(bus, armed, approach))) {
