@@ -30,12 +30,13 @@ async function bundleOf(file, snapshotDir) {
 /** Each call, named by its route and its neighbours: a way to tell it that relinking doesn't use. */
 async function callsOf(bundle) {
   const routes = new Map((await allRoutes(bundle)).map((route) => [route.id, route]));
-  const calls = (await patternsWhere(bundle, 'TRUE')).flatMap(({ routeId, direction, calls }) =>
-    calls.map(({ stop }, index) => {
-      const route = markRoute(routes.get(routeId), direction);
-      const names = [route, calls[index - 1]?.stop, stop, calls[index + 1]?.stop];
-      return { route, stop, name: names.map((each) => each?.name.zh).join() };
-    }),
+  const calls = (await patternsWhere(bundle, 'TRUE')).flatMap(
+    ({ routeId, direction, headsign, calls }) =>
+      calls.map(({ stop }, index) => {
+        const route = { ...markRoute(routes.get(routeId), direction), headsign };
+        const names = [route, calls[index - 1]?.stop, stop, calls[index + 1]?.stop];
+        return { route, stop, name: names.map((each) => each?.name.zh).join() };
+      }),
   );
   return groupBy(calls, ({ name }) => name);
 }
@@ -88,7 +89,7 @@ describe.skipIf(!process.env.SNAPSHOT_DIR)('across the renumbering of Kaohsiung'
       ({ refId, direction, stop }, now) =>
         refId === now.route.id && direction === now.route.direction && stop.id === now.stop.id,
     );
-    expect(right).toBeGreaterThan(0.97);
-    expect(other).toBeLessThan(0.02);
+    expect(right).toBeGreaterThan(0.995);
+    expect(other).toBeLessThan(0.005);
   }, 120_000);
 });

@@ -1,5 +1,6 @@
 import type { Ledger, LedgerItem } from '../ledger/index.ts';
 import type { Direction, Route, Stop, StopService } from '../network.ts';
+import type { Name } from '../text.ts';
 
 export const MAX_FAVOURITES = 50;
 export const MAX_PINS = 4;
@@ -10,6 +11,8 @@ export type StopMark = Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'heading'>;
 /** The same for a route direction, among those at one stop. */
 export interface RouteMark extends Pick<Route, 'id' | 'name'> {
   direction: Direction;
+  /** Noted at each match with a bundle. It outlasts a direction's number. */
+  headsign?: Name | undefined;
 }
 
 /** What was starred. */
@@ -32,7 +35,7 @@ export interface Favourite extends Starred, LedgerItem {
 /** Its items are in the rider's order. */
 export type FavouriteList = Ledger<Favourite>;
 
-export function markStop({ id, name, lat, lon, heading }: StopMark): StopMark {
+function markStop({ id, name, lat, lon, heading }: StopMark): StopMark {
   return { id, name, lat, lon, heading };
 }
 

@@ -36,6 +36,21 @@ describe('recogniseStop', () => {
     expect(recogniseAmong(around).id).toBe('moved');
   });
 
+  it('crosses the road with a route that had been listed on the wrong side', () => {
+    const route = { name: named('12') };
+    const around = [
+      { stop: stop('same', '台鐵新左營站', 'E'), route, direction: 0, headsign: named('高雄車站') },
+      {
+        stop: stop('across', '台鐵新左營站', 'W', 9),
+        route,
+        direction: 1,
+        headsign: named('小港站'),
+      },
+    ];
+    const toSiaogang = { ...markRoute(route, 1), headsign: named('小港站') };
+    expect(recogniseStop(starredRoute(toSiaogang, MARK), around).id).toBe('across');
+  });
+
   it('knows a renamed stop by its spot', () => {
     expect(recogniseAmong([stop('renamed', '高鐵左營站', 'E', 8)]).id).toBe('renamed');
   });

@@ -21,6 +21,10 @@ const METRES_PER_TURN = 15;
 
 const sameName = (a: Name, b: Name): boolean => foldText(a.zh) === foldText(b.zh);
 
+function firstFilled(...choices: StopService[][]): StopService[] {
+  return choices.find((services) => services.length > 0) ?? [];
+}
+
 /** In eighths of a turn, from 0 to 4. */
 function turnsBetween(a: StopMark, b: StopMark): number {
   if (!a.heading || !b.heading) return a.heading === b.heading ? 0 : 1;
@@ -33,7 +37,14 @@ export function isStillMarked(mark: StopMark, stop: Stop): boolean {
   return distanceMetres(mark, stop) <= MOVED_METRES && turnsBetween(mark, stop) <= 2;
 }
 
-/** A favourite's stop, from the services around where it stood. Never the one across the road. */
+function goesSameWay(mark: RouteMark, { route, headsign }: StopService): boolean {
+  return !!mark.headsign && sameName(mark.name, route.name) && sameName(mark.headsign, headsign);
+}
+
+/**
+ * A favourite's stop, from the services around where it stood. It is the one across the road only
+ * when the rider's route now calls there on its way to the same place.
+ */
 export function recogniseStop(
   { stop: mark, routes }: Starred,
   around: readonly StopService[],
@@ -43,24 +54,33 @@ export function recogniseStop(
   const renamed = sameSide.filter(
     ({ stop }) => distanceMetres(mark, stop) <= RENAMED_METRES && turnsBetween(mark, stop) <= 1,
   );
-  const alike = named.length > 0 ? named : renamed;
+  const alike = firstFilled(named, renamed);
   const taken = alike.filter(({ route, direction }) =>
     routes.some((own) => own.direction === direction && sameName(own.name, route.name)),
   );
+  const sameWay = around.filter(
+    (service) =>
+      sameName(mark.name, service.stop.name) && routes.some((own) => goesSameWay(own, service)),
+  );
   return minBy(
-    taken.length > 0 ? taken : alike,
+    firstFilled(sameWay, taken, alike),
     ({ stop }) => distanceMetres(mark, stop) + turnsBetween(mark, stop) * METRES_PER_TURN,
   )?.stop;
 }
 
 function recogniseRoute(mark: RouteMark, services: readonly StopService[]): RouteMark {
   const named = services.filter(({ route }) => sameName(route.name, mark.name));
+  const sameWay = named.filter((service) => goesSameWay(mark, service));
   const found = minBy(
-    named.length > 0 ? named : services.filter(({ route }) => route.id === mark.id),
+    firstFilled(
+      sameWay,
+      named,
+      services.filter(({ route }) => route.id === mark.id),
+    ),
     ({ route, direction }) =>
       2 * Number(route.id !== mark.id) + Number(direction !== mark.direction),
   );
-  return found ? markRoute(found.route, found.direction) : mark;
+  return found ? { ...markRoute(found.route, found.direction), headsign: found.headsign } : mark;
 }
 
 /**

@@ -16,7 +16,9 @@ const favouriteSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   stop: positionSchema.extend({ ...named, heading: z.enum(HEADINGS).nullable() }),
-  routes: z.array(z.object({ ...named, direction: directionSchema })),
+  routes: z.array(
+    z.object({ ...named, direction: directionSchema, headsign: nameSchema.optional() }),
+  ),
 });
 
 export const favouriteListSchema = ledgerSchema<Favourite>(favouriteSchema);
