@@ -15,6 +15,8 @@ import type { DiagramRow, DiagramViewProps } from './useRouteDiagram.ts';
 
 /** The stops before the rider's own show which bus is coming. */
 const STOPS_BEFORE = 4;
+/** A bus lies on its row's top edge. */
+const ROOM_FOR_A_BUS = { viewOffset: -gap.md };
 /** The list would otherwise fill its first screen two rows to a layout pass. */
 const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
 const DRAW_AHEAD = 250;
@@ -41,7 +43,7 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
   // The phone's first fix can come after the list has opened.
   useEffect(() => {
     if (topIndex !== openedAt && !dragged.current)
-      void list.current?.scrollToIndex({ index: topIndex });
+      void list.current?.scrollToIndex({ index: topIndex, ...ROOM_FOR_A_BUS });
   }, [openedAt, topIndex]);
 
   return (
@@ -55,6 +57,7 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
       onLoad={() => startTransition(() => setDrawDistance(DRAW_AHEAD))}
       CellRendererComponent={LayeredCell}
       initialScrollIndex={openedAt || undefined}
+      initialScrollIndexParams={ROOM_FOR_A_BUS}
       onScrollBeginDrag={() => (dragged.current = true)}
       contentContainerStyle={styles.content}
       refreshControl={diagram.live && <PullToRefresh refresh={diagram.live.refresh} />}
