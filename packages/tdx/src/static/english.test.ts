@@ -7,6 +7,7 @@ test.each([
   ['NTUST', 'NTUST'],
   ['IKEA Xinzhuang', 'IKEA Xinzhuang'],
   ['T603C-1', 'T603C-1'],
+  ['Fuxing Rd. &amp; Nan&#39;ao Rd.(North)', "Fuxing Rd. & Nan'ao Rd. (North)"],
   ['a', null],
 ])('%s reads as %s', (published, shown) => {
   expect(tidyEnglish(published)).toBe(shown);
