@@ -1,7 +1,8 @@
 import type { Pattern } from '../network.ts';
 import type { Instant } from '../time.ts';
 import { SLACK, type ExpectedBus, type RouteNews } from './call-news.ts';
-import { fitsFinal } from './outlook.ts';
+import type { SharedCall } from './layout.ts';
+import { fitsFinal, outlookAt } from './outlook.ts';
 import type { Scene } from './scene.ts';
 
 /** Whether the feed says that no more buses will leave the pattern's first stop today. */
@@ -23,10 +24,22 @@ function wayOutBefore(pattern: Pattern, { days, routeNews }: Scene): Pattern | u
   return waysOut.find(({ subRouteId }) => subRouteId === pattern.subRouteId) ?? waysOut[0];
 }
 
-function allHaveSetOut(scene: Scene): boolean {
-  return scene.shared.every(({ pattern }) =>
-    hasClosed(wayOutBefore(pattern, scene) ?? pattern, scene.routeNews),
-  );
+/** Whether the day's final departure stands at its first stop, with estimates all the way out. */
+function isFinalWaiting(wayOut: Pattern, { days, routeNews, now }: Scene): boolean {
+  const [waiting, ...onward] = wayOut.calls.map((call) => routeNews.get(call)!.buses[0]);
+  if (!waiting || !onward.every(Boolean)) return false;
+  const start = (pattern: Pattern): SharedCall[0] => ({ pattern, call: pattern.calls[0]! });
+  const waysOut = [...days.keys()].filter(({ direction }) => direction === 0);
+  return fitsFinal(outlookAt([start(wayOut), ...waysOut.map(start)], days, now), waiting.due);
+}
+
+function noMoreToSetOut(scene: Scene): boolean {
+  return scene.shared.every(({ pattern }) => {
+    const wayOut = wayOutBefore(pattern, scene);
+    return (
+      hasClosed(wayOut ?? pattern, scene.routeNews) || (!!wayOut && isFinalWaiting(wayOut, scene))
+    );
+  });
 }
 
 /** Going back along the route, one bus's estimates only get sooner. A later one is another bus. */
@@ -48,6 +61,6 @@ function hasBusBehind(due: Instant, scene: Scene): boolean {
 export function isLast(bus: ExpectedBus, scene: Scene): boolean {
   // The flag is for one sub-route, and another may have a bus yet to set out.
   if (bus.last && scene.news.reports.every(({ state }) => state !== 'notDeparted')) return true;
-  const noneToSetOut = allHaveSetOut(scene) || fitsFinal(scene.outlook, bus.due);
-  return noneToSetOut && !hasBusBehind(bus.due, scene);
+  const isFinal = noMoreToSetOut(scene) || fitsFinal(scene.outlook, bus.due);
+  return isFinal && !hasBusBehind(bus.due, scene);
 }

@@ -102,6 +102,20 @@ describe('the last bus', () => {
     expect(statusAtF(closed, [trip('09:00', { patternId: 'S.1' })])).toBe('normal');
   });
 
+  it('is known on the way back before it has set out', () => {
+    const patterns = [MAIN, pattern('S', 'E F', 1)];
+    const statusAtF = (estimates, ...clocks) => {
+      const rows = [...'ABCDEF'].map((stop, index) => row(stop, { seconds: estimates[index] }));
+      return etaAt('F', rows, { patterns, trips: clocks.map((clock) => trip(clock)) }).status;
+    };
+    const waiting = [180, 480, 780, 1080, 1140, 1440];
+    expect(statusAtF(waiting, '08:03')).toBe('lastBus');
+    expect(statusAtF(waiting, '08:03', '08:20')).toBe('normal');
+    // Another bus is ahead of it, whether or not the waiting one has estimates down the line.
+    expect(statusAtF([180, 480, 780, 60, 120, 420], '08:03')).toBe('normal');
+    expect(statusAtF([60, undefined, undefined, 60, 120, 420], '08:01')).toBe('normal');
+  });
+
   it('is not a late one with another behind it', () => {
     const rows = [
       row('A', { seconds: 200 }),
