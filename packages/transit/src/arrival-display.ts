@@ -46,6 +46,11 @@ export function isLastBus(eta: Eta | undefined): boolean {
   return !!eta?.scheduled?.last && (eta.status === 'normal' || eta.status === 'notDeparted');
 }
 
+/** Whether no more buses will call today. */
+export function isOverForToday(eta: Eta | undefined): boolean {
+  return eta?.status === 'noService' && eta.reason !== 'skipped';
+}
+
 /** The time left until `due`, as riders read it. */
 export function readCountdown(due: Instant, now: Instant): ArrivalReading {
   const left = due - now;

@@ -6,6 +6,9 @@ import { Inline } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
+/** A banner often stays put over a list, which needs the room more. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface Action {
   label: string;
   onPress(): void;
@@ -31,12 +34,23 @@ export function Banner({
   return (
     <Inline role="status" style={[styles.banner, { backgroundColor: usePalette()[fill] }]}>
       <Icon glyph={glyph} size={18} colour={ink} />
-      <Caption bold colour={ink} numberOfLines={lines} style={styles.message}>
+      <Caption
+        bold
+        colour={ink}
+        numberOfLines={lines}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Caption>
       {action && (
         <Touchable onPress={action.onPress}>
-          <Text variant="control" colour={ink} style={styles.action}>
+          <Text
+            variant="control"
+            colour={ink}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.action}
+          >
             {action.label}
           </Text>
         </Touchable>

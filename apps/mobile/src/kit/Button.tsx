@@ -48,5 +48,10 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: gap.sm },
-  filled: { minHeight: 50, paddingHorizontal: gap.xl, borderRadius: corner.control },
+  filled: {
+    minHeight: 50,
+    paddingHorizontal: gap.xl,
+    paddingVertical: gap.sm,
+    borderRadius: corner.control,
+  },
 });

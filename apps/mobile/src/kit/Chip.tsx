@@ -7,7 +7,7 @@ import { Touchable, type TouchableProps } from './Touchable.tsx';
 
 interface ChipProps extends TouchableProps {
   label: string;
-  glyph?: Glyph;
+  glyph?: Glyph | undefined;
   trailingGlyph?: Glyph;
   /** Given only for a chip that is a choice. */
   selected?: boolean;

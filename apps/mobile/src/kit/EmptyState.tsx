@@ -38,7 +38,7 @@ interface EmptyStateProps {
 export function EmptyState({ glyph, message, children }: EmptyStateProps): ReactElement {
   const short = useShortWindow();
   return (
-    <Stack space={short ? 'sm' : 'lg'} style={[styles.empty, short && styles.tight]}>
+    <Stack space={short ? 'md' : 'lg'} style={[styles.empty, short && styles.tight]}>
       <Roadside glyph={glyph} scale={short ? 0.6 : 1} />
       <Text colour="muted" centred style={styles.message}>
         {message}
@@ -50,7 +50,7 @@ export function EmptyState({ glyph, message, children }: EmptyStateProps): React
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: gap.xl },
-  tight: { paddingHorizontal: gap.md, paddingVertical: gap.xs },
+  tight: { padding: gap.md },
   onSign: { position: 'absolute' },
   message: { maxWidth: 320 },
 });

@@ -7,11 +7,11 @@ import { Text } from './Text.tsx';
 import { useTextScale } from './text-size.ts';
 
 const WIDTH = 76;
-const MAX_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.5;
 const SOON_MINUTES = 3;
 
 export function useEtaPillWidth(): number {
-  return WIDTH * useTextScale(MAX_SCALE);
+  return WIDTH * useTextScale(MAX_FONT_SCALE);
 }
 
 export function toneOfArrival(arrival: ArrivalDisplay): Tone {
@@ -23,7 +23,7 @@ export function toneOfArrival(arrival: ArrivalDisplay): Tone {
 
 function Reading({ arrival, colour }: { arrival: ArrivalDisplay; colour: Colour }): ReactElement {
   const { t } = useWords();
-  const text = { colour, centred: true, maxFontSizeMultiplier: MAX_SCALE };
+  const text = { colour, centred: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
   switch (arrival.kind) {
     case 'minutes':
       return (
@@ -69,7 +69,13 @@ interface EtaPillProps {
 /** Always the same width, so that a column of them lines up. */
 export function EtaPill({ arrival, loading = false }: EtaPillProps): ReactElement {
   const { ink, fill } = tones[toneOfArrival(arrival)];
-  const look = { width: useEtaPillWidth(), backgroundColor: usePalette()[fill] };
+  const palette = usePalette();
+  // The edge shows only on a highlighted row, whose tint is close to an idle pill's.
+  const look = {
+    width: useEtaPillWidth(),
+    backgroundColor: palette[fill],
+    borderColor: palette.card,
+  };
   return (
     <View testID="eta" style={[styles.pill, look]}>
       {!(loading && arrival.kind === 'unknown') && <Reading arrival={arrival} colour={ink} />}
@@ -79,9 +85,10 @@ export function EtaPill({ arrival, loading = false }: EtaPillProps): ReactElemen
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: 36,
+    minHeight: 38,
     justifyContent: 'center',
-    paddingHorizontal: 5,
+    paddingHorizontal: 4,
+    borderWidth: 1,
     borderRadius: corner.round,
   },
   clock: { lineHeight: 17 },

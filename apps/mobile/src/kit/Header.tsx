@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
-import { gap, TOUCH_SIZE } from '../theme/index.ts';
+import { column, gap, TOUCH_SIZE, typeScale } from '../theme/index.ts';
 import { IconButton } from './Icon.tsx';
+import { splitRouteNumber } from './route-number.ts';
 import { Stack } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
+import { useTextScale } from './text-size.ts';
 import { widthInDigits } from './text-width.ts';
 
 /** A header doesn't scroll, so it leaves most of the growth to what is under it. */
-const MAX_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.4;
+const DIGIT_EMS = 0.55;
+const LONGEST_WHOLE_NAME = 12;
 
 interface HeaderProps {
   title: string;
+  /** The rest of a long title, on a line of its own. */
+  detail?: string | undefined;
   subtitle?: string | undefined;
   /** A tab has nothing to go back to. */
   tab?: boolean;
@@ -22,15 +28,34 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-function variantToFit(title: string): 'title' | 'time' | 'heading' {
-  const width = widthInDigits(title);
-  if (width <= 12) return 'title';
-  return width <= 22 ? 'time' : 'heading';
+/** For a `Header`: a long route name leads with its number. */
+export function routeTitle(name: string): Pick<HeaderProps, 'title' | 'detail'> {
+  const [title, detail] =
+    widthInDigits(name) > LONGEST_WHOLE_NAME ? splitRouteNumber(name) : [name];
+  return { title, detail };
 }
 
-export function Header({ title, subtitle, tab = false, children }: HeaderProps): ReactElement {
+/** The largest type in which a title fits `room` points, on one line if it can. */
+function variantToFit(title: string, room: number): keyof typeof typeScale {
+  const lines = (variant: keyof typeof typeScale): number =>
+    (widthInDigits(title) * DIGIT_EMS * typeScale[variant].fontSize) / room;
+  if (lines('title') <= 1) return 'title';
+  if (lines('time') <= 1) return 'time';
+  return lines('heading') <= 2 ? 'heading' : 'control';
+}
+
+export function Header({
+  title,
+  detail,
+  subtitle,
+  tab = false,
+  children,
+}: HeaderProps): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
+  const width = Math.min(useWindowDimensions().width, column.maxWidth);
+  const buttons = Children.toArray(children).length + 1;
+  const room = (width - gap.sm - buttons * TOUCH_SIZE) / useTextScale(MAX_FONT_SCALE);
   return (
     <View style={styles.header}>
       <View style={[styles.line, tab && styles.inset]}>
@@ -45,19 +70,27 @@ export function Header({ title, subtitle, tab = false, children }: HeaderProps):
         <Stack grow>
           <Text
             role="heading"
-            variant={variantToFit(title)}
-            numberOfLines={3}
-            maxFontSizeMultiplier={MAX_SCALE}
+            variant={variantToFit(title, room)}
+            style={styles.title}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </Text>
         </Stack>
         {children}
       </View>
+      {!!detail && (
+        <Text
+          variant="control"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.subtitle, styles.detail]}
+        >
+          {detail}
+        </Text>
+      )}
       {!!subtitle && (
         <Caption
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.subtitle, tab && styles.inset]}
         >
           {subtitle}
@@ -82,6 +115,8 @@ export function SettingsButton(): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: gap.xs, paddingTop: gap.xs, paddingBottom: gap.sm },
   line: { flexDirection: 'row', alignItems: 'center', minHeight: 48 },
+  title: { marginVertical: gap.xs },
+  detail: { marginBottom: gap.xs },
   // It runs under the buttons, and lets their touches through.
   subtitle: {
     marginTop: -gap.xs,

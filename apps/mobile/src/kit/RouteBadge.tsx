@@ -3,23 +3,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
 import { colourOfRoute, corner, inkOn, usePalette } from '../theme/index.ts';
-import { fitsBadge, splitRouteNumber } from './route-number.ts';
+import { fitsBadge, splitRouteName, splitRouteNumber } from './route-number.ts';
 import { Text } from './Text.tsx';
 import { useTextScale } from './text-size.ts';
 
 const MAX_WIDTH = 84;
-const MAX_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.4;
 
 /** A short name on a colour, or outlined without one. */
 export function Badge({ label, fill }: { label: string; fill?: string | undefined }): ReactElement {
   const palette = usePalette();
   const look = {
-    maxWidth: MAX_WIDTH * useTextScale(MAX_SCALE),
+    maxWidth: MAX_WIDTH * useTextScale(MAX_FONT_SCALE),
     backgroundColor: fill,
     borderColor: fill ?? palette.text,
   };
   const [lead, rest] = splitRouteNumber(label);
-  const text = { centred: true, numberOfLines: 3, maxFontSizeMultiplier: MAX_SCALE };
+  const text = { centred: true, numberOfLines: 3, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const ink = { color: fill ? inkOn(fill) : palette.text };
   return (
     <View style={[styles.badge, look]}>
@@ -40,16 +40,19 @@ export function Badge({ label, fill }: { label: string; fill?: string | undefine
   );
 }
 
-/** City buses are outlined and coaches solid. Metro lines and colour routes wear their colour. */
-export function RouteBadge({
-  route,
-}: {
+interface RouteBadgeProps {
   route: Pick<Route, 'name' | 'mode' | 'line'>;
-}): ReactElement {
+  /** Only the number of a long name, where the words beside the badge give the rest. */
+  brief?: boolean;
+}
+
+/** City buses are outlined and coaches solid. Metro lines and colour routes wear their colour. */
+export function RouteBadge({ route, brief = false }: RouteBadgeProps): ReactElement {
   const { say } = useWords();
   const palette = usePalette();
   const fill = route.mode === 'coach' ? palette.text : colourOfRoute(route);
-  return <Badge label={route.line?.code ?? say(route.name)} fill={fill} />;
+  const name = route.line?.code ?? say(route.name);
+  return <Badge label={brief ? splitRouteName(name).label : name} fill={fill} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,14 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords.ts';
-import { column, corner, gap, themed } from '../theme/index.ts';
+import { corner, gap, themed } from '../theme/index.ts';
 import { Text } from './Text.tsx';
+
+/** On a tablet, a sheet stays about as wide as a large phone's. */
+const WIDEST = 560;
 
 function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactElement {
   return (
@@ -51,6 +54,7 @@ interface SheetProps {
 export function Sheet({ title, hideTitle = false, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, useWindowDimensions().width - WIDEST) / 2;
   const sheet = useRef<BottomSheetModal>(null);
   const rendered = useRef(false);
   const dismiss = (): void => sheet.current?.dismiss();
@@ -74,6 +78,7 @@ export function Sheet({ title, hideTitle = false, onClose, children }: SheetProp
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      style={{ marginHorizontal }}
       topInset={top + gap.xl}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
@@ -91,7 +96,7 @@ export function Sheet({ title, hideTitle = false, onClose, children }: SheetProp
           style={[styles.content, { paddingBottom: bottom + gap.lg }]}
         >
           {!hideTitle && (
-            <Text role="heading" variant="time">
+            <Text role="heading" variant="time" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
           )}
@@ -108,10 +113,11 @@ const useStyles = themed((palette) => ({
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
     backgroundColor: palette.background,
-    boxShadow: `0 -2px 12px ${palette.shadow}`,
+    // In the dark a shadow alone doesn't part the sheet from the screen under it.
+    boxShadow: `0 0 0 1px ${palette.rule}, 0 -2px 12px ${palette.shadow}`,
     pointerEvents: 'none',
   },
   handle: { alignItems: 'center', paddingVertical: 10 },
   grip: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: palette.rule },
-  content: { ...column, gap: gap.md, paddingHorizontal: gap.lg },
+  content: { gap: gap.md, paddingHorizontal: gap.lg },
 }));

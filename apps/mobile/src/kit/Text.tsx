@@ -40,7 +40,7 @@ export function Caption(props: TextProps): ReactElement {
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
   return (
-    <Caption role="heading" aria-level={2} bold style={styles.section}>
+    <Caption role="heading" aria-level={2} bold maxFontSizeMultiplier={1.6} style={styles.section}>
       {children}
     </Caption>
   );

@@ -7,18 +7,12 @@ import { Text } from './Text.tsx';
 
 const MARK = drawMark({ ground: MARK_GROUND });
 
-export function Mark({ size }: { size: number }): ReactElement {
-  return (
-    <View aria-hidden>
-      <SvgXml xml={MARK} width={size} height={size} />
-    </View>
-  );
-}
-
 export function Wordmark(): ReactElement {
   return (
     <Inline>
-      <Mark size={34} />
+      <View aria-hidden>
+        <SvgXml xml={MARK} width={34} height={34} />
+      </View>
       <Text role="heading" variant="time" maxFontSizeMultiplier={1.3}>
         來囉{' '}
         <Text variant="tag" colour="brand" maxFontSizeMultiplier={1.3} style={styles.latin}>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { splitRouteNumber } from './route-number.ts';
+import { splitRouteName, splitRouteNumber } from './route-number.ts';
 
 test.each([
   ['205中華幹線', '205', '中華幹線'],
@@ -18,3 +18,10 @@ test.each(['307', '1572B', '262區', '忠孝幹線', 'Zhongxiao Metro Bus'])(
     expect(splitRouteNumber(name)).toEqual([name]);
   },
 );
+
+test.each([
+  ['205中華幹線', { label: '205中華幹線' }],
+  ['69C小港幹線(繞駛學明)', { label: '69C', note: '小港幹線(繞駛學明)' }],
+  ['5A往金城不繞后沙', { label: '5A', destination: '金城不繞后沙' }],
+  ['5A Bound for Jincheng skip Housha', { label: '5A', destination: 'Jincheng skip Housha' }],
+])('a row shares out %s', (name, parts) => expect(splitRouteName(name)).toEqual(parts));

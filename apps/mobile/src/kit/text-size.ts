@@ -18,3 +18,8 @@ export function useShortWindow(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < SHORT_WINDOW;
 }
+
+/** Whether text is so large that a row has no room for words at both ends. */
+export function useLargeText(): boolean {
+  return useNarrowerThan(280);
+}

@@ -7,9 +7,7 @@ import { useWords } from '../i18n/useWords.ts';
 import { Inline, Text, toast, Touchable, type ToastMessage } from '../kit/index.ts';
 import { useStorageStatus } from '../storage/stored.ts';
 import { column, corner, gap, themed } from '../theme/index.ts';
-
-/** Clears the tabs and the countdown bar over them. */
-const ABOVE_TABS = 128;
+import { useTabBarHeight } from './tab-bar-height.ts';
 
 function Toast(props: MessageComponentProps): ReactElement {
   const styles = useStyles();
@@ -38,7 +36,7 @@ function Toast(props: MessageComponentProps): ReactElement {
 export function Toasts(): ReactElement {
   const styles = useStyles();
   const { t } = useWords();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom, useTabBarHeight()) + gap.lg;
   const failedWrites = useStorageStatus((status) => status.failedWrites);
 
   useEffect(
@@ -53,7 +51,7 @@ export function Toasts(): ReactElement {
   }, [failedWrites, t]);
 
   return (
-    <View style={[styles.anchor, { bottom: bottom + ABOVE_TABS }]}>
+    <View style={[styles.anchor, { bottom }]}>
       <FlashMessage position="bottom" MessageComponent={Toast} />
     </View>
   );
@@ -63,6 +61,7 @@ const useStyles = themed((palette) => ({
   anchor: { position: 'absolute', top: 0, left: gap.lg, right: gap.lg, pointerEvents: 'box-none' },
   toast: {
     ...column,
+    maxWidth: 480,
     paddingHorizontal: gap.lg,
     borderRadius: corner.control,
     backgroundColor: palette.text,

@@ -3,6 +3,9 @@ import { distanceMetres, type LatLon } from '../geo.ts';
 import type { Call, Direction, Pattern, Stop } from '../network.ts';
 import { variantsOf, type Variant } from '../variants.ts';
 
+/** Farther than this, the nearest stop is not the rider's stop. */
+const WALKABLE_METRES = 1000;
+
 /** What the rider came with. An old link can name things that the route no longer has. */
 export interface Wanted {
   direction?: Direction | undefined;
@@ -40,4 +43,10 @@ export function openingCall(
   );
   const point = wanted.stop ?? rider;
   return exact ?? (point && minBy(pattern.calls, (call) => distanceMetres(point, call.stop)));
+}
+
+/** Whether the opening call is one that the rider could be waiting at. */
+export function isRidersCall(call: Call, wanted: Wanted, rider: LatLon | undefined): boolean {
+  const point = wanted.stop ?? rider;
+  return !!point && distanceMetres(point, call.stop) <= WALKABLE_METRES;
 }

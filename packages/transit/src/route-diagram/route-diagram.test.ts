@@ -8,7 +8,7 @@ import {
   tripWith,
   vehicleWith,
 } from '../testing/network.ts';
-import { etasAlong, openingCall, openingVariant, vehiclesAlong } from './index.ts';
+import { etasAlong, isRidersCall, openingCall, openingVariant, vehiclesAlong } from './index.ts';
 
 const patterns = [
   patternThrough('ABCD'),
@@ -59,6 +59,11 @@ describe('opening a route', () => {
     expect(openingCall(loop, { stop: stopNamed('B'), visit: 2 }, stopNamed('C')).order).toBe(4);
     expect(openingCall(loop, {}, stopNamed('F')).order).toBe(3);
     expect(openingCall(loop, {}, undefined)).toBeUndefined();
+  });
+
+  test("the nearest stop is the rider's only within a walk", () => {
+    const from = (letter) => isRidersCall(loop.calls[0], {}, stopNamed(letter));
+    expect([from('F'), from('Z')]).toEqual([true, false]);
   });
 });
 

@@ -11,7 +11,7 @@ import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { EtaPill, RouteBadge, Row, Tag, useNarrowerThan } from '../../kit/index.ts';
 import { TOUCH_SIZE } from '../../theme/index.ts';
-import { speakArrival, wordStaleness } from './wording.ts';
+import { speakArrival, wordStaleness, wordWay } from './wording.ts';
 
 /** Any narrower, and a badge and a pill leave a destination less than a word. */
 const ONE_LINE_WIDTH = 290;
@@ -50,9 +50,8 @@ const DrawnRow = memo(function DrawnRow({
   const stacked = useNarrowerThan(ONE_LINE_WIDTH + (Action ? TOUCH_SIZE : 0));
 
   const { route, direction, patternId, stopId, visit, boarding, terminates } = service;
-  const title = terminates
-    ? t('arrivals.terminates')
-    : t('common.towards', { place: say(service.headsign) });
+  const { towards, note } = wordWay(words, route, service.headsign);
+  const title = terminates ? t('arrivals.terminates') : towards;
   const restriction = boarding === 'alightOnly' && !terminates && t('common.boarding.alightOnly');
   const then = following === undefined ? undefined : t('arrivals.then', { minutes: following });
 
@@ -67,9 +66,9 @@ const DrawnRow = memo(function DrawnRow({
       )}
       onPress={() => navigate('Route', { routeId: route.id, direction, patternId, stopId, visit })}
       stacked={stacked}
-      leading={<RouteBadge route={route} />}
+      leading={<RouteBadge brief route={route} />}
       title={title}
-      caption={wordStaleness(words, arrival) ?? words.dotted(restriction, then)}
+      caption={words.dotted(note, wordStaleness(words, arrival) ?? words.dotted(restriction, then))}
       tags={arrival.lastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
       trailing={<EtaPill arrival={arrival} loading={loading} />}
       action={Action && <Action service={service} />}

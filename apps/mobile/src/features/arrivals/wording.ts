@@ -1,8 +1,19 @@
-import { formatClock, type ArrivalDisplay } from '@lailo/transit';
+import { formatClock, type ArrivalDisplay, type Name, type Route } from '@lailo/transit';
 import type { Words } from '../../i18n/useWords.ts';
+import { splitRouteName } from '../../kit/route-number.ts';
 
 /** Past this, a count of seconds is too long to take in. */
 const LONGEST_IN_SECONDS = 600;
+
+/** The words beside a brief `RouteBadge`. */
+export function wordWay(
+  { t, say }: Words,
+  route: Pick<Route, 'name'>,
+  headsign: Name,
+): { towards: string; note: string | undefined } {
+  const { destination = say(headsign), note } = splitRouteName(say(route.name));
+  return { towards: t('common.towards', { place: destination }), note };
+}
 
 export function wordAge({ t, duration }: Words, seconds: number): string {
   return seconds < LONGEST_IN_SECONDS

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useWords } from '../../i18n/useWords.ts';
-import { Icon, IconButton, Leader, Tag, Text, Touchable } from '../../kit/index.ts';
+import { Icon, IconButton, Inline, Tag, Text, Touchable } from '../../kit/index.ts';
 import { gap, TOUCH_SIZE } from '../../theme/index.ts';
 import { nameFavourite } from './useFavouriteActions.ts';
 
@@ -28,12 +28,13 @@ export function CardHeading({ favourite, onOpen, onEdit }: CardHeadingProps): Re
         onPress={onOpen}
         style={styles.opener}
       >
-        <View style={styles.name}>
-          <Text variant="heading">{say(stop.name)}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.75}>
+          {say(stop.name)}
+        </Text>
+        <Inline>
           {!!side && <Tag label={side} />}
-        </View>
-        <Leader />
-        {pinnedToWidget && <Icon glyph={Pin} size={17} colour="brand" />}
+          {pinnedToWidget && <Icon glyph={Pin} size={16} colour="brand" />}
+        </Inline>
       </Touchable>
       <IconButton
         glyph={Ellipsis}
@@ -56,17 +57,13 @@ const styles = StyleSheet.create({
   opener: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: gap.sm,
-    paddingLeft: gap.md,
-    paddingVertical: gap.sm,
-  },
-  name: {
-    flexShrink: 1,
-    flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
     columnGap: gap.sm,
+    paddingLeft: gap.md,
+    paddingVertical: gap.sm,
   },
   handle: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -9,6 +9,7 @@ import { useWords, type Words } from '../../i18n/useWords.ts';
 import { Button, Card, Icon, Inline, Row } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { ServiceRow } from '../arrivals/ServiceRow.tsx';
+import { useOpenNearby } from '../nearby/useOpenNearby.ts';
 import { ReminderBell } from '../reminders/ReminderBell.tsx';
 import { CardHeading } from './CardHeading.tsx';
 import { SwipeToDelete } from './SwipeToDelete.tsx';
@@ -39,6 +40,7 @@ export function FavouriteCard({ entry, etas, loading, onEdit }: FavouriteCardPro
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
+  const openNearby = useOpenNearby();
   const { remove } = useFavouriteActions();
   const { favourite, calling, services } = entry;
   const shown = favourite.routes.length > 0 ? services : services.slice(0, ROWS_SHOWN);
@@ -64,6 +66,13 @@ export function FavouriteCard({ entry, etas, loading, onEdit }: FavouriteCardPro
           />
         ))}
         {!!loss && <Row leading={<Icon glyph={MapPinOff} colour="soon" />} title={loss} />}
+        {calling?.length === 0 && (
+          <Button
+            look="quiet"
+            label={t('favourites.findReplacement')}
+            onPress={() => openNearby({ ...favourite.stop, name: words.say(favourite.stop.name) })}
+          />
+        )}
         {shown.length < services.length && (
           <Inline wrap style={styles.footer}>
             <Button

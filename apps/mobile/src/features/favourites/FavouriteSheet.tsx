@@ -31,7 +31,7 @@ export function FavouriteSheet({ entry, onClose }: FavouriteSheetProps): ReactEl
   return (
     <Sheet title={title} hideTitle onClose={onClose}>
       <Inline style={styles.spread}>
-        <Text role="heading" variant="time">
+        <Text role="heading" variant="time" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <Button look="quiet" label={t('common.done')} onPress={onClose} />
@@ -51,14 +51,16 @@ export function FavouriteSheet({ entry, onClose }: FavouriteSheetProps): ReactEl
           <Button
             look="quiet"
             glyph={ArrowUp}
-            label={t('favourites.moveUp')}
+            label={t('favourites.up')}
+            aria-label={t('favourites.moveUp')}
             disabled={index === 0}
             onPress={() => edit(moveFavourite, { id, to: index - 1 })}
           />
           <Button
             look="quiet"
             glyph={ArrowDown}
-            label={t('favourites.moveDown')}
+            label={t('favourites.down')}
+            aria-label={t('favourites.moveDown')}
             disabled={index === favourites.length - 1}
             onPress={() => edit(moveFavourite, { id, to: index + 1 })}
           />

@@ -7,7 +7,7 @@ import {
 } from '@lailo/transit/favourites';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
 import {
   Card,
@@ -18,6 +18,7 @@ import {
   Stack,
   type RowProps,
 } from '../../kit/index.ts';
+import { wordWay } from '../arrivals/wording.ts';
 import { useFavouriteActions } from './useFavouriteActions.ts';
 import type { BoardEntry } from './useFavouriteBoard.ts';
 
@@ -28,13 +29,20 @@ function Choice({ chosen, ...row }: RowProps & { chosen: boolean }): ReactElemen
 
 /** Narrows a favourite stop to the routes that the rider takes. */
 export function RouteChoices({ entry }: { entry: BoardEntry }): ReactElement | null {
-  const { t, say } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { edit } = useFavouriteActions();
   const { id, routes } = entry.favourite;
+  // Those chosen before come first, and a tick moves no row.
+  const [atOpening] = useState(routes);
+  const wasChosen = (service: StopService): number =>
+    Number(atOpening.some((mark) => isRouteOf(service, mark)));
   const offered = uniqueBy(
     servicesOfFavourite({ ...entry.favourite, routes: [] }, entry.calling ?? []),
     ({ route, direction }) => `${route.id} ${direction}`,
-  ).sort(compareServices(() => undefined));
+  )
+    .sort(compareServices(() => undefined))
+    .sort((a, b) => wasChosen(b) - wasChosen(a));
   if (offered.length === 0) return null;
 
   const isChosen = (service: StopService): boolean =>
@@ -54,17 +62,21 @@ export function RouteChoices({ entry }: { entry: BoardEntry }): ReactElement | n
           chosen={routes.length === 0}
           onPress={() => narrowTo([])}
         />
-        {offered.map((service) => (
-          <Choice
-            key={`${service.route.id} ${service.direction}`}
-            leading={<RouteBadge route={service.route} />}
-            title={t('common.towards', { place: say(service.headsign) })}
-            chosen={isChosen(service)}
-            onPress={() =>
-              narrowTo(offered.filter((each) => isChosen(each) !== (each === service)))
-            }
-          />
-        ))}
+        {offered.map((service) => {
+          const { towards, note } = wordWay(words, service.route, service.headsign);
+          return (
+            <Choice
+              key={`${service.route.id} ${service.direction}`}
+              leading={<RouteBadge brief route={service.route} />}
+              title={towards}
+              caption={note}
+              chosen={isChosen(service)}
+              onPress={() =>
+                narrowTo(offered.filter((each) => isChosen(each) !== (each === service)))
+              }
+            />
+          );
+        })}
       </Card>
     </Stack>
   );

@@ -15,7 +15,7 @@ import {
   useShortWindow,
   Wordmark,
 } from '../../kit/index.ts';
-import { corner, gap, themed, TOUCH_SIZE } from '../../theme/index.ts';
+import { column, corner, gap, themed, TOUCH_SIZE } from '../../theme/index.ts';
 import { BusScene } from './BusScene.tsx';
 import { NeighbourhoodScene } from './NeighbourhoodScene.tsx';
 import { ReminderScene } from './ReminderScene.tsx';
@@ -40,42 +40,51 @@ export function Onboarding({ onFinish }: { onFinish(): void }): ReactElement {
 
   return (
     <Screen>
-      <ScreenScroll>
-        <Inline style={styles.top}>
-          <Wordmark />
-          <Inline
-            accessible
-            role="img"
-            space="xs"
-            aria-label={t('onboarding.progress', { step: index + 1, total: STEPS.length })}
-          >
-            {STEPS.map((each) => (
-              <View key={each} style={[styles.dot, each === step && styles.present]} />
-            ))}
+      <View style={styles.page}>
+        <ScreenScroll>
+          <Inline style={styles.top}>
+            <Wordmark />
+            <Inline
+              accessible
+              role="img"
+              space="xs"
+              aria-label={t('onboarding.progress', { step: index + 1, total: STEPS.length })}
+            >
+              {STEPS.map((each) => (
+                <View key={each} style={[styles.dot, each === step && styles.present]} />
+              ))}
+            </Inline>
           </Inline>
-        </Inline>
-        <Stack space="lg" style={styles.middle}>
-          <View aria-hidden style={[styles.scene, short && styles.small]}>
-            <Scene />
+          <Stack space="lg" style={styles.middle}>
+            <View aria-hidden style={[styles.scene, short && styles.small]}>
+              <Scene />
+            </View>
+            <Text
+              role="heading"
+              aria-live="polite"
+              variant={short ? 'time' : 'title'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {t(`onboarding.${step}.title`)}
+            </Text>
+            <Text colour="muted">{t(`onboarding.${step}.body`)}</Text>
+            <Banner tone="brand" glyph={ShieldCheck} message={t(`onboarding.${step}.note`)} />
+          </Stack>
+          <Button label={t(`onboarding.${step}.action`)} onPress={() => accept().finally(moveOn)} />
+          <View style={styles.skip}>
+            {step !== 'welcome' && (
+              <Button look="quiet" label={t('onboarding.skip')} onPress={moveOn} />
+            )}
           </View>
-          <Text role="heading" aria-live="polite" variant="title" maxFontSizeMultiplier={1.4}>
-            {t(`onboarding.${step}.title`)}
-          </Text>
-          <Text colour="muted">{t(`onboarding.${step}.body`)}</Text>
-          <Banner tone="brand" glyph={ShieldCheck} message={t(`onboarding.${step}.note`)} />
-        </Stack>
-        <Button label={t(`onboarding.${step}.action`)} onPress={() => accept().finally(moveOn)} />
-        <View style={styles.skip}>
-          {step !== 'welcome' && (
-            <Button look="quiet" label={t('onboarding.skip')} onPress={moveOn} />
-          )}
-        </View>
-      </ScreenScroll>
+        </ScreenScroll>
+      </View>
     </Screen>
   );
 }
 
 const useStyles = themed((palette) => ({
+  // On a tablet it stays the size of a large phone.
+  page: { ...column, flex: 1, maxWidth: 480, maxHeight: 900, marginVertical: 'auto' },
   top: { justifyContent: 'space-between', paddingTop: gap.md },
   dot: { width: 8, height: 8, borderRadius: corner.round, backgroundColor: palette.rule },
   present: { width: 24, backgroundColor: palette.brand },
@@ -89,6 +98,6 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.card,
     overflow: 'hidden',
   },
-  small: { width: 156, marginBottom: 0, borderRadius: corner.card },
+  small: { width: 184, marginBottom: 0, borderRadius: corner.card },
   skip: { minHeight: TOUCH_SIZE },
 }));

@@ -2,7 +2,7 @@ import { COUNTDOWN_BASIS } from '@lailo/contract/reminders';
 import {
   readCountdown,
   SECOND,
-  STALE_AFTER,
+  staleSecondsAt,
   type ArrivalDisplay,
   type ArrivalReading,
   type Instant,
@@ -37,10 +37,9 @@ function read({ dueAt, basis }: Approach, now: Instant): ArrivalReading {
 }
 
 export function displayApproach(approach: Approach, now: Instant): ArrivalDisplay {
-  const age = now - approach.heardAt;
   return {
     ...read(approach, now),
     lastBus: approach.lastBus,
-    staleSeconds: age > STALE_AFTER ? Math.floor(age / SECOND) : null,
+    staleSeconds: staleSecondsAt(approach.heardAt, now),
   };
 }

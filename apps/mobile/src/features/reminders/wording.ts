@@ -1,6 +1,7 @@
 import { formatLink, linkToCall } from '@lailo/contract';
 import type { Instant } from '@lailo/transit';
 import type { Words } from '../../i18n/useWords.ts';
+import { splitRouteName } from '../../kit/route-number.ts';
 import type { CountdownCard } from '../../ports/countdown.ts';
 import type { Wording } from '../../ports/notifications.ts';
 import { RelayRefusal } from '../../relay/client.ts';
@@ -17,7 +18,10 @@ export function wordFailure({ t }: Words, error: unknown): string {
 
 /** 307 at Taipei Main Station */
 export function wordSubject({ t, say }: Words, { type, route, stop }: Wish): string {
-  return t(`reminders.subject.${type}`, { route: say(route), stop: say(stop) });
+  return t(`reminders.subject.${type}`, {
+    route: splitRouteName(say(route)).label,
+    stop: say(stop),
+  });
 }
 
 /** 4 stops away · live data lost */

@@ -13,12 +13,16 @@ import {
   Tag,
   Text,
   Touchable,
+  useTextScale,
 } from '../../kit/index.ts';
-import { gap, themed } from '../../theme/index.ts';
+import { gap, themed, typeScale } from '../../theme/index.ts';
 import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
 import { ReminderTag } from '../reminders/ReminderTag.tsx';
 import { ApproachingBuses } from './ApproachingBuses.tsx';
 import type { DiagramRow } from './useRouteDiagram.ts';
+
+/** The pill and the line leave a name less than half of a phone. */
+const CAPPED = { maxFontSizeMultiplier: 1.6 };
 
 interface CallRowProps extends DiagramRow {
   onPress(call: Call): void;
@@ -36,6 +40,8 @@ const DrawnRow = memo(function DrawnRow(
   const styles = useStyles();
   const words = useWords();
   const { t, say } = words;
+  // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
+  const roomForAge = typeScale.caption.lineHeight * useTextScale(CAPPED.maxFontSizeMultiplier);
 
   const isMetro = route.mode === 'metro';
   const [first, last] = [call.order === 1, call.order === pattern.calls.length];
@@ -66,12 +72,16 @@ const DrawnRow = memo(function DrawnRow(
         below={last ? undefined : colour}
         selected={selected}
       />
-      <Stack grow style={!age && styles.words}>
-        <Text bold={selected} maxFontSizeMultiplier={1.75} style={styles.name}>
+      <Stack grow style={!age && { paddingVertical: roomForAge / 2 }}>
+        <Text bold={selected} {...CAPPED} style={styles.name}>
           {say(call.stop.name)}
         </Text>
-        {!!caption && <Caption>{caption}</Caption>}
-        {!!age && <Caption numberOfLines={1}>{age}</Caption>}
+        {!!caption && <Caption {...CAPPED}>{caption}</Caption>}
+        {!!age && (
+          <Caption {...CAPPED} numberOfLines={1}>
+            {age}
+          </Caption>
+        )}
       </Stack>
       {arrival.lastBus && row.tagsLastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
       <ReminderTag
@@ -94,7 +104,5 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: gap.md,
   },
   highlight: { ...StyleSheet.absoluteFill, backgroundColor: palette.soon, opacity: 0.1 },
-  // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
-  words: { paddingVertical: 9 },
   name: { lineHeight: 20 },
 }));

@@ -1,4 +1,11 @@
-import type { Call, Direction, Pattern, Route, Variant } from '@lailo/transit';
+import {
+  isOverForToday,
+  type Call,
+  type Direction,
+  type Pattern,
+  type Route,
+  type Variant,
+} from '@lailo/transit';
 import type { Wanted } from '@lailo/transit/route-diagram';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -9,6 +16,7 @@ import { corner, gap, themed } from '../../theme/index.ts';
 import { OutdatedBanner } from '../arrivals/OutdatedBanner.tsx';
 import { UpdatedAgo } from '../arrivals/UpdatedAgo.tsx';
 import { openReminderSheet } from '../reminders/open-sheet.ts';
+import { FirstBusBanner } from '../timetable/FirstBusBanner.tsx';
 import { RouteAlerts } from './RouteAlerts.tsx';
 import { RouteHeader } from './RouteHeader.tsx';
 import { RouteMap } from './RouteMap.tsx';
@@ -63,6 +71,9 @@ export function RouteDetail({
         <WayPicker patterns={patterns} variant={variant} onChoose={onChoose} />
         {diagram.live && <LiveBanner live={diagram.live} />}
         {outdated && <OutdatedBanner />}
+        {isOverForToday(diagram.rows[diagram.openingCall.order - 1]?.eta) && (
+          <FirstBusBanner pattern={diagram.pattern} call={diagram.openingCall} />
+        )}
         {diagram.live && <RouteAlerts routeId={route.id} />}
       </ScreenControls>
       <View style={styles.frame}>

@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { memo, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Header, IconButton } from '../../kit/index.ts';
+import { Header, IconButton, routeTitle } from '../../kit/index.ts';
 import { FavouriteRouteButton } from '../favourites/FavouriteButtons.tsx';
 import { useRouteSummary } from './useRouteSummary.ts';
 
@@ -32,7 +32,10 @@ export const RouteHeader = memo(function RouteHeader({
   const { t, say } = useWords();
   const { navigate } = useNavigation();
   return (
-    <Header title={say(route.name)} subtitle={useRouteSummary(route, patterns, direction)}>
+    <Header
+      {...routeTitle(say(route.name))}
+      subtitle={useRouteSummary(route, patterns, direction, riderCall)}
+    >
       <IconButton
         glyph={onMap ? List : MapIcon}
         label={t(onMap ? 'route.showList' : 'route.showMap')}

@@ -1,7 +1,7 @@
 import { shapeOfPattern } from '@lailo/network';
-import { boundsOf, distanceMetres, minBy } from '@lailo/transit';
+import { boundsOf } from '@lailo/transit';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useDevice } from '../../hooks/useDevice.ts';
 import { useWords } from '../../i18n/useWords.ts';
@@ -9,6 +9,11 @@ import { Plate, Stack, VehicleMarker } from '../../kit/index.ts';
 import { themed, usePalette } from '../../theme/index.ts';
 import { CallRow } from './CallRow.tsx';
 import type { DiagramViewProps } from './useRouteDiagram.ts';
+
+/** The stretch that a waiting rider watches. Anyone else sees the whole route. */
+const STOPS_BEFORE = 8;
+const STOPS_AFTER = 3;
+const FEW_BUSES = 3;
 
 export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactElement {
   const styles = useStyles();
@@ -20,7 +25,14 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
   const [order, setOrder] = useState(diagram.openingCall.order);
 
   const stops = useMemo(() => pattern.calls.map((call) => call.stop), [pattern]);
-  const camera = useMemo(() => ({ bounds: boundsOf(stops) }), [stops]);
+  const [framed] = useState(() =>
+    diagram.riderCall
+      ? stops.slice(Math.max(0, order - 1 - STOPS_BEFORE), order + STOPS_AFTER)
+      : stops,
+  );
+  // A new width, as when a tablet is turned, frames the stops afresh.
+  const { width } = useWindowDimensions();
+  const camera = useMemo(() => ({ bounds: boundsOf(framed), width }), [framed, width]);
   // Without a shape the stops are joined by a dashed line, which doesn't claim to be the road.
   const lines = useMemo(
     () =>
@@ -38,19 +50,24 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
       })),
     [colour, order, say, sign, stops],
   );
-  // A busy route's plates would bury each other, so only the bus nearest the stop wears its own.
-  const nearest = minBy(diagram.vehicles, (bus) => distanceMetres(bus, stops[order - 1]!));
-  const nearestOnTop = [...diagram.vehicles].sort(
-    (a, b) => Number(a === nearest) - Number(b === nearest),
+  // A busy route's plates would bury each other, so only the bus coming to the stop wears its own.
+  const coming = diagram.rows
+    .slice(0, order)
+    .findLast((row) => row.approaching)
+    ?.approaching.split(' ')[0];
+  const isPlated = (plate: string): boolean =>
+    plate === coming || diagram.vehicles.length <= FEW_BUSES;
+  const comingOnTop = [...diagram.vehicles].sort(
+    (a, b) => Number(a.plate === coming) - Number(b.plate === coming),
   );
-  const markers = nearestOnTop.map(({ plate, lat, lon }) => ({
+  const markers = comingOnTop.map(({ plate, lat, lon }) => ({
     id: plate,
     lat,
     lon,
     view: (
-      <View testID="bus" style={plate === nearest?.plate && styles.plated}>
+      <View testID="bus" style={isPlated(plate) && styles.plated}>
         <VehicleMarker />
-        {plate === nearest?.plate && <Plate plate={plate} />}
+        {isPlated(plate) && <Plate plate={plate} />}
       </View>
     ),
   }));

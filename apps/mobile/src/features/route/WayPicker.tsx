@@ -4,13 +4,14 @@ import Split from 'lucide-react-native/icons/split';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Icon, Leader, Text, Touchable } from '../../kit/index.ts';
+import { Caption, Icon, Leader, Text, Touchable, useNarrowerThan } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { DirectionPicker } from './DirectionPicker.tsx';
 import { wordVariant } from './variant-wording.ts';
 import { VariantSheet } from './VariantSheet.tsx';
 
-const MAX_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.4;
+const ROOM_FOR_COUNT = 360;
 
 interface WayPickerProps {
   patterns: Pattern[];
@@ -25,19 +26,26 @@ export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): Reac
   const [choosing, setChoosing] = useState(false);
   const { direction } = variant.pattern;
   const variants = useMemo(() => variantsOf(patterns, direction), [direction, patterns]);
+  const { title } = wordVariant(words, variant, variants);
+  const count = t('route.variantCount', { total: variants.length });
+  const narrow = useNarrowerThan(ROOM_FOR_COUNT);
 
   return (
     <>
       <DirectionPicker patterns={patterns} shown={variant.pattern} onChoose={onChoose} />
       {variants.length > 1 && (
-        <Touchable onPress={() => setChoosing(true)} style={styles.variant}>
+        <Touchable
+          aria-label={words.sentence(title, count)}
+          onPress={() => setChoosing(true)}
+          style={styles.variant}
+        >
           <Icon glyph={Split} size={16} colour="brand" />
-          <Text variant="caption" bold numberOfLines={3} maxFontSizeMultiplier={MAX_SCALE}>
-            {wordVariant(words, variant, variants).title}
+          <Text variant="caption" bold maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
           </Text>
           <Leader />
-          <Caption bold colour="brand" maxFontSizeMultiplier={MAX_SCALE} style={styles.count}>
-            {t('route.variantCount', { total: variants.length })}
+          <Caption bold colour="brand" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.count}>
+            {narrow ? variants.length : count}
           </Caption>
           <Icon glyph={ChevronDown} size={16} colour="brand" />
         </Touchable>

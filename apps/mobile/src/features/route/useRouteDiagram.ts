@@ -1,5 +1,4 @@
 import {
-  distanceMetres,
   isLastBus,
   type Call,
   type Eta,
@@ -9,15 +8,18 @@ import {
   type Variant,
   type Vehicle,
 } from '@lailo/transit';
-import { etasAlong, openingCall, vehiclesAlong, type Wanted } from '@lailo/transit/route-diagram';
+import {
+  etasAlong,
+  isRidersCall,
+  openingCall,
+  vehiclesAlong,
+  type Wanted,
+} from '@lailo/transit/route-diagram';
 import { useMemo, useState } from 'react';
 import type { Live } from '../../hooks/useLive.ts';
 import { usePosition } from '../../hooks/usePosition.ts';
 import { colourOfRoute, usePalette } from '../../theme/index.ts';
 import { useRouteEtas, useVehicles } from '../arrivals/useArrivals.ts';
-
-/** Farther than this, the nearest stop is not the rider's stop. */
-const WALKABLE_METRES = 1000;
 
 /** Flat, so that a row redraws only when one of its own values changes. */
 export interface DiagramRow {
@@ -63,8 +65,7 @@ function useOpening(
 
   return useMemo(() => {
     const call = openingCall(pattern, wanted, rider);
-    const origin = wanted.stop ?? rider;
-    const near = call && origin && distanceMetres(origin, call.stop) <= WALKABLE_METRES;
+    const near = call && isRidersCall(call, wanted, rider);
     return { openingCall: call ?? pattern.calls[0]!, riderCall: near ? call : undefined };
   }, [pattern, rider, wanted]);
 }

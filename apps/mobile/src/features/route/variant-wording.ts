@@ -16,7 +16,7 @@ export function wordVariant(
   const main = variants[0]!.pattern;
   const ends = wordEnds(words, pattern);
   const stops = tellingStops(variant, variants).map((stop) => say(stop.name));
-  const via = stops.length > 0 && t('route.via', { stops: stops.join(t('common.listComma')) });
+  const via = stops.length > 0 && t('route.via', { stops: words.listed(stops) });
   const length = t('route.stopCount', { total: pattern.calls.length });
   const ownName = pattern.name.zh !== main.name.zh && say(pattern.name);
 

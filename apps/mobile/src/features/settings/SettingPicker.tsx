@@ -7,11 +7,9 @@ import {
   Inline,
   Row,
   Text,
-  useNarrowerThan,
+  useLargeText,
   type Glyph,
 } from '../../kit/index.ts';
-
-const ONE_LINE_WIDTH = 280;
 
 interface SettingPickerProps<Value extends string> {
   glyph: Glyph;
@@ -30,7 +28,7 @@ export function SettingPicker<Value extends string>({
   onChange,
 }: SettingPickerProps<Value>): ReactElement {
   const [choosing, setChoosing] = useState(false);
-  const narrow = useNarrowerThan(ONE_LINE_WIDTH);
+  const narrow = useLargeText();
   return (
     <>
       <Row

@@ -22,6 +22,7 @@ import {
   Stack,
   SwitchRow,
   Text,
+  useLargeText,
   Wordmark,
 } from '../../kit/index.ts';
 import type { ScreenProps } from '../../navigation.tsx';
@@ -80,6 +81,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <SectionTitle>{t('settings.transitData')}</SectionTitle>
         <Card>
           <Row
+            stacked={useLargeText()}
             leading={<IconTile glyph={Database} />}
             title={t('settings.dataVersion')}
             caption={t('settings.dataUpdates')}

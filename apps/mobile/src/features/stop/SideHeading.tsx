@@ -1,4 +1,5 @@
 import type { Side } from '@lailo/network/sides';
+import { countRoutes } from '@lailo/transit/nearby';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords, type Words } from '../../i18n/useWords.ts';
@@ -8,7 +9,7 @@ import { FavouriteStopButton } from '../favourites/FavouriteButtons.tsx';
 
 /** 往東・24 條路線 */
 export function wordSide({ t, dotted }: Words, { stop, services }: Side): string {
-  const count = new Set(services.map((service) => service.route.id)).size;
+  const count = countRoutes(services);
   return dotted(stop.heading && t(`common.headings.${stop.heading}`), t('stop.routes', { count }));
 }
 

@@ -32,7 +32,7 @@ export function StopDetail({ tapped, sides }: { tapped: Side; sides: Side[] }): 
   const places = usePlaceNames();
   const live = useStopEtas(sides.map((side) => side.stop.id));
   const { sort, refresh } = useArrivalOrder(live);
-  const outdated = tapped.stop.kind === 'bus' && live.status === 'ready' && !live.data?.size;
+  const outdated = live.status === 'ready' && !live.data?.size;
 
   const items = useMemo(
     () =>

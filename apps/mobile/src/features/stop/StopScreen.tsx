@@ -1,5 +1,5 @@
 import { sidesOfStop } from '@lailo/network/sides';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Screen } from '../../kit/index.ts';
@@ -7,10 +7,16 @@ import type { ScreenProps } from '../../navigation.tsx';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
 import { StopDetail } from './StopDetail.tsx';
 
-export function StopScreen({ route: { params } }: ScreenProps<'Stop'>): ReactElement {
+export function StopScreen({ route: { params }, navigation }: ScreenProps<'Stop'>): ReactElement {
   const { t } = useWords();
   const sides = useBundled(sidesOfStop, [params.stopId]);
-  if (!sides) return <Screen />;
+  const stationId = sides?.[0]?.stop.kind === 'metro' && sides[0].stop.id;
+  // A link can name a metro station, which has a screen of its own.
+  useEffect(() => {
+    if (stationId) navigation.replace('MetroStation', { stationId });
+  }, [navigation, stationId]);
+
+  if (!sides || stationId) return <Screen />;
   if (!sides[0]) return <GoneScreen title={t('stop.title')} message={t('stop.gone')} />;
   return <StopDetail key={params.stopId} tapped={sides[0]} sides={sides} />;
 }

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, ChoiceSheet, Icon, Row } from '../../kit/index.ts';
+import { Caption, ChoiceSheet, Icon, Row, useLargeText } from '../../kit/index.ts';
 import { BoardingTag } from './BoardingTag.tsx';
 
 interface CallFieldProps {
@@ -29,6 +29,7 @@ export function CallField({
     <>
       <Row
         strong
+        stacked={useLargeText()}
         aria-label={sentence(label, say(value.stop.name))}
         leading={<Caption style={styles.label}>{label}</Caption>}
         title={say(value.stop.name)}

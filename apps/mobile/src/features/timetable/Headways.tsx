@@ -23,7 +23,7 @@ export function Headways({ day, footnotes, isToday }: ShownDay): ReactElement {
               {footnote && <Tag label={footnote.mark} />}
               {current && <Tag tone="brand" label={words.t('timetable.now')} />}
               <Leader />
-              <Text bold={current} colour={current ? 'brand' : 'text'}>
+              <Text bold={current} colour={current ? 'brand' : 'text'} style={styles.headway}>
                 {words.t('common.minutes', { minutes: minutesApart(band) })}
               </Text>
             </Inline>
@@ -34,4 +34,4 @@ export function Headways({ day, footnotes, isToday }: ShownDay): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ band: { padding: gap.md } });
+const styles = StyleSheet.create({ band: { padding: gap.md }, headway: { marginLeft: 'auto' } });

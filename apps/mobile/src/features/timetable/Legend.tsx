@@ -8,7 +8,7 @@ import type { ShownDay } from './shown-day.ts';
 
 /** Explains the marks that the day's times carry. */
 export function Legend({ day, footnotes }: ShownDay): ReactElement | null {
-  const { t, say, dotted } = useWords();
+  const { t, say, dotted, listed } = useWords();
   const used = new Set(
     [...day.bands, ...day.departures].flatMap(({ pattern }) => footnotes.get(pattern.id) ?? []),
   );
@@ -19,7 +19,7 @@ export function Legend({ day, footnotes }: ShownDay): ReactElement | null {
   return (
     <Stack space="sm" style={styles.legend}>
       {inOrder.map(({ mark, pattern, via }) => {
-        const stops = via.map(({ name }) => say(name)).join(t('common.listComma'));
+        const stops = listed(via.map(({ name }) => say(name)));
         return (
           <Inline key={mark} accessible>
             <Tag tone="brand" label={mark} />

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Icon, Text, Touchable } from '../../kit/index.ts';
+import { Icon, Text, Touchable, useTextScale } from '../../kit/index.ts';
 import { corner, gap, themed, TOUCH_SIZE } from '../../theme/index.ts';
 
 export interface Minute {
@@ -32,8 +32,11 @@ export const MinuteCell = memo(function MinuteCell({
   const styles = useStyles();
   const highlight = isNext ? 'onBrand' : undefined;
   const label = sentence(formatClock(at), spoken, isNext && t('timetable.nextUp'));
+  const scale = useTextScale(2);
+  // Room for a mark on the right, so that minutes line up with or without one.
+  const room = { minWidth: 46 * scale, paddingLeft: 13 * scale };
   const face = (
-    <View style={[styles.cell, isNext && styles.next]}>
+    <View style={[styles.cell, room, isNext && styles.next]}>
       {estimated && (
         <Text variant="tag" colour={highlight ?? 'muted'}>
           {t('timetable.estimatedMark')}
@@ -66,10 +69,9 @@ const useStyles = themed((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 1,
-    minHeight: 34,
-    // Room for a mark on the right, so that minutes line up with or without one.
-    minWidth: 46,
-    paddingLeft: 13,
+    marginVertical: 5,
+    paddingVertical: 6,
+    paddingRight: gap.xs,
     borderRadius: corner.badge,
   },
   still: { minHeight: TOUCH_SIZE, justifyContent: 'center' },

@@ -3,7 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Button, Card, EmptyState, Header, Screen, ScreenScroll } from '../../kit/index.ts';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Header,
+  routeTitle,
+  Screen,
+  ScreenScroll,
+} from '../../kit/index.ts';
 import type { ScreenProps } from '../../navigation.tsx';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
 import { CallField } from './CallField.tsx';
@@ -28,7 +36,7 @@ export function TimetableScreen({ route: { params } }: ScreenProps<'Timetable'>)
   const towards = !isMetro && t('common.towards', { place: say(pattern.headsign) });
   return (
     <Screen>
-      <Header title={say(route.name)} subtitle={dotted(t('timetable.title'), towards)}>
+      <Header {...routeTitle(say(route.name))} subtitle={dotted(t('timetable.title'), towards)}>
         <FaresButton route={route} pattern={pattern} boardOrder={call.order} />
       </Header>
       <ScreenScroll>

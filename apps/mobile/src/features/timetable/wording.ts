@@ -17,14 +17,14 @@ export function wordSpell(from: Instant, to: Instant): string {
 }
 
 /** 平日, 週一至週四 or 週二、週五. No days at all stands for national holidays. */
-export function wordWeekdays({ t }: Words, weekdays: readonly number[]): string {
+export function wordWeekdays({ t, weekday, listed }: Words, weekdays: readonly number[]): string {
   const digits = weekdays.join('');
   if (digits === '') return t('timetable.holidays');
   if (digits === '1234560') return t('timetable.everyDay');
   if (digits === '12345') return t('timetable.weekdays');
   if (digits === '60') return t('timetable.weekends');
-  const names = weekdays.map((weekday) => t('common.weekdays').split(' ')[weekday]);
+  const names = weekdays.map(weekday);
   return names.length > 2 && '1234560'.includes(digits)
     ? t('timetable.dayRange', { from: names[0], to: names.at(-1) })
-    : names.join(t('common.listComma'));
+    : listed(names);
 }

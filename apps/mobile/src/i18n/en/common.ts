@@ -3,7 +3,6 @@ import type { common as zhHant } from '../zh-Hant/common.ts';
 export const common: typeof zhHant = {
   back: 'Back',
   close: 'Close',
-  cancel: 'Cancel',
   clear: 'Clear',
   done: 'Done',
   save: 'Save',
@@ -14,7 +13,7 @@ export const common: typeof zhHant = {
   settings: 'Settings',
   openSystemSettings: 'Open system settings',
   needsConnection: 'Needs connection',
-  offline: 'You’re offline. Live times aren’t available.',
+  offline: 'You’re offline. No live times.',
   liveFailed: 'Live times can’t be updated right now.',
   wentOffline: 'No connection. Routes and stops still work.',
   backOnline: 'Back online',

@@ -17,6 +17,8 @@ export const favourites: typeof zhHant = {
   tooManyFavourites: 'You can keep {{limit}} favourites. Remove one to add another.',
   tooManyPins: 'The widget holds {{limit}} stops. Unpin one first.',
   arrange: 'Move or edit {{name}}',
+  up: 'Up',
+  down: 'Down',
   moveUp: 'Move up',
   moveDown: 'Move down',
   chooseRoutes: 'Choose routes',
@@ -25,5 +27,6 @@ export const favourites: typeof zhHant = {
   routesShown: 'Routes to show',
   allRoutes: 'All routes',
   stopGone: 'This stop has closed or moved.',
+  findReplacement: 'Find a stop near it',
   routeGone: 'No longer served by {{routes}}.',
 };

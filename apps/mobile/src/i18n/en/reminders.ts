@@ -6,7 +6,7 @@ export const reminders: typeof zhHant = {
   bell: 'Set a reminder for {{route}}',
   bellArmed: 'Change the reminder for {{route}}',
   alightTag: 'Get off',
-  allRoutes: 'All routes here',
+  allRoutes: 'All routes',
 
   leadTitle: 'Alert me before it arrives',
   lastBus: 'This is today’s last bus',
@@ -14,7 +14,7 @@ export const reminders: typeof zhHant = {
   byDeparture: 'Follows the {{time}} departure, by the timetable until it is live.',
   noEstimate: 'No arrival time yet. You’ll be told once a bus is near.',
   nearerThan: 'This bus is under {{minutes}} min away.',
-  waitForFollowing: 'Wait for the following bus',
+  waitForFollowing: 'Take the bus after',
   followingAt: 'Due at {{time}}',
   refusals: {
     skipped: 'Buses are skipping this stop. Try one nearby.',
@@ -62,7 +62,7 @@ export const reminders: typeof zhHant = {
   },
 
   subject: { board: '{{route}} at {{stop}}', alight: '{{route}} to {{stop}}' },
-  promiseMinutes: 'Alerts you {{minutes}} min before it arrives',
+  promiseMinutes: 'Alerts you {{minutes}} min before',
   promiseStops: 'Alerts you 2 stops before',
   firedAt: 'Alerted you at {{time}}',
   expired: 'Reminder expired',

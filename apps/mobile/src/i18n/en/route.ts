@@ -8,7 +8,7 @@ export const route: typeof zhHant = {
   showList: 'Show stops',
   map: 'Route map',
   timetable: 'Timetable',
-  every: 'every {{minutes}} min',
+  operators: '{{first}} and {{others}} other operators',
   reverse: 'Switch direction, to {{place}}',
   variants: 'Choose a variant',
   variantCount: '{{total}} variants',

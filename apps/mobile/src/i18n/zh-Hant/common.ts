@@ -1,7 +1,6 @@
 export const common = {
   back: '返回',
   close: '關閉',
-  cancel: '取消',
   clear: '清除',
   done: '完成',
   save: '儲存',

@@ -15,6 +15,8 @@ export const favourites = {
   tooManyFavourites: '最愛最多 {{limit}} 個，請先移除一個再加入',
   tooManyPins: '小工具最多釘選 {{limit}} 個站牌，請先取消一個',
   arrange: '排序或編輯「{{name}}」',
+  up: '上移',
+  down: '下移',
   moveUp: '往上移',
   moveDown: '往下移',
   chooseRoutes: '選擇常搭路線',
@@ -23,5 +25,6 @@ export const favourites = {
   routesShown: '要顯示的路線',
   allRoutes: '全部路線',
   stopGone: '這個站牌已撤除或遷移',
+  findReplacement: '找附近的站牌',
   routeGone: '{{routes}} 已不停靠這個站牌',
 };

@@ -6,7 +6,7 @@ export const route = {
   showList: '顯示站序',
   map: '路線地圖',
   timetable: '時刻表',
-  every: '{{minutes}} 分一班',
+  operators: '{{first}}與另外 {{others}} 家業者',
   reverse: '改看往 {{place}}',
   variants: '選擇行駛路線',
   variantCount: '{{total}} 種走法',

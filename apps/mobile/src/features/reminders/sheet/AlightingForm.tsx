@@ -1,5 +1,5 @@
 import { formatClock, toTaipeiIso, type Instant } from '@lailo/transit';
-import { COACH_ALIGHTING_LEAD, prefersMinutes } from '@lailo/transit/reminders';
+import { COACH_ALIGHTING_LEAD, prefersMinutes, type Destination } from '@lailo/transit/reminders';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
@@ -14,12 +14,13 @@ import {
   SkeletonRows,
   Stack,
   Text,
+  useLargeText,
 } from '../../../kit/index.ts';
 import { useArmedAt } from '../store.ts';
 import { BusPicker } from './BusPicker.tsx';
 import { Confirmation } from './Confirmation.tsx';
 import { wordRide } from './DestinationList.tsx';
-import { callIdOf, wishAt, type Destination, type Place } from './place.ts';
+import { callIdOf, wishAt, type Place } from './place.ts';
 import { useRideCandidates } from './useRideCandidates.ts';
 
 const WARNINGS = ['twoStops', 'tenMinutes'] as const;
@@ -64,12 +65,12 @@ export function AlightingForm({
       <Card>
         <Row
           strong
+          stacked={useLargeText()}
           leading={<Icon glyph={Flag} colour="brand" />}
           title={say(call.stop.name)}
-          caption={words.dotted(
-            wordRide(words, destination),
-            !isCoach && t('reminders.promiseStops'),
-          )}
+          caption={[wordRide(words, destination), !isCoach && t('reminders.promiseStops')]
+            .filter(Boolean)
+            .join('\n')}
           trailing={
             <Text variant="control" colour="brand">
               {t('reminders.changeDestination')}

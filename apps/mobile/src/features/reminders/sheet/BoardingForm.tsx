@@ -1,6 +1,7 @@
 import {
   displayArrival,
   formatClock,
+  isOverForToday,
   toTaipeiIso,
   type ArrivalDisplay,
   type Eta,
@@ -14,6 +15,7 @@ import { useState, type ReactElement } from 'react';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords, type Words } from '../../../i18n/useWords.ts';
 import { Banner, Caption, Icon, SectionTitle, Stack, SwitchRow } from '../../../kit/index.ts';
+import { FirstBusBanner } from '../../timetable/FirstBusBanner.tsx';
 import { useArmedAt, useHabits } from '../store.ts';
 import { Confirmation } from './Confirmation.tsx';
 import { LeadPicker } from './LeadPicker.tsx';
@@ -59,6 +61,7 @@ export function BoardingForm({ place, eta, departure, loading }: BoardingFormPro
     return (
       <>
         <Banner glyph={BellOff} message={t(`reminders.refusals.${choice.refusal}`)} />
+        {isOverForToday(eta) && <FirstBusBanner pattern={place.pattern} call={place.call} />}
         <StopLink stopId={place.call.stop.id} />
       </>
     );

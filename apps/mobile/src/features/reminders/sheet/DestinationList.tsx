@@ -1,8 +1,9 @@
+import type { Destination } from '@lailo/transit/reminders';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactElement } from 'react';
 import { useWords, type Words } from '../../../i18n/useWords.ts';
 import { Card, Icon, Row, SectionTitle, Stack } from '../../../kit/index.ts';
-import type { Destination, Place } from './place.ts';
+import type { Place } from './place.ts';
 
 /** 6 stops · about 14 min */
 export function wordRide({ t, dotted, duration }: Words, { call, boarding }: Destination): string {

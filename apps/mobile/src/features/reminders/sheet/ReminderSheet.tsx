@@ -1,15 +1,15 @@
-import { REMINDER_TYPES } from '@lailo/transit/reminders';
-import { useState, type ReactElement } from 'react';
+import { REMINDER_TYPES, type Destination } from '@lailo/transit/reminders';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { SegmentBar, Sheet } from '../../../kit/index.ts';
+import { LiveBanner, SegmentBar, Sheet, toast } from '../../../kit/index.ts';
 import { useRouteEtas } from '../../arrivals/useArrivals.ts';
 import { closeReminderSheet, type SheetRequest } from '../open-sheet.ts';
 import { useArmedAt } from '../store.ts';
 import { AlightingForm } from './AlightingForm.tsx';
 import { BoardingForm } from './BoardingForm.tsx';
 import { DestinationList } from './DestinationList.tsx';
-import { callIdOf, etaOfPlace, readPlace, type Destination, type Place } from './place.ts';
+import { callIdOf, etaOfPlace, readPlace, type Place } from './place.ts';
 import { SheetHeading } from './SheetHeading.tsx';
 
 function Forms({ place, request }: { place: Place; request: SheetRequest }): ReactElement {
@@ -33,6 +33,7 @@ function Forms({ place, request }: { place: Place; request: SheetRequest }): Rea
         value={type}
         onChange={(chosen) => setType(chosen)}
       />
+      {etas.status === 'offline' && <LiveBanner live={etas} />}
       {type === 'board' && (
         <BoardingForm place={place} eta={eta} departure={departure} loading={loading} />
       )}
@@ -54,6 +55,12 @@ function Forms({ place, request }: { place: Place; request: SheetRequest }): Rea
 export function ReminderSheet({ request }: { request: SheetRequest }): ReactElement | null {
   const { t } = useWords();
   const place = useBundled(readPlace, [request]);
+  useEffect(() => {
+    if (place !== null) return;
+    closeReminderSheet();
+    toast(t('stop.gone'));
+  }, [place, t]);
+
   if (!place) return null;
   return (
     <Sheet title={t('reminders.title')} hideTitle onClose={closeReminderSheet}>

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Caption, EtaPill, Inline, RouteBadge, Stack, Text } from '../../../kit/index.ts';
-import { wordStaleness } from '../../arrivals/wording.ts';
+import { wordStaleness, wordWay } from '../../arrivals/wording.ts';
 import type { Place } from './place.ts';
 
 interface SheetHeadingProps {
@@ -21,22 +21,21 @@ interface SheetHeadingProps {
 
 export function SheetHeading({ place, eta, departure, loading }: SheetHeadingProps): ReactElement {
   const words = useWords();
-  const { t, say } = words;
   const arrival = useClock((now): ArrivalDisplay =>
     departure === undefined
       ? displayArrival(eta, now)
       : { ...UNKNOWN_ARRIVAL, kind: 'scheduled', at: departure, estimated: false },
   );
-  const towards = t('common.towards', { place: say(place.pattern.headsign) });
+  const { towards, note } = wordWay(words, place.route, place.pattern.headsign);
   return (
     <Inline space="md">
-      <RouteBadge route={place.route} />
+      <RouteBadge brief route={place.route} />
       <Stack grow>
         <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
-          {say(place.call.stop.name)}
+          {words.say(place.call.stop.name)}
         </Text>
         <Caption maxFontSizeMultiplier={1.4}>
-          {words.dotted(towards, wordStaleness(words, arrival))}
+          {words.dotted(note, towards, wordStaleness(words, arrival))}
         </Caption>
       </Stack>
       <EtaPill arrival={arrival} loading={loading} />

@@ -1,18 +1,8 @@
 import { findRoute, findStop, patternsOfRoute, type Bundle } from '@lailo/network';
-import { uniqueBy, type Call, type Eta, type Pattern, type Route } from '@lailo/transit';
-import { callIn, etaAt, placeOn } from '@lailo/transit/reminders';
+import type { Eta, Pattern, PatternCall, Route } from '@lailo/transit';
+import { destinationsFrom, etaAt, placeOn, type Destination } from '@lailo/transit/reminders';
 import type { CallId, Wish } from '../agent/state.ts';
 import type { SheetRequest } from '../open-sheet.ts';
-
-export interface PatternCall {
-  pattern: Pattern;
-  call: Call;
-}
-
-export interface Destination extends PatternCall {
-  /** Absent for a rider who is already on board. */
-  boarding?: Call;
-}
 
 /** The tapped call, with where a rider can go from it. */
 export interface Place extends PatternCall {
@@ -24,15 +14,6 @@ export interface Place extends PatternCall {
   suggested: Destination | undefined;
 }
 
-function destinationsFrom(pattern: Pattern, from: Call): Destination[] {
-  const boarding = callIn(pattern, from);
-  if (!boarding || boarding.boarding === 'alightOnly') return [];
-  return pattern.calls
-    .slice(boarding.order)
-    .filter((call) => call.boarding !== 'boardOnly')
-    .map((call) => ({ pattern, call, boarding }));
-}
-
 export async function readPlace(bundle: Bundle, request: SheetRequest): Promise<Place | null> {
   const { routeId, direction, patternId, visit = 1, departure, alightStopId } = request;
   const [route, every, stop, alightStop] = await Promise.all([
@@ -41,20 +22,12 @@ export async function readPlace(bundle: Bundle, request: SheetRequest): Promise<
     findStop(bundle, request.stopId),
     alightStopId ? findStop(bundle, alightStopId) : null,
   ]);
-  if (!route || !stop) return null;
-  const patterns = every
-    .filter((each) => each.direction === direction && callIn(each, { stop, visit }))
-    .sort((a, b) => Number(b.id === patternId) - Number(a.id === patternId));
-  const [pattern] = patterns;
-  const call = pattern && callIn(pattern, { stop, visit });
-  if (!pattern || !call) return null;
-
+  const ways = stop && placeOn(every, direction, { stop, visit })?.ways;
+  if (!route || !ways) return null;
+  const { pattern, call } = ways.find((way) => way.pattern.id === patternId) ?? ways[0];
+  const patterns = [...new Set([pattern, ...ways.map((way) => way.pattern)])];
   // A tapped departure goes one way. The next bus may take any.
-  const ways = departure === undefined ? patterns : [pattern];
-  const destinations = uniqueBy(
-    ways.flatMap((way) => destinationsFrom(way, call)),
-    (destination) => `${destination.call.stop.id} ${destination.call.visit}`,
-  );
+  const destinations = destinationsFrom(departure === undefined ? patterns : [pattern], call);
   const suggested = destinations.find((each) => each.call.stop.id === alightStop?.id);
   return { route, patterns, pattern, call, destinations, suggested };
 }
