@@ -6,7 +6,7 @@ async function layoutOfNextFrame() {
     new ResizeObserver((_, observer) => drawn(observer.disconnect())).observe(document.body);
   });
   const boxes = [...document.body.querySelectorAll('*')].map((e) => e.getBoundingClientRect());
-  return boxes.map(({ x, y, width, height }) => [x, y, width, height].map(Math.round)).join();
+  return boxes.map(({ x, y, width, height }) => [x, y, width, height]).join();
 }
 
 /** The app in the pretend phone, as a journey handles it. */

@@ -1,8 +1,9 @@
 import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
 import { livedIn } from './lived-in.ts';
-import { BUS_SCENES, ROUTE } from './scenes/buses.ts';
+import { AT_MAIN_STATION, BUS_SCENES, ROUTE } from './scenes/buses.ts';
 import { PLAN_SCENES } from './scenes/plan.ts';
+import { REMINDER_SCENES } from './scenes/reminders.ts';
 import { SETTINGS_SCENES } from './scenes/settings.ts';
 import { TRAVEL_SCENES } from './scenes/travel.ts';
 
@@ -14,12 +15,17 @@ const WORDS = {
 export const LOCALES = Object.keys(WORDS);
 
 /** Every screen and its states: where it opens, and the taps that lead on from there. */
-export const SCENES = { ...BUS_SCENES, ...TRAVEL_SCENES, ...PLAN_SCENES, ...SETTINGS_SCENES };
+export const SCENES = {
+  ...BUS_SCENES,
+  ...REMINDER_SCENES,
+  ...TRAVEL_SCENES,
+  ...PLAN_SCENES,
+  ...SETTINGS_SCENES,
+};
 
 export async function stage(app, { link = '', stores = livedIn, phone, now, steps }, locale) {
   if (now) await app.control.setClock(Date.parse(now));
-  else if (link === ROUTE)
-    await app.control.setEta({ routeId: 'TPE16111', stopId: 'TPE15250', seconds: 590 });
+  else if (link === ROUTE) await app.control.setEta({ ...AT_MAIN_STATION, seconds: 590 });
   await app.open(link, { stores, phone });
   await steps?.(app, WORDS[locale]);
   await expect(

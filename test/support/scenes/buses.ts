@@ -1,19 +1,34 @@
-import { expect } from '@playwright/test';
-import { anyAnswer, first, goOffline, liveTimes, row, tap } from './steps.ts';
+import { national } from '../journey.ts';
+import { anyAnswer, goOffline, liveTimes, tap } from './steps.ts';
 
+export const AT_MAIN_STATION = { routeId: 'TPE16111', stopId: 'TPE15250' };
 export const ROUTE = 'route/TPE16111?dir=0&stop=TPE15250';
 const STOP = 'stop/TPE15250';
+const LATE = '2027-01-07T23:50:00+08:00';
 
-async function openSheet(app) {
+const DETOUR = {
+  id: '1',
+  title: '忠孝西路施工改道',
+  description: '施工期間往撫遠街方向改行開封街，臺北郵局站暫停停靠，請至臺北車站(忠孝)站候車。',
+  url: 'https://example.com/detour',
+};
+
+const openTimetable = (app, { route }) => tap(app, route.timetable);
+
+async function announceDetour(app, { route }) {
+  const headers = { 'access-control-allow-origin': '*' };
   await liveTimes(app);
-  await app.page
-    .getByRole('button')
-    .filter({ has: app.page.getByTestId('rider-stop') })
-    .click();
-  // A tap on a sheet that is still sliding in would scroll its handle out of sight.
-  await expect(app.sheet.getByRole('tablist').first()).toBeInViewport({ ratio: 1 });
-  await app.settled();
+  await app.page.route('**/alerts?*', (request) => request.fulfill({ json: [DETOUR], headers }));
+  await app.letPass(305);
+  await tap(app, route.readAlerts);
 }
+
+/** The country's longest names: of a route and its operator, a destination, and a stop. */
+const LONGEST = {
+  'route-long-name': { link: 'route/KIN542', steps: anyAnswer },
+  'route-long-destination': { link: 'route/PIF0920?dir=0', steps: anyAnswer },
+  'stop-long-name': { link: 'stop/KHH10021748211', steps: anyAnswer },
+};
 
 export const BUS_SCENES = {
   route: { link: ROUTE, steps: liveTimes },
@@ -30,31 +45,17 @@ export const BUS_SCENES = {
   'route-coach': { link: 'route/THB1916', steps: liveTimes },
   'route-metro': { link: 'route/TRTC-BL' },
   'route-gone': { link: 'route/TPE0' },
-  headways: { link: ROUTE, steps: (app, words) => tap(app, words.route.timetable) },
-  timetable: { link: 'route/THB1916', steps: (app, words) => tap(app, words.route.timetable) },
+  'route-late': { link: ROUTE, now: LATE, steps: anyAnswer },
+  'route-alert': { link: ROUTE, steps: announceDetour },
+  'route-variants': {
+    link: 'route/THB1916',
+    steps: (app, { route }) => tap(app, route.variantCount.replace('{{total}}', '')),
+  },
+  headways: { link: ROUTE, steps: openTimetable },
+  timetable: { link: 'route/THB1916', steps: openTimetable },
+  'timetable-none': { link: 'route/KHH36', steps: openTimetable },
   stop: { link: STOP, steps: liveTimes },
-  'stop-late': { link: STOP, now: '2027-01-07T23:50:00+08:00', steps: anyAnswer },
-  'reminder-boarding': { link: ROUTE, steps: openSheet },
-  'reminder-alighting': {
-    link: ROUTE,
-    async steps(app, words) {
-      await openSheet(app);
-      await tap(app, words.reminders.types.alight, 'tab');
-    },
-  },
-  'reminder-denied': { link: ROUTE, phone: { notificationPermission: 'denied' }, steps: openSheet },
-  favourites: {
-    link: ROUTE,
-    async steps(app, { common, reminders }) {
-      await openSheet(app);
-      await tap(app, reminders.countdown.title, 'switch');
-      await app.button(reminders.confirm).click();
-      await expect(app.sheet).toBeHidden();
-      await tap(app, common.back);
-      await tap(app, common.tabs.Favourites, 'tab');
-      await expect(first(row(app, 'favourite').getByTestId('eta'))).not.toBeEmpty();
-      await app.page.clock.fastForward(5000);
-    },
-  },
-  'favourites-empty': { link: 'favourites', stores: {} },
+  'stop-late': { link: STOP, now: LATE, steps: anyAnswer },
+  'stop-offline': { link: STOP, steps: goOffline },
+  ...(national && LONGEST),
 };
