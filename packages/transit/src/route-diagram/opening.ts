@@ -5,6 +5,8 @@ import { variantsOf, type Variant } from '../variants.ts';
 
 /** Farther than this, the nearest stop is not the rider's stop. */
 const WALKABLE_METRES = 1000;
+/** A rider this far from a route is only reading it, from its start. */
+const ELSEWHERE_METRES = 10_000;
 
 /** What the rider came with. An old link can name things that the route no longer has. */
 export interface Wanted {
@@ -42,7 +44,12 @@ export function openingCall(
     (call) => call.stop.id === wanted.stop?.id && call.visit === (wanted.visit ?? 1),
   );
   const point = wanted.stop ?? rider;
-  return exact ?? (point && minBy(pattern.calls, (call) => distanceMetres(point, call.stop)));
+  if (exact || !point) return exact;
+  const metresTo = (call: Call): number => distanceMetres(point, call.stop);
+  return minBy(
+    pattern.calls.filter((call) => metresTo(call) < ELSEWHERE_METRES),
+    metresTo,
+  );
 }
 
 /** Whether the opening call is one that the rider could be waiting at. */

@@ -58,6 +58,7 @@ describe('opening a route', () => {
   test("starts at the rider's stop and visit, else at the nearest", () => {
     expect(openingCall(loop, { stop: stopNamed('B'), visit: 2 }, stopNamed('C')).order).toBe(4);
     expect(openingCall(loop, {}, stopNamed('F')).order).toBe(3);
+    expect(openingCall(loop, {}, { lat: 23.5, lon: 119.5 })).toBeUndefined();
     expect(openingCall(loop, {}, undefined)).toBeUndefined();
   });
 

@@ -6,7 +6,7 @@ import { useBundled } from '../../hooks/useBundled.ts';
 import { useDevice } from '../../hooks/useDevice.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Plate, Stack, VehicleMarker } from '../../kit/index.ts';
-import { themed, usePalette } from '../../theme/index.ts';
+import { corner, themed } from '../../theme/index.ts';
 import { CallRow } from './CallRow.tsx';
 import type { DiagramViewProps } from './useRouteDiagram.ts';
 
@@ -19,7 +19,6 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
   const styles = useStyles();
   const { t, say } = useWords();
   const { map } = useDevice();
-  const { sign } = usePalette();
   const { pattern, colour } = diagram;
   const shape = useBundled(shapeOfPattern, [pattern.id]);
   const [order, setOrder] = useState(diagram.openingCall.order);
@@ -32,7 +31,7 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
   );
   // A new width, as when a tablet is turned, frames the stops afresh.
   const { width } = useWindowDimensions();
-  const camera = useMemo(() => ({ bounds: boundsOf(framed), width }), [framed, width]);
+  const camera = useMemo(() => ({ bounds: boundsOf(framed) }), [framed]);
   // Without a shape the stops are joined by a dashed line, which doesn't claim to be the road.
   const lines = useMemo(
     () =>
@@ -46,9 +45,9 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
         lat,
         lon,
         label: say(name),
-        colour: index + 1 === order ? sign : colour,
+        colour,
       })),
-    [colour, order, say, sign, stops],
+    [colour, say, stops],
   );
   // A busy route's plates would bury each other, so only the bus coming to the stop wears its own.
   const coming = diagram.rows
@@ -76,11 +75,18 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
     <>
       <Stack grow>
         <map.View
+          key={width}
           label={t('route.map')}
           camera={camera}
           lines={lines}
           dots={dots}
-          markers={markers}
+          markers={[
+            {
+              ...stops[order - 1]!,
+              view: <View style={[styles.chosenDot, { borderColor: colour }]} />,
+            },
+            ...markers,
+          ]}
           onDotPress={(id) => setOrder(Number(id))}
         />
       </Stack>
@@ -100,5 +106,12 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
 const useStyles = themed((palette) => ({
   // The padding balances the plate, so that the bus itself sits on the road.
   plated: { alignItems: 'center', paddingTop: 18 },
+  chosenDot: {
+    width: 19,
+    height: 19,
+    borderRadius: corner.round,
+    borderWidth: 3,
+    backgroundColor: palette.sign,
+  },
   chosenStop: { borderTopWidth: 1, borderColor: palette.rule },
 }));

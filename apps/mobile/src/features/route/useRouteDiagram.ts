@@ -90,7 +90,9 @@ export function useRouteDiagram(
     const gaps = vehiclesAlong(variant, patterns, fleet.data ?? []);
     const rows = pattern.calls.map((call, index): DiagramRow => {
       const eta = along[index];
-      const running = patterns.find(({ id }) => id === eta?.patternId)?.name;
+      const running = patterns.find(
+        ({ id }) => id === eta?.patternId && !variant.patternIds.includes(id),
+      )?.name;
       const finished = call.order === pattern.calls.length ? gaps.get(call.order) : undefined;
       const buses = [...(gaps.get(index) ?? []), ...(finished ?? [])];
       return {
