@@ -1,21 +1,12 @@
 import fc from 'fast-check';
 
-/** What a keyboard, a paste or a damaged file can hold. */
-export const oddText = fc.oneof(
-  fc.string({ unit: 'binary' }),
-  fc.constantFrom('', ' ', '\0', '\ud842', '３０７', '臺北', '1e999', 'a,b', 'x'.repeat(1500)),
-  fc.constantFrom(
-    "King's",
-    '100%',
-    '[a-',
-    '\\',
-    '<b>',
-    '{{text}}',
-    '$&',
-    'constructor',
-    '__proto__',
-  ),
-);
+/** Text that is empty, broken or too long, or that means something to a parser. */
+export const AWKWARD_TEXTS = [
+  ...['', ' ', '\0', '\ud842', '３０７', '臺北', 'x'.repeat(1500)],
+  ...String.raw`1e999 a,b King's 100% [a- \ <b> {{text}} $& constructor __proto__`.split(' '),
+];
+
+export const oddText = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom(...AWKWARD_TEXTS));
 
 const oddNumber = fc.constantFrom(-1, 0, 1, 0.5, 90, 2 ** 31, Number.MAX_SAFE_INTEGER, -1e308);
 const oddTime = fc.constantFrom('0000-01-01T00:00:00Z', '9999-12-31T23:59:59+08:00');
