@@ -5,6 +5,7 @@ import { allHolidays, allStations, bundleInfo, findRoute, findStop } from '@lail
 import { expect, test } from 'vitest';
 import { buildBundle } from './build-bundle.ts';
 import { build, busFiles, writeFiles } from './testing/build.ts';
+import { calendarWith } from './testing/calendar.ts';
 import { position, sequence, stop, street } from './testing/records.ts';
 import { townTopology } from './testing/topology.ts';
 
@@ -58,13 +59,14 @@ test("the version is the data's own date unless the snapshot states one", async 
 
 test('holidays are the named days off, and not weekends or working Saturdays', async () => {
   const rows = [
-    '\ufeff西元日期,星期,是否放假,備註',
     '20270101,五,2,開國紀念日',
     '20270102,六,2,',
     '20270109,六,0,補行上班',
     '20270209,二,2,補假',
   ];
-  const { bundle } = await build(oneRoute, { 'calendar/2027.csv': rows.join('\r\n') });
+  const { bundle } = await build(oneRoute, {
+    'calendar/2027.csv': `\ufeff${calendarWith(...rows)}`,
+  });
   expect([...(await allHolidays(bundle))]).toEqual(['2027-01-01', '2027-02-09']);
 });
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
+import { calendarWith } from '../testing/calendar.ts';
 import { parseBoundaries } from '../places/boundaries.ts';
 import { townTopology } from '../testing/topology.ts';
 import { boundariesDownload } from './boundaries.ts';
@@ -20,7 +21,7 @@ async function serve(pagesAt) {
 }
 
 test("a year's calendar is its last reissue, and never the one for Google Calendar", async () => {
-  const reissue = '西元日期,星期,是否放假,備註\r\n20270101,五,2,開國紀念日';
+  const reissue = calendarWith('20270101,五,2,開國紀念日');
   const titles = {
     '/moved': '115年中華民國政府行政機關辦公日曆表',
     '/first': '116年中華民國政府行政機關辦公日曆表',

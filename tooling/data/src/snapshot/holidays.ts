@@ -1,4 +1,4 @@
-import type { LocalDate } from '@lailo/transit';
+import { addDays, type LocalDate } from '@lailo/transit';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
@@ -25,6 +25,16 @@ function isDayOff({ 西元日期: digits, 是否放假: flag }: Day): boolean {
   throw new Error(`是否放假 of ${digits} is "${flag}", not ${WORKING_DAY} or ${DAY_OFF}`);
 }
 
+/** A download that broke off at the end of a line would lose the later holidays unnoticed. */
+function checkWholeYears(dates: ReadonlySet<LocalDate>): void {
+  for (const year of new Set([...dates].map((date) => date.slice(0, 4)))) {
+    for (let date = `${year}-01-01`; date.startsWith(year); date = addDays(date, 1)) {
+      if (dates.has(date)) continue;
+      throw new Error(`it has no row for ${date}, and must list every day of ${year}`);
+    }
+  }
+}
+
 /** Named holidays and their make-up days in the government's office calendar. */
 export function parseHolidays(csv: string): LocalDate[] {
   const days = parse<Day>(csv, {
@@ -36,5 +46,6 @@ export function parseHolidays(csv: string): LocalDate[] {
   });
   const holidays = days.filter((day) => isDayOff(day) && day.備註 !== '');
   if (holidays.length === 0) throw new Error('it names no holiday');
+  checkWholeYears(new Set(days.map(dateOf)));
   return holidays.map(dateOf);
 }
