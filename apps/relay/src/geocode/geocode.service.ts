@@ -11,6 +11,7 @@ import {
   readAddress,
   readEnglish,
   readLandmark,
+  sightsCalled,
   translate,
   withinPostcode,
   type DoorChoice,
@@ -19,7 +20,7 @@ import {
   type WayChoice,
 } from '@lailo/transit/addresses';
 import { Injectable } from '@nestjs/common';
-import { doorMatches, landmarkMatch, roadMatches } from './matches.ts';
+import { doorMatches, landmarkMatch, roadMatches, sightMatch } from './matches.ts';
 import { Register } from './register.ts';
 
 /** Every town that has the road or door typed is given. Looser matches are limited. */
@@ -47,13 +48,15 @@ export class GeocodeService {
     if (doors.some(isExact) && text.includes('號')) return doorMatches(doors, postal);
 
     const names = ways.some(({ reading }) => reading.english) ? [] : readLandmark(text);
-    const [landmarks, completions] = await Promise.all([
+    const [sights, landmarks, completions] = await Promise.all([
+      isEnglish(text) ? this.sights(text) : [],
       this.register.landmarks(names),
       ways.length === 0 ? this.completeRoads(readings) : [],
     ]);
     const { named, likely, loose } = chooseLandmarks(landmarks, names);
     const roads = ways.filter(({ reading }) => !reading.door);
     const matches = [
+      ...sights,
       ...named.map(landmarkMatch),
       ...doorMatches(doors, postal),
       ...roadMatches(roads, postal),
@@ -77,6 +80,20 @@ export class GeocodeService {
     const roads = await this.register.postalRoads(address.phrases);
     const postal = roads.length > 0 ? await this.register.postalTowns() : [];
     return { readings: translate(address, roads, postal), postcode: address.postcode, postal };
+  }
+
+  private async sights(text: string): Promise<AddressMatch[]> {
+    const sights = sightsCalled(text).map(({ zh, en }) => ({ en, names: readLandmark(zh) }));
+    if (sights.length === 0) return [];
+    const [landmarks, postal] = await Promise.all([
+      this.register.landmarks(sights.flatMap(({ names }) => names)),
+      this.register.postalTowns(),
+    ]);
+    return sights.flatMap(({ en, names }) => {
+      const { named, likely } = chooseLandmarks(landmarks, names);
+      const landmark = named[0] ?? likely[0];
+      return landmark ? sightMatch(landmark, en, postal) : [];
+    });
   }
 
   private async doorsOn(ways: WayChoice[]): Promise<DoorChoice[]> {

@@ -86,6 +86,14 @@ describe('/geocode', () => {
     expect((await labels(text))[0]).toBe(label);
   });
 
+  it.each(['Taipei 101', 'taipei101', '101 taip'])('finds a sight in English: %s', async (text) => {
+    expect((await find(text))[0]).toMatchObject({
+      label: '台北101（臺北市信義區）',
+      name: 'Taipei 101',
+      area: 'Xinyi Dist., Taipei City',
+    });
+  });
+
   it.each(['高雄市信義路五段7號', '高雄市文學館', '%%', '__', "';--"])(
     'finds nothing for %s',
     async (text) => expect(await find(text)).toEqual([]),

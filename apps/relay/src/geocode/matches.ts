@@ -12,6 +12,16 @@ import {
 
 type Choice = WayChoice & Partial<DoorChoice>;
 
+function inEnglish(
+  match: AddressMatch,
+  name: string,
+  town: number | null,
+  postal: PostalTown[],
+): AddressMatch {
+  const names = postal.find((row) => row.town === town);
+  return { ...match, name, ...(names && { area: `${names.english}, ${names.cityEnglish}` }) };
+}
+
 function describe(choice: Choice, postal: PostalTown[], village = ''): AddressMatch {
   const { way, town, reading, door } = choice;
   const { lat, lon } = door ?? way;
@@ -19,12 +29,7 @@ function describe(choice: Choice, postal: PostalTown[], village = ''): AddressMa
   const name = way.name + (door?.plate ?? '');
   const match = { label: area + name, lat, lon, name, area, city: town.city };
   if (!reading.english) return match;
-  const names = postal.find((row) => row.town === town.id);
-  return {
-    ...match,
-    name: writeEnglish(reading.english, way.key, door),
-    area: names ? `${names.english}, ${names.cityEnglish}` : area,
-  };
+  return inEnglish(match, writeEnglish(reading.english, way.key, door), town.id, postal);
 }
 
 export function roadMatches(choices: WayChoice[], postal: PostalTown[]): AddressMatch[] {
@@ -48,4 +53,8 @@ export function landmarkMatch({ name, city, town, lat, lon }: Landmark): Address
   const cityName = TOWNS.find((each) => each.city === city)?.cityName;
   const area = [cityName, townOfCode(town ?? 0)?.name].join('');
   return { ...match, label: `${name}（${area}）`, area, city };
+}
+
+export function sightMatch(landmark: Landmark, name: string, postal: PostalTown[]): AddressMatch {
+  return inEnglish(landmarkMatch(landmark), name, landmark.town, postal);
 }

@@ -1,6 +1,7 @@
 import { seedSnapshotAddresses } from '@lailo/dev/stack/addresses.ts';
 import { nationalSnapshotDir } from '@lailo/dev/stack/index.ts';
 import { distanceMetres, MINUTE } from '@lailo/transit';
+import { SIGHTS } from '@lailo/transit/addresses';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { sharedStack } from '../testing/stack.ts';
 import { drawTrials } from './testing/trials.ts';
@@ -35,6 +36,10 @@ describe.skipIf(!process.env.SNAPSHOT_DIR)('/geocode on the real registers', () 
   it('puts 98% in the first five when they are not', async () => {
     const missed = await misses('withoutArea', 5);
     expect(missed.length / TRIALS, missed.join('\n')).toBeLessThanOrEqual(0.02);
+  });
+
+  it('has a landmark for every sight that is named in English', async () => {
+    for (const { en } of SIGHTS) expect((await find(en)).map(({ name }) => name)).toContain(en);
   });
 
   it.each([

@@ -7,4 +7,5 @@ export * from './listing.ts';
 export * from './own-city.ts';
 export * from './postal.ts';
 export { readAddress, type Reading } from './readings.ts';
+export * from './sights.ts';
 export * from './towns.ts';
