@@ -129,7 +129,7 @@ test('gives up on a silent relay after eight seconds, and tries again when asked
 for (const [what, to, message] of [
   ['the same place twice', TAMSUI, '起點和目的地是同一個地方。'],
   ['no way', MAGONG, /^找不到搭公車、客運或捷運的走法/],
-  ['no stop nearby', place('玉山', 23.47, 120.957), /^目的地附近 3 公里內沒有站牌/],
+  ['no stop nearby', place('玉山', 23.47, 120.957), /^目的地步行 3 公里內沒有站牌/],
 ]) {
   test(`says so when there is ${what}`, async ({ app }) => {
     await (await withRecent(app, TAMSUI, to)).click();

@@ -96,6 +96,9 @@ CREATE TABLE metro_maps (
   system_id TEXT PRIMARY KEY, width INTEGER NOT NULL, height INTEGER NOT NULL, uri TEXT NOT NULL
 );
 
+-- What nobody can walk through, for each row of the grid in @lailo/transit/plan.
+CREATE TABLE barriers (grid_row INTEGER PRIMARY KEY, cells BLOB NOT NULL);
+
 -- The last three columns are packed by search/term-list.ts.
 CREATE TABLE search_terms (
   kind TEXT NOT NULL, area TEXT NOT NULL,

@@ -1,10 +1,4 @@
-export {
-  MAY_ALIGHT,
-  MAY_BOARD,
-  buildNetwork,
-  type Network,
-  type NetworkSource,
-} from './network/network.ts';
+export { MAY_ALIGHT, MAY_BOARD, buildNetwork } from './network/network.ts';
 export { Planner, type TripQuery } from './planner.ts';
 export { goalAt } from './search/goal.ts';
 export { Raptor } from './search/raptor.ts';

@@ -1,3 +1,4 @@
+import { cellsBetween } from '@lailo/transit/plan';
 import { describe, expect, test } from 'vitest';
 import { DAILY, THURSDAY, line, outlines, plan, stopAt } from './testing/town.ts';
 
@@ -67,11 +68,31 @@ describe('the itineraries offered', () => {
     expect(outlines(plan([coach, line('505', [A, B], { every: [8] })], A, B))[0]).toBe('505');
   });
 
-  test('never walk across the harbour', () => {
-    const gushan = { ...A, lat: 22.6198, lon: 120.27 };
-    const cijin = { ...B, lat: 22.6138, lon: 120.2695 };
-    const tunnel = line('tunnel', [gushan, cijin], { every: [20], hop: 50 });
-    expect(outlines(plan([tunnel], gushan, cijin))).toEqual(['tunnel']);
+  test('have a few stops on a freeway coach only where nothing else goes', () => {
+    const far = stopAt('far', 80_000);
+    const coach = line('1550', [A, B, far], { at: ['08:02'], mode: 'coach', road: 'freeway' });
+    const bus = line('505', [A, B], { every: [20], hop: 20 });
+    expect(outlines(plan([coach, bus], A, B))).toEqual(['505']);
+    expect(outlines(plan([coach], A, B))).toEqual(['1550']);
+  });
+
+  test("don't ride far away and back to save a little", () => {
+    const away = stopAt('away', 0, 20_000);
+    const lines = [line('out', [A, away], { every: [4] }), line('back', [away, B], { every: [4] })];
+    const direct = line('direct', [A, B], { every: [20], hop: 35 });
+    expect(outlines(plan([...lines, direct], A, B))).toEqual(['direct']);
+    expect(outlines(plan(lines, A, B))).toEqual(['out back']);
+  });
+
+  test('cross the harbour by ferry, or round it once that has stopped, and never on foot', () => {
+    const gushan = { ...A, lat: 22.6205, lon: 120.27 };
+    const cijin = { ...B, lat: 22.613, lon: 120.2695 };
+    const barriers = cellsBetween({ lat: 22.617, lon: 120.24 }, { lat: 22.617, lon: 120.3 });
+    const tunnel = line('tunnel', [gushan, cijin], { every: [20, '06:00', '27:00'], hop: 50 });
+    const byDay = plan([tunnel], gushan, cijin, '08:00', { barriers });
+    expect(outlines(byDay)).toEqual(['walk FERRY-CIJIN walk']);
+    expect(rideOf(byDay)).toMatchObject({ mode: 'bus', ferry: true, estimated: true });
+    expect(outlines(plan([tunnel], gushan, cijin, '02:15', { barriers }))).toEqual(['tunnel']);
   });
 
   test('take six rides if need be, and are none where seven are', () => {
@@ -140,6 +161,15 @@ describe('days and nights', () => {
     expect(plan([night, onward], A, D, '23:20').map(({ depTime }) => clock(depTime))).toEqual([
       '08T05:58',
     ]);
+  });
+
+  test("a metro's first trains set out along the line, and serve only what lies ahead", () => {
+    const metro = line('R', [A, B, C, D], { mode: 'metro', every: [20] });
+    const firstTrains = Object.entries({ A: [360], B: [370], C: [362, 380] }).map(
+      ([poleId, departures]) => ({ patternId: 'R', poleId, service: DAILY, departures }),
+    );
+    const firstFrom = (stop) => rideOf(plan([metro], stop, D, '05:30', { firstTrains })).depTime;
+    expect([B, C].map(firstFrom).map(clock)).toEqual(['07T06:10', '07T06:02']);
   });
 
   test('a weekday route rests at weekends and on holidays', () => {

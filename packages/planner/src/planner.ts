@@ -1,9 +1,10 @@
 import { MINUTE, dateOf, type Instant, type LocalDate, type Stop } from '@lailo/transit';
-import { nextMorning, type Itinerary } from '@lailo/transit/plan';
+import { nextMorning, worthOffering, type Itinerary } from '@lailo/transit/plan';
 import { LRUCache } from 'lru-cache';
 import { findCandidates } from './journeys/candidates.ts';
 import { chooseJourneys } from './journeys/choice.ts';
 import { toItinerary } from './journeys/itinerary.ts';
+import { journeyBy } from './journeys/journey.ts';
 import type { Network } from './network/network.ts';
 import { Raptor } from './search/raptor.ts';
 import { timetableOn, type Timetable } from './timetable/timetable.ts';
@@ -39,7 +40,11 @@ export class Planner {
     const timetable = this.timetables.memo(dateOf(departAt));
     const departure = Math.ceil((departAt - timetable.midnight) / MINUTE);
     const enquiry = { timetable, origin, destination, departure };
-    const journeys = chooseJourneys(timetable, findCandidates(this.raptor, enquiry));
-    return journeys.map((journey) => toItinerary(enquiry, journey));
+    const journeys = chooseJourneys(enquiry, findCandidates(this.raptor, enquiry));
+    const walk = journeyBy(enquiry, []);
+    return worthOffering(
+      journeys.map((journey) => toItinerary(enquiry, journey)),
+      walk && toItinerary(enquiry, walk),
+    );
   }
 }

@@ -1,23 +1,48 @@
 import { expect } from '@playwright/test';
-import { row } from './steps.ts';
+import { livedIn } from '../lived-in.ts';
+import { first, goOffline, row, tap } from './steps.ts';
 
-async function planRecentTrip(app, { common, plan }) {
-  await app.text(plan.fromPlace.replace('{{place}}', plan.here)).click();
+const place = (zh, en, lat, lon) => ({ kind: 'address', name: { zh, en }, lat, lon });
+const ZUOYING = place('高鐵左營站', 'Zuoying HSR Station', 22.6875, 120.3075);
+const CIJIN = place('旗津老街', 'Cijin Old Street', 22.6125, 120.2685);
+
+function withTrip(from, to, steps) {
+  return { link: 'plan', stores: { ...livedIn, 'recent-trips': { trips: [{ from, to }] } }, steps };
+}
+
+function askRecentTrip(app, { plan }) {
+  return first(app.text(new RegExp(`^${plan.fromPlace.replace('{{place}}', '.+')}$`))).click();
+}
+
+async function planRecentTrip(app, words) {
+  const retry = app.button(words.common.retry);
+  await askRecentTrip(app, words);
   // On a busy machine, the first request can time out while the planner loads the country.
   await expect(async () => {
-    if (await app.button(common.retry).isVisible()) await app.button(common.retry).click();
+    if (await retry.isVisible()) await retry.click();
     await row(app, 'itinerary').waitFor({ timeout: 2000 });
   }).toPass({ timeout: 60_000 });
 }
 
+async function openItinerary(app, words) {
+  await planRecentTrip(app, words);
+  await row(app, 'itinerary').click();
+}
+
+const pickDestination = (app, { plan }) => tap(app, new RegExp(`^${plan.ends.to}[，,]`));
+
 export const PLAN_SCENES = {
   plan: { link: 'plan' },
-  'plan-results': { link: 'plan', steps: planRecentTrip },
-  'plan-itinerary': {
+  'plan-picker': {
     link: 'plan',
     async steps(app, words) {
-      await planRecentTrip(app, words);
-      await row(app, 'itinerary').click();
+      await pickDestination(app, words);
+      await app.page.getByRole('textbox').fill('Taipei 101');
+      await app.text(words.plan.addresses).waitFor();
     },
   },
+  'plan-departure': { link: 'plan', steps: (app, { plan }) => tap(app, plan.leaveNow) },
+  'plan-results': { link: 'plan', steps: planRecentTrip },
+  'plan-itinerary': { link: 'plan', steps: openItinerary },
+  'plan-ferry': withTrip(CIJIN, ZUOYING, openItinerary),
 };

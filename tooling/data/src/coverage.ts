@@ -1,5 +1,5 @@
 import { REGIONS, groupBy, type Region } from '@lailo/transit';
-import type { PatternDraft, RouteDraft } from './drafts.ts';
+import type { PatternDraft, RouteWithPatterns } from './drafts.ts';
 import { sum } from './numbers.ts';
 
 export interface Coverage {
@@ -12,7 +12,7 @@ export interface Coverage {
 
 export type Area = Region | 'Metro';
 
-function coverageOf(routes: readonly RouteDraft[]): Coverage {
+function coverageOf(routes: readonly RouteWithPatterns[]): Coverage {
   const patterns = routes.flatMap((route) => route.patterns);
   const routesWith = (has: (pattern: PatternDraft) => unknown): number =>
     routes.filter((route) => route.patterns.some(has)).length;
@@ -26,7 +26,7 @@ function coverageOf(routes: readonly RouteDraft[]): Coverage {
 }
 
 /** Lists every area, so that one which the snapshot lacks shows as a row of zeros. */
-export function coverageByArea(routes: readonly RouteDraft[]): Record<Area, Coverage> {
+export function coverageByArea(routes: readonly RouteWithPatterns[]): Record<Area, Coverage> {
   const byArea = groupBy(routes, ({ mode, region }): Area => (mode === 'metro' ? 'Metro' : region));
   const areas: Area[] = [...REGIONS, 'Metro'];
   const rows = areas.map((area) => [area, coverageOf(byArea.get(area) ?? [])]);

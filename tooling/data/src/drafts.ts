@@ -49,7 +49,7 @@ export interface PatternDraft extends Omit<Pattern, 'routeId' | 'calls'> {
 }
 
 /** A route on its way into the bundle. The main pattern of each direction comes first. */
-export interface RouteDraft extends Route {
+export interface RouteWithPatterns extends Route {
   patterns: PatternDraft[];
 }
 

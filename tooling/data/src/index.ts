@@ -1,1 +1,1 @@
-export { buildBundle, type BuildOptions, type BuildReport } from './build-bundle.ts';
+export { buildBundle } from './build-bundle.ts';

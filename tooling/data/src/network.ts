@@ -2,7 +2,7 @@ import { METRO_FEEDS } from '@lailo/tdx/static';
 import { REGIONS, type LocalDate } from '@lailo/transit';
 import { readBusFeed } from './bus/feed.ts';
 import { draftBusRoutes } from './bus/routes.ts';
-import type { RouteDraft, SiteDraft } from './drafts.ts';
+import type { RouteWithPatterns, SiteDraft } from './drafts.ts';
 import { draftMetroLines } from './metro/lines.ts';
 import { readAtlas, type Atlas } from './places/atlas.ts';
 import type { Snapshot } from './snapshot/snapshot.ts';
@@ -10,7 +10,7 @@ import { groupBusSites } from './stops/bus-sites.ts';
 import { groupMetroSites } from './stops/metro-sites.ts';
 
 export interface NetworkDraft {
-  routes: RouteDraft[];
+  routes: RouteWithPatterns[];
   sites: SiteDraft[];
   atlas: Atlas;
   /** The newest date that the data carries. */

@@ -44,9 +44,14 @@ const rideOptionSchema = z.object({
 });
 
 const legSchema = z.discriminatedUnion('mode', [
-  legSpanSchema.extend({ mode: z.literal('walk'), metres: z.int() }),
+  legSpanSchema.extend({
+    mode: z.literal('walk'),
+    metres: z.int(),
+    via: z.array(positionSchema).optional(),
+  }),
   legSpanSchema.extend({
     mode: z.enum(['bus', 'metro']),
+    ferry: z.literal(true).optional(),
     routeId: z.string(),
     options: z.tuple([rideOptionSchema], rideOptionSchema),
     basis: z.enum(RIDE_BASES),

@@ -1,19 +1,36 @@
 import type { LatLon, Stop } from '@lailo/transit';
 import type { RailOffer } from '@lailo/transit/coach';
-import { railwaysBetween } from '@lailo/transit/plan';
+import { findWalk, railwaysBetween, type Barriers, type Walk } from '@lailo/transit/plan';
 import type { Bundle } from '../driver.ts';
 import { allStations } from '../stations.ts';
 import { stopsWithin } from '../stops.ts';
 
 const WIDENING_METRES = [300, 1000, 3000];
 
-/** Null where none is within a long walk. */
-export async function nearestStop(bundle: Bundle, place: LatLon): Promise<Stop | null> {
+export interface Approach {
+  stop: Stop;
+  walk: Walk;
+}
+
+/** The stop that is the shortest walk away, if any is within a long one. */
+export async function nearestStop(
+  bundle: Bundle,
+  barriers: Barriers,
+  place: LatLon,
+): Promise<Approach | undefined> {
+  let nearest: Approach | undefined;
+  let tried = 0;
   for (const radius of WIDENING_METRES) {
-    const [nearest] = await stopsWithin(bundle, place, radius);
-    if (nearest) return nearest.stop;
+    for (const { stop } of (await stopsWithin(bundle, place, radius)).slice(tried)) {
+      tried++;
+      const walk = findWalk(barriers, place, stop);
+      if (!walk) continue;
+      if (!nearest || walk.metres < nearest.walk.metres) nearest = { stop, walk };
+      // No further stop can beat one that is reached in a straight line.
+      if (!walk.via) return nearest;
+    }
   }
-  return null;
+  return nearest;
 }
 
 export async function findRailways(bundle: Bundle, from: LatLon, to: LatLon): Promise<RailOffer[]> {

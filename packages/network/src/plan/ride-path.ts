@@ -13,7 +13,7 @@ export async function stopsPassed(bundle: Bundle, ride: RideLeg): Promise<Stop[]
 }
 
 async function pathOf(bundle: Bundle, leg: Leg): Promise<LatLon[]> {
-  if (!isRide(leg)) return [leg.from, leg.to];
+  if (!isRide(leg)) return [leg.from, ...(leg.via ?? []), leg.to];
   const shape = await shapeOfPattern(bundle, leg.options[0].patternId);
   if (shape) return stretchOf(shape, leg.from, leg.to);
   return [leg.from, ...(await stopsPassed(bundle, leg)), leg.to];

@@ -11,7 +11,7 @@ const TRAFFIC = { bus: 0.3, coach: 0.05, metro: 0 };
 const INDOOR_RELIEF = 3;
 /** Down to a platform and up again. */
 const STAIRS = 3;
-const LONGEST_WALK_INSTEAD = 20;
+const LONGEST_WALK_INSTEAD_METRES = 1300;
 const WORTH_A_FARE = 2;
 
 /** How much an ordinary rider minds a journey, in minutes. Only differences mean anything. */
@@ -27,16 +27,12 @@ export function burdenOf(journey: Journey): number {
   return burden + ORDINARY.walking * minutesOnFoot(journey);
 }
 
-function longestWalk({ stages, lastWalk }: Journey): number {
-  return Math.max(lastWalk, ...stages.map(({ walk }) => walk));
-}
-
 /** Leaves out each ride that is more trouble than walking it. */
 export function withoutNeedlessRides(enquiry: Enquiry, journey: Journey): Journey {
   const hops = journey.stages.map(({ ride }) => ride.hop);
-  const shorter = hops
-    .flatMap((_, index) => journeyBy(enquiry, hops.toSpliced(index, 1)) ?? [])
-    .filter((other) => longestWalk(other) <= Math.max(LONGEST_WALK_INSTEAD, longestWalk(journey)));
+  const shorter = hops.flatMap(
+    (_, index) => journeyBy(enquiry, hops.toSpliced(index, 1), LONGEST_WALK_INSTEAD_METRES) ?? [],
+  );
   const best = minBy(shorter, burdenOf);
   const isBetter = best && burdenOf(best) < burdenOf(journey) + WORTH_A_FARE;
   return isBetter ? withoutNeedlessRides(enquiry, best) : journey;

@@ -6,16 +6,17 @@ import { MAX_RIDES } from '../search/trail.ts';
 import type { Minute } from '../timetable/lane.ts';
 import { burdenOf, withoutNeedlessRides } from './burden.ts';
 import { journeyBy, waitsOutTheNight, type Enquiry, type Journey } from './journey.ts';
+import { isOdd } from './oddities.ts';
 import { minutesAboard } from './ride.ts';
 
-const LONGEST_PLAIN_WALK = 45;
 const FINDINGS_PER_ROUND = 6;
 /** With more, each search for variety would take in the whole country. */
 const VARIETY_RIDES = 4;
 /** How much later than the earliest a journey may end: these minutes, and a share of its length. */
 const LATENESS = { minutes: 30, share: 0.25 };
 
-function tastesUnlike({ stages }: Journey): Taste[] {
+function tastesUnlike(enquiry: Enquiry, journey: Journey): Taste[] {
+  const { stages } = journey;
   const mainRoute = minBy(stages, ({ ride }) => -minutesAboard(ride))?.ride.course.route;
   const takesMetro = stages.some(({ ride }) => ride.course.route.mode === 'metro');
   return [
@@ -23,6 +24,7 @@ function tastesUnlike({ stages }: Journey): Taste[] {
     ridingOnly(({ mode }) => mode === 'metro'),
     ridingOnly((route) => route !== mainRoute),
     ...(takesMetro ? [ridingOnly(({ mode }) => mode !== 'metro')] : []),
+    ...(isOdd(enquiry, journey) ? [ridingOnly(({ road }) => road !== 'freeway')] : []),
   ];
 }
 
@@ -43,8 +45,8 @@ export function findCandidates(raptor: Raptor, enquiry: Enquiry): Journey[] {
       .filter((journey) => !waitsOutTheNight(enquiry, journey));
 
   const candidates = find(EARLIEST, Infinity, MAX_RIDES);
-  const walk = journeyBy(enquiry, [])!;
-  if (walk.lastWalk <= LONGEST_PLAIN_WALK) candidates.push(walk);
+  const walk = journeyBy(enquiry, []);
+  if (walk) candidates.push(walk);
   if (candidates.length === 0) return [];
 
   const minutes = Math.min(...candidates.map((journey) => journey.arrival)) - departure;
@@ -55,5 +57,6 @@ export function findCandidates(raptor: Raptor, enquiry: Enquiry): Journey[] {
   const best = minBy(candidates, burdenOf)!;
   const oneMore = best.stages.length + 1;
   if (oneMore > VARIETY_RIDES) return candidates;
-  return [...candidates, ...tastesUnlike(best).flatMap((taste) => find(taste, arriveBy, oneMore))];
+  const tastes = tastesUnlike(enquiry, best);
+  return [...candidates, ...tastes.flatMap((taste) => find(taste, arriveBy, oneMore))];
 }

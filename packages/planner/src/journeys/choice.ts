@@ -1,8 +1,8 @@
 import { minBy } from '@lailo/transit';
 import { MAX_ITINERARIES } from '@lailo/transit/plan';
-import type { Timetable } from '../timetable/timetable.ts';
 import { burdenOf } from './burden.ts';
-import { minutesOnFoot, type Journey } from './journey.ts';
+import { minutesOnFoot, type Enquiry, type Journey } from './journey.ts';
+import { withoutOddities } from './oddities.ts';
 import { ridesAsGood } from './options.ts';
 import { minutesAboard } from './ride.ts';
 
@@ -31,8 +31,9 @@ function mostlyRides({ stages }: Journey, routeIds: ReadonlySet<string>): boolea
 }
 
 /** The few journeys that really differ, the one that most riders would take first. */
-export function chooseJourneys(timetable: Timetable, candidates: readonly Journey[]): Journey[] {
-  const ranked = candidates.toSorted((a, b) => burdenOf(a) - burdenOf(b));
+export function chooseJourneys(enquiry: Enquiry, candidates: readonly Journey[]): Journey[] {
+  const { timetable } = enquiry;
+  const ranked = withoutOddities(enquiry, candidates).sort((a, b) => burdenOf(a) - burdenOf(b));
   const [best] = ranked;
   if (!best) return [];
   const leeway = Math.max(LEAST_LEEWAY, LEEWAY_SHARE * (best.arrival - best.departure));

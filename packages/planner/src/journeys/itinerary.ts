@@ -8,7 +8,9 @@ import {
   type RideBasis,
   type RideLeg,
   type RideOption,
+  type Walk,
 } from '@lailo/transit/plan';
+import { isFerry } from '../service/ferries.ts';
 import type { Minute } from '../timetable/lane.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { Enquiry, Journey } from './journey.ts';
@@ -51,6 +53,7 @@ function toRideLeg(timetable: Timetable, journey: Journey, index: number): RideL
   const isPublished = lane.isPublished(run, hop.from) && lane.isPublished(run, hop.to);
   return {
     mode: course.route.mode === 'metro' ? 'metro' : 'bus',
+    ...(isFerry(course.route) && { ferry: true }),
     routeId: course.route.id,
     ...legSpan(from, to, instantOf(timetable, ride.departure), minutesAboard(ride)),
     options: [toOption(ride), ...others.map(toOption)],
@@ -69,9 +72,9 @@ export function toItinerary(
   const { stops } = timetable.network;
   const legs: Leg[] = [];
   let at = origin;
-  function walkTo(stop: Stop, minutes: number, end: Minute): void {
-    if (minutes === 0 && journey.stages.length > 0) return;
-    legs.push(walkLeg(at, stop, instantOf(timetable, end - minutes), minutes));
+  function walkTo(stop: Stop, walk: Walk, end: Minute): void {
+    if (walk.minutes === 0 && journey.stages.length > 0) return;
+    legs.push(walkLeg(at, stop, instantOf(timetable, end - walk.minutes), walk));
   }
 
   journey.stages.forEach(({ walk, reached, ride }, index) => {

@@ -9,6 +9,7 @@ import {
   alightingStop,
   boardingStop,
   headwayOf,
+  isCoachHop,
   minutesAboard,
   nextRide,
   type Ride,
@@ -46,6 +47,7 @@ export function ridesAsGood(timetable: Timetable, { stages }: Journey, index: nu
     .filter(
       (other) =>
         (other.course.route.road !== 'freeway' || ride.course.route.mode === 'coach') &&
+        (!isCoachHop(other) || isCoachHop(ride)) &&
         other.arrival <= ride.arrival + (isFree ? TOLERANCE_MINUTES : 0) &&
         minutesAboard(other) <= minutesAboard(ride) * SLOWER_SHARE + SLOWER_MINUTES,
     )

@@ -43,3 +43,8 @@ export function minutesAboard({ departure, arrival }: Ride): number {
 export function headwayOf({ lane, run }: Ride): number | undefined {
   return lane.headwayOf(run);
 }
+
+/** A few stops on a freeway coach. In the country that may be all there is. */
+export function isCoachHop({ course, hop }: Ride): boolean {
+  return hop.to < (course.fairRides?.[hop.from] ?? 0);
+}

@@ -1,6 +1,18 @@
-import type { Call, Holidays, Pattern, Route, Schedule, Stop } from '@lailo/transit';
-import type { Timing } from '../service/timing.ts';
+import {
+  groupBy,
+  type Call,
+  type Holidays,
+  type Pattern,
+  type Route,
+  type Schedule,
+  type Stop,
+} from '@lailo/transit';
+import type { Barriers } from '@lailo/transit/plan';
+import { ferryCrossings } from '../service/ferries.ts';
+import { openingTrips, type FirstTrains } from '../service/opening.ts';
+import type { TimedPattern, Timing } from '../service/timing.ts';
 import { completeTimings } from '../service/timings.ts';
+import { fairRidesOf } from './coach-hops.ts';
 import { packLinks, type Link, type Links } from './links.ts';
 import { profilesAlong, type ProfileOf } from './profiles.ts';
 import { walksAmong, type Walks } from './walks.ts';
@@ -10,6 +22,8 @@ export interface NetworkSource {
   patterns: readonly Pattern[];
   schedule: Schedule;
   holidays: Holidays;
+  firstTrains: readonly FirstTrains[];
+  barriers: Barriers;
 }
 
 export const MAY_BOARD = 1;
@@ -30,6 +44,8 @@ export interface Course {
   stops: Int32Array;
   rules: Uint8Array;
   visits: Uint8Array;
+  /** From each call, the first that riders go to. Undefined where any will do. */
+  fairRides: Int16Array | undefined;
   profileOf: ProfileOf;
 }
 
@@ -41,9 +57,12 @@ export interface Network extends Walks {
   /** The course and the call of each visit to a stop. */
   calls: Links;
   holidays: Holidays;
+  barriers: Barriers;
 }
 
-export function buildNetwork({ routes, patterns, schedule, holidays }: NetworkSource): Network {
+export function buildNetwork(source: NetworkSource): Network {
+  const { routes, patterns, schedule, holidays, barriers } = source;
+  const firstTrains = groupBy(source.firstTrains, ({ patternId }) => patternId);
   const routesById = new Map(routes.map((route) => [route.id, route]));
   const timingOf = completeTimings(patterns, schedule);
   const stops: Stop[] = [];
@@ -55,10 +74,7 @@ export function buildNetwork({ routes, patterns, schedule, holidays }: NetworkSo
     return numbers.get(key)!;
   }
 
-  const courses = patterns.flatMap((pattern): Course | [] => {
-    const route = routesById.get(pattern.routeId)!;
-    const timing = timingOf(route, pattern);
-    if (!timing) return [];
+  function courseOf({ route, pattern, timing }: TimedPattern): Course {
     const { id, direction, headsign, calls } = pattern;
     return {
       route,
@@ -67,14 +83,27 @@ export function buildNetwork({ routes, patterns, schedule, holidays }: NetworkSo
       stops: new Int32Array(calls.map((call) => numberOf(call.stop, route))),
       rules: new Uint8Array(calls.map(rulesAt)),
       visits: new Uint8Array(calls.map(({ visit }) => visit)),
+      fairRides: fairRidesOf(
+        route,
+        calls.map(({ stop }) => stop),
+      ),
       profileOf: profilesAlong(new Int32Array(calls.map(({ runSeconds }) => runSeconds))),
     };
+  }
+
+  const courses = patterns.flatMap((pattern) => {
+    const route = routesById.get(pattern.routeId)!;
+    const timing = timingOf(route, pattern);
+    if (!timing) return [];
+    timing.trips.push(...openingTrips(pattern, firstTrains.get(pattern.id) ?? []));
+    return courseOf({ route, pattern, timing });
   });
+  courses.push(...ferryCrossings(stops).map(courseOf));
 
   const visits = stops.map((): Link[] => []);
   courses.forEach((course, number) => {
     course.stops.forEach((stop, call) => visits[stop]!.push([number, call]));
   });
   const calls = packLinks(stops.length, (stop) => visits[stop]!);
-  return { stops, courses, calls, holidays, ...walksAmong(stops) };
+  return { stops, courses, calls, holidays, barriers, ...walksAmong(stops, barriers) };
 }

@@ -110,10 +110,12 @@ export class Raptor {
     } = search;
     const alightedCosts = alighted.costs;
     const ridesLeft = search.maxRides - round - 1;
+    const fairRides = search.taste.hopsOnCoaches ? undefined : course.fairRides;
     const margin = marginOf(course, round === 0);
 
     let run = NO_RUN;
     let boardedAt = 0;
+    let firstExit = 0;
     let minded = 0;
     for (let call = this.firstCalls[number]!; call < stops.length; call++) {
       const stop = stops[call]!;
@@ -122,7 +124,7 @@ export class Raptor {
         const time = lane.timeAt(run, call);
         if (time + minded >= bound || time > arriveBy) run = NO_RUN;
         else onBoard = time + minded;
-        const isBetter = run !== NO_RUN && onBoard < alightedCosts[stop]!;
+        const isBetter = run !== NO_RUN && call >= firstExit && onBoard < alightedCosts[stop]!;
         if (isBetter && ridesFromStop[stop]! <= ridesLeft && rules[call]! & MAY_ALIGHT) {
           alighted.improve(stop, time, onBoard);
           this.trail.note(
@@ -142,6 +144,7 @@ export class Raptor {
       if (next !== NO_RUN && lane.timeAt(next, call) + mindedHere < onBoard) {
         run = next;
         boardedAt = call;
+        if (fairRides) firstExit = fairRides[call]!;
         minded = mindedHere;
       }
     }

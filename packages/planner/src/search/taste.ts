@@ -9,6 +9,8 @@ export interface Taste {
   boarding(course: Course): number;
   /** How much worse than the best a way can be and still be worth finding. */
   slack: number;
+  /** Whether a freeway coach may be taken for a few stops. */
+  hopsOnCoaches?: boolean;
 }
 
 const BOARDING = 6;
@@ -27,7 +29,12 @@ export const ORDINARY: Taste = {
 };
 
 /** Walking never adds up to a minute here, so it only settles ties and the result is exact. */
-export const EARLIEST: Taste = { walking: 1 / 1024, boarding: () => 0, slack: 0 };
+export const EARLIEST: Taste = {
+  walking: 1 / 1024,
+  boarding: () => 0,
+  slack: 0,
+  hopsOnCoaches: true,
+};
 
 export const LITTLE_WALKING: Taste = { ...ORDINARY, walking: 4, slack: 0 };
 

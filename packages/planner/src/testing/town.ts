@@ -29,6 +29,7 @@ export function line(id, stops, { at = [], every, hop = 10, service = DAILY, ...
       calls: stops.map((stop, index) => ({
         order: index + 1,
         stop,
+        stopId: stop.id,
         visit: 1,
         boarding: boarding[stop.id] ?? 'both',
         runSeconds: index * hop * 60,
@@ -41,7 +42,7 @@ export function line(id, stops, { at = [], every, hop = 10, service = DAILY, ...
   };
 }
 
-export function networkOf(lines, holidays = []) {
+export function networkOf(lines, { holidays = [], barriers = [], firstTrains = [] } = {}) {
   const routes = new Map(lines.map(({ route }) => [route.id, route]));
   return buildNetwork({
     routes: [...routes.values()],
@@ -52,6 +53,8 @@ export function networkOf(lines, holidays = []) {
       hours: [],
     },
     holidays: new Set(holidays),
+    barriers: new Set(barriers),
+    firstTrains,
   });
 }
 
@@ -60,10 +63,10 @@ export function plan(
   origin,
   destination,
   time = '08:00',
-  { date = THURSDAY, holidays } = {},
+  { date = THURSDAY, ...more } = {},
 ) {
   const departAt = instantAt(date, parseClock(time));
-  return new Planner(networkOf(lines, holidays)).plan({ origin, destination, departAt });
+  return new Planner(networkOf(lines, more)).plan({ origin, destination, departAt });
 }
 
 /** `walk 307/262 walk` for each itinerary. */

@@ -6,8 +6,6 @@ export interface Band {
   start: Minute;
   end: Minute;
   headway: number;
-  /** Its first trains set out from stations all along the line at once. */
-  opensEverywhere: boolean;
 }
 
 /** A service with no fixed times, for which a rider waits half a headway. A run is its start. */
@@ -23,11 +21,10 @@ export class HeadwayLane implements Lane {
   nextRun(call: number, ready: Minute): number {
     const offset = this.profile[call]!;
     let earliest = NO_RUN;
-    for (const { start, end, headway, opensEverywhere } of this.bands) {
+    for (const { start, end, headway } of this.bands) {
       if (ready - offset > end) continue;
       const wait = (headway + 1) >> 1;
-      const first = opensEverywhere ? start + Math.min(0, wait - offset) : start;
-      earliest = Math.min(earliest, end, Math.max(first, ready - offset + wait));
+      earliest = Math.min(earliest, end, Math.max(start, ready - offset + wait));
     }
     return earliest;
   }

@@ -17,7 +17,6 @@ import { tripLanes, type Run } from './trip-lanes.ts';
 
 /** Until the next noon, for whoever steps off a night coach. */
 const HORIZON = 1.5 * MINUTES_PER_DAY;
-const URBAN_METRO_HEADWAY = 10;
 
 /** What runs on one date, with the end of the evening before and the morning after. */
 export interface Timetable {
@@ -37,17 +36,17 @@ function lanesOf(course: Course, days: readonly CalendarDay[], midnight: Instant
 
   for (const day of days) {
     const shift = (day.start - midnight) / MINUTE;
-    for (const { service, offsets, departure: stated } of course.timing.trips) {
+    for (const { service, offsets, joinsAt = 0, departure: stated } of course.timing.trips) {
       if (!runsOn(service, day)) continue;
       const [departure, profile] = [stated + shift, profileOf(offsets)];
-      if (matters(departure, departure, profile)) runs.push({ departure, profile, offsets });
+      if (matters(departure, departure, profile))
+        runs.push({ departure, profile, offsets, joinsAt });
     }
     for (const band of course.timing.bands) {
       const [start, end] = [band.start + shift, band.end + shift];
       if (!runsOn(band.service, day) || !matters(start, end, typical)) continue;
       const headway = Math.round((band.minMinutes + band.maxMinutes) / 2);
-      const opensEverywhere = course.route.mode === 'metro' && headway <= URBAN_METRO_HEADWAY;
-      bands.push({ start, end, headway, opensEverywhere });
+      bands.push({ start, end, headway });
     }
   }
   return [...tripLanes(runs), ...(bands.length > 0 ? [new HeadwayLane(bands, typical)] : [])];

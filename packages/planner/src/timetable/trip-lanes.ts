@@ -5,6 +5,8 @@ export interface Run extends Pick<Trip, 'offsets'> {
   departure: Minute;
   /** Minutes from `departure` to every call. */
   profile: Int16Array;
+  /** The first call that it makes. */
+  joinsAt: number;
 }
 
 class TripLane implements Lane {
@@ -12,6 +14,7 @@ class TripLane implements Lane {
   /** Every run's time at the first call, then at the second, and so on. */
   private readonly times: Int16Array;
   private readonly offsets: Trip['offsets'][];
+  private readonly joinsAt: number;
 
   constructor(runs: readonly Run[]) {
     const count = runs.length;
@@ -24,6 +27,7 @@ class TripLane implements Lane {
     this.count = count;
     this.times = times;
     this.offsets = runs.map((run) => run.offsets);
+    this.joinsAt = runs[0]!.joinsAt;
   }
 
   nextRun(call: number, ready: Minute): number {
@@ -36,7 +40,7 @@ class TripLane implements Lane {
       if (times[first + middle]! < ready) low = middle + 1;
       else high = middle;
     }
-    return low < count ? low : NO_RUN;
+    return low < count && call >= this.joinsAt ? low : NO_RUN;
   }
 
   timeAt(run: number, call: number): Minute {
@@ -53,6 +57,7 @@ class TripLane implements Lane {
 }
 
 function staysBehind(run: Run, ahead: Run): boolean {
+  if (run.joinsAt !== ahead.joinsAt) return false;
   const gap = run.departure - ahead.departure;
   if (run.profile === ahead.profile) return gap >= 0;
   return run.profile.every((minutes, call) => gap + minutes > ahead.profile[call]!);

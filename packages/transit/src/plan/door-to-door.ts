@@ -1,29 +1,64 @@
 import { MINUTE, type Instant } from '../time.ts';
-import { isRide, itineraryOf, reachedAt, type Itinerary, type Waypoint } from './itinerary.ts';
-import { walkLeg, walkMinutes } from './walking.ts';
+import type { Barriers } from './barriers.ts';
+import {
+  isRide,
+  itineraryOf,
+  reachedAt,
+  type Itinerary,
+  type Leg,
+  type LegEnd,
+} from './itinerary.ts';
+import { findWalk, walkLeg, walkThrough, type Walk } from './walking.ts';
 
 /** A trip as the rider means it. Only the phone knows this much. */
 export interface DoorTrip {
-  from: Waypoint;
-  to: Waypoint;
+  from: LegEnd;
+  to: LegEnd;
   departAt: Instant;
 }
 
-export function plainWalk({ from, to, departAt }: DoorTrip): Itinerary {
-  return itineraryOf([walkLeg(from, to, departAt)]);
+export function plainWalk(
+  barriers: Barriers,
+  { from, to, departAt }: DoorTrip,
+): Itinerary | undefined {
+  const walk = findWalk(barriers, from, to);
+  return walk && itineraryOf([walkLeg(from, to, departAt, walk)]);
+}
+
+/** How the rider gets to the stop that the relay was told, and from the other one. */
+export interface Approaches {
+  barriers: Barriers;
+  first: Walk;
+  last: Walk;
 }
 
 /** Swaps the walks from and to the stops that the relay was told for the rider's own. */
-export function doorToDoor({ legs }: Itinerary, trip: DoorTrip): Itinerary {
+export function doorToDoor({ legs }: Itinerary, trip: DoorTrip, approaches: Approaches): Itinerary {
+  function shortest(from: LegEnd, to: LegEnd, planned: Leg[]): Walk {
+    const via = [
+      ...(from === trip.from ? (approaches.first.via ?? []) : []),
+      ...planned.flatMap((leg) => (isRide(leg) ? [] : [leg.from, ...(leg.via ?? []), leg.to])),
+      ...(to === trip.to ? (approaches.last.via ?? []) : []),
+    ];
+    const [direct, byStop] = [findWalk(approaches.barriers, from, to), walkThrough(from, via, to)];
+    return direct && direct.metres <= byStop.metres ? direct : byStop;
+  }
+
   const rides = legs.filter(isRide);
   const [first, last] = [rides[0], rides[rides.length - 1]];
-  if (!first || !last) return plainWalk(trip);
+  if (!first || !last) {
+    const walk = shortest(trip.from, trip.to, legs);
+    return itineraryOf([walkLeg(trip.from, trip.to, trip.departAt, walk)]);
+  }
 
-  const setOut = reachedAt(first) - walkMinutes(trip.from, first.from) * MINUTE;
+  const [start, end] = [legs.indexOf(first), legs.indexOf(last) + 1];
+  const on = { ...first.from, id: first.fromStop };
+  const off = { ...last.to, id: last.toStop };
+  const toRide = shortest(trip.from, on, legs.slice(0, start));
   const whole = [
-    walkLeg(trip.from, { ...first.from, id: first.fromStop }, setOut),
-    ...legs.slice(legs.indexOf(first), legs.indexOf(last) + 1),
-    walkLeg({ ...last.to, id: last.toStop }, trip.to, Date.parse(last.arrTime)),
+    walkLeg(trip.from, on, reachedAt(first) - toRide.minutes * MINUTE, toRide),
+    ...legs.slice(start, end),
+    walkLeg(off, trip.to, Date.parse(last.arrTime), shortest(off, trip.to, legs.slice(end))),
   ];
   return itineraryOf(whole.filter((leg) => isRide(leg) || leg.durationMin > 0));
 }

@@ -8,7 +8,7 @@ const LIVE_HORIZON = 30 * MINUTE;
 
 /** The bus ride whose live times matter to someone who leaves at `departAt`. */
 export function firstBus({ legs }: Itinerary, departAt: Instant): RideLeg | undefined {
-  const bus = legs.filter(isRide).find(({ mode }) => mode === 'bus');
+  const bus = legs.filter(isRide).find(({ mode, ferry }) => mode === 'bus' && !ferry);
   return bus && reachedAt(bus) - departAt <= LIVE_HORIZON ? bus : undefined;
 }
 

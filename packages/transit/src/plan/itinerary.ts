@@ -28,6 +28,8 @@ interface LegSpan {
 export interface WalkLeg extends LegSpan {
   mode: 'walk';
   metres: number;
+  /** Where it turns to get round a river or the like. */
+  via?: LatLon[] | undefined;
 }
 
 /** One route that makes a ride. It carries its names, since the phone's bundle may be older. */
@@ -47,8 +49,10 @@ export const RIDE_BASES = ['timetable', 'headway', 'assumed'] as const;
 export type RideBasis = (typeof RIDE_BASES)[number];
 
 export interface RideLeg extends LegSpan {
-  /** A coach is a bus here. */
+  /** A coach is a bus here, and so is a ferry. */
   mode: 'bus' | 'metro';
+  /** A boat. No bundle has its route or its piers, and it has no live times. */
+  ferry?: true | undefined;
   routeId: string;
   /** The times are those of the first. The rest do as well between the same two stops. */
   options: [RideOption, ...RideOption[]];

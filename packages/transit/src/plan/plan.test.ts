@@ -22,8 +22,10 @@ const ride = { mode: 'bus', ...legSpan(D, X, at(10), 20), waitMin: 2 };
 const planned = itineraryOf([walkLeg(A, D, at(2)), ride]);
 
 describe('doorToDoor', () => {
+  const inTheOpen = { barriers: new Set(), first: {}, last: {} };
+
   test('walks straight to the ride, not by the stop that the relay was told', () => {
-    const whole = doorToDoor(planned, { from: door(B), to: door(Z), departAt: EIGHT });
+    const whole = doorToDoor(planned, { from: door(B), to: door(Z), departAt: EIGHT }, inTheOpen);
     expect(whole.legs.map((leg) => [leg.fromStop, leg.toStop, leg.durationMin])).toEqual([
       ['', 'D', 4],
       ['D', 'X', 20],
@@ -33,7 +35,9 @@ describe('doorToDoor', () => {
   });
 
   test('adds no walk at a stop', () => {
-    expect(doorToDoor(planned, { from: D, to: X, departAt: EIGHT }).legs).toEqual([ride]);
+    expect(doorToDoor(planned, { from: D, to: X, departAt: EIGHT }, inTheOpen).legs).toEqual([
+      ride,
+    ]);
   });
 });
 

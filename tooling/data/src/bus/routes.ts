@@ -1,4 +1,4 @@
-import type { RouteDraft } from '../drafts.ts';
+import type { RouteWithPatterns } from '../drafts.ts';
 import { nationalId, type BusFeed } from './feed.ts';
 import { mainFirst } from './main-pattern.ts';
 import { draftPatterns } from './patterns.ts';
@@ -7,7 +7,7 @@ import { addSchedule } from './schedules.ts';
 import { headsignOf, terminiOf } from './termini.ts';
 
 /** Every route of a region. What had to be left out is added to `notes`. */
-export function draftBusRoutes(feed: BusFeed, notes: string[]): RouteDraft[] {
+export function draftBusRoutes(feed: BusFeed, notes: string[]): RouteWithPatterns[] {
   const { region } = feed;
   const isCoach = region === 'InterCity';
   return feed.routes.map((route) => {

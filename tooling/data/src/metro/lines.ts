@@ -1,6 +1,6 @@
 import { METRO_DATASETS, type MetroFeed } from '@lailo/tdx/static';
 import type { Direction, Name } from '@lailo/transit';
-import type { PatternDraft, Pole, RouteDraft } from '../drafts.ts';
+import type { PatternDraft, Pole, RouteWithPatterns } from '../drafts.ts';
 import { simplifyLine } from '../geometry/course.ts';
 import { patternIds } from '../pattern-ids.ts';
 import type { Snapshot } from '../snapshot/snapshot.ts';
@@ -18,7 +18,7 @@ export function headsignOf(poles: readonly Pole[], direction: Direction): Name {
 }
 
 /** Each line of a metro or light railway as a route, its longest working being the main one. */
-export function draftMetroLines(snapshot: Snapshot, feed: MetroFeed): RouteDraft[] {
+export function draftMetroLines(snapshot: Snapshot, feed: MetroFeed): RouteWithPatterns[] {
   const { city, operator } = METRO_SYSTEMS[feed];
   const platforms = new Map<string, Pole>();
   for (const station of snapshot.rows(METRO_DATASETS.stations(feed))) {
@@ -33,7 +33,7 @@ export function draftMetroLines(snapshot: Snapshot, feed: MetroFeed): RouteDraft
   const shapes = snapshot.rows(METRO_DATASETS.shapes(feed));
   const nextId = patternIds();
 
-  return snapshot.rows(METRO_DATASETS.lines(feed)).flatMap((line): RouteDraft[] => {
+  return snapshot.rows(METRO_DATASETS.lines(feed)).flatMap((line): RouteWithPatterns[] => {
     const id = `${feed}-${line.id}`;
     const onLine = ({ lineId }: { lineId: string }): boolean => lineId === line.id;
     const facts = UNSTATED_LINE_FACTS[id];

@@ -20,10 +20,19 @@ function departuresFrom(working: Working, stationId: string | undefined): MetroD
   return working.departures.filter((departure) => departure.stationId === stationId);
 }
 
+/** Kaohsiung's weekday headways begin half an hour after its first train, unlike its weekends'. */
+function isWithinHeadways({ bands }: Working, { service, departure }: TripDraft): boolean {
+  const sameDay = bands.filter(
+    (band) =>
+      band.service.weekdays & service.weekdays || (band.service.holidays && service.holidays),
+  );
+  return (
+    sameDay.some(({ start }) => start <= departure) && sameDay.some(({ end }) => departure <= end)
+  );
+}
+
 /** The trains from the first station, less those in the hours that headways cover. */
 export function tripsOf(working: Working, operatorId: string): TripDraft[] {
-  const start = Math.min(...working.bands.map((band) => band.start));
-  const end = Math.max(...working.bands.map((band) => band.end));
   return departuresFrom(working, working.stationIds[0])
     .map((train) => ({
       operatorId,
@@ -31,7 +40,7 @@ export function tripsOf(working: Working, operatorId: string): TripDraft[] {
       departure: minutesOf(train),
       offsets: [0],
     }))
-    .filter(({ departure }) => departure < start || departure > end);
+    .filter((trip) => !isWithinHeadways(working, trip));
 }
 
 /** Trains join the line all day but leave it at its end, so the last ones pair up in order. */

@@ -10,13 +10,15 @@ import whichPolygon from 'which-polygon';
 import { toLatLon, toPoint } from '../geometry/plane.ts';
 import { BOUNDARIES_FILE } from '../snapshot/layout.ts';
 import type { Snapshot } from '../snapshot/snapshot.ts';
-import { parseBoundaries } from './boundaries.ts';
+import { parseBoundaries, ringsOf } from './boundaries.ts';
 import { CITIES } from './cities.ts';
 
 type Place = LatLon & { city: CityCode | null };
 
 export interface Atlas {
   towns: Town[];
+  /** The outline of each town, which follows its rivers, ridges and coast. */
+  borders: LatLon[][];
   locate(place: Place): { city: CityCode; townId: number | null };
 }
 
@@ -52,6 +54,7 @@ export function readAtlas(snapshot: Snapshot): Atlas {
 
   return {
     towns: outlines?.features.map((outline) => outline.properties) ?? [],
+    borders: outlines ? ringsOf(outlines) : [],
     locate(place) {
       const town = townOf(place);
       if (town) return { city: town.city, townId: town.id };

@@ -1,4 +1,4 @@
-import { CITY_CODES, type Town } from '@lailo/transit';
+import { CITY_CODES, type LatLon, type Town } from '@lailo/transit';
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -38,4 +38,12 @@ export function parseBoundaries(json: string): TownOutlines {
       properties: town.parse(properties),
     })),
   };
+}
+
+export function ringsOf({ features }: TownOutlines): LatLon[][] {
+  return features
+    .flatMap(({ geometry: { type, coordinates } }) =>
+      type === 'Polygon' ? coordinates : coordinates.flat(),
+    )
+    .map((ring) => ring.map(([lon = 0, lat = 0]) => ({ lat, lon })));
 }

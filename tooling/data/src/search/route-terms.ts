@@ -1,6 +1,6 @@
 import { ROUTE_WORDS, spokenCityName } from '@lailo/network/search';
 import type { CityCode, Name } from '@lailo/transit';
-import type { Pole, RouteDraft } from '../drafts.ts';
+import type { Pole, RouteWithPatterns } from '../drafts.ts';
 import { shortName } from '../names.ts';
 import { CITIES } from '../places/cities.ts';
 import type { Terms } from './entry.ts';
@@ -24,7 +24,7 @@ function journeyNames(from: CityCode, to: CityCode): string[] {
   return from === to ? [] : [zh.join(''), zh.join('到'), en.join(' '), en.join(' to ')];
 }
 
-function coachKeywords(route: RouteDraft, cityOf: (pole: Pole) => CityCode): string[] {
+function coachKeywords(route: RouteWithPatterns, cityOf: (pole: Pole) => CityCode): string[] {
   const ends = route.patterns.map(({ calls }) => [calls[0]!.pole, calls.at(-1)!.pole] as const);
   const terminals = [route.origin, route.destination, ...ends.flat().map((pole) => pole.name)];
   return [
@@ -38,7 +38,7 @@ function coachKeywords(route: RouteDraft, cityOf: (pole: Pole) => CityCode): str
   ];
 }
 
-export function routeTerms(route: RouteDraft, cityOf: (pole: Pole) => CityCode): Terms {
+export function routeTerms(route: RouteWithPatterns, cityOf: (pole: Pole) => CityCode): Terms {
   const { name, line } = route;
   const names = [name, shortName(name)].flatMap(inBoth);
   if (line) {

@@ -1,3 +1,4 @@
+import { writeBarriers } from './barriers.ts';
 import { writeMetroMaps } from './metro-maps.ts';
 import { writeMetroTrains } from './metro-trains.ts';
 import { writeHolidays, writeOperators, writePlaces, writeVersion } from './reference.ts';
@@ -20,5 +21,6 @@ export const STEPS: readonly Step[] = [
   writeSchedules,
   writeMetroTrains,
   writeMetroMaps,
+  writeBarriers,
   writeSearchTerms,
 ];

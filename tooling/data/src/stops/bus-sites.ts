@@ -1,5 +1,5 @@
 import { HEADINGS, foldText, groupBy, headingOf, minBy, type Name } from '@lailo/transit';
-import type { Pole, RouteDraft, SiteDraft, StopDraft } from '../drafts.ts';
+import type { Pole, RouteWithPatterns, SiteDraft, StopDraft } from '../drafts.ts';
 import { hasEnglish } from '../names.ts';
 import { clusterByName } from './clusters.ts';
 import { degreesApart } from './flow.ts';
@@ -13,7 +13,7 @@ function bearingAt({ heading }: Pole, travelled: number): number {
   return degreesApart(stated, travelled) <= 90 ? stated : travelled;
 }
 
-function servedPoles(routes: readonly RouteDraft[]): ServedPole[] {
+function servedPoles(routes: readonly RouteWithPatterns[]): ServedPole[] {
   const poles = new Map<string, ServedPole>();
   for (const { calls, course } of routes.flatMap((route) => route.patterns)) {
     calls.forEach(({ pole }, index) => {
@@ -54,7 +54,7 @@ function toStop({ lat, lon, poles, bearing }: Side): StopDraft {
 }
 
 /** Groups the poles of every city and coach into the stops and sites that riders know. */
-export function groupBusSites(routes: readonly RouteDraft[]): SiteDraft[] {
+export function groupBusSites(routes: readonly RouteWithPatterns[]): SiteDraft[] {
   const foldedName = (pole: ServedPole): string => foldText(pole.name.zh);
   const served = servedPoles(routes);
   const translated = served.map((pole) => pole.name).filter(hasEnglish);

@@ -1,5 +1,5 @@
 import { foldText, uniqueBy } from '@lailo/transit';
-import type { Pole, RouteDraft, SiteDraft } from '../drafts.ts';
+import type { Pole, RouteWithPatterns, SiteDraft } from '../drafts.ts';
 import { clusterByName } from './clusters.ts';
 
 const INTERCHANGE_METRES = 500;
@@ -10,7 +10,7 @@ function stationName(pole: Pole): string {
 }
 
 /** One site and stop for each station, which takes the id of its first line's platforms. */
-export function groupMetroSites(lines: readonly RouteDraft[]): SiteDraft[] {
+export function groupMetroSites(lines: readonly RouteWithPatterns[]): SiteDraft[] {
   const calls = lines.flatMap((line) => line.patterns).flatMap((pattern) => pattern.calls);
   const poles = uniqueBy(calls, (call) => call.pole.id).map((call) => call.pole);
   return clusterByName(poles, stationName, INTERCHANGE_METRES).map((platforms) => {

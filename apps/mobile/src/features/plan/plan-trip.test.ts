@@ -65,8 +65,14 @@ test('neighbours whose nearest stops differ are a walk, not a ride between those
   expect(plan.itineraries).toMatchObject([{ legs: [{ mode: 'walk' }] }]);
 });
 
+test('where nothing runs, a walk of up to 50 minutes is still a way', async () => {
+  const plan = await planTrip({ bundle, trips: fakeTripService() }, trip);
+  expect(plan.itineraries).toMatchObject([{ legs: [{ mode: 'walk' }] }]);
+});
+
 test('tells no way from no answer', async () => {
-  expect(await planTrip({ bundle, trips: fakeTripService() }, trip)).toBe('noWay');
+  const far = { ...trip, to: await findStop(bundle, 'TRTC-R10') };
+  expect(await planTrip({ bundle, trips: fakeTripService() }, far)).toBe('noWay');
   const trips = fakeTripService({ failure: new Error('timed out') });
   await expect(planTrip({ bundle, trips }, trip)).rejects.toThrow('timed out');
 });

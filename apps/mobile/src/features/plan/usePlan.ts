@@ -1,10 +1,12 @@
+import type { Plan, PlanProblem } from '@lailo/network/plan';
 import { MINUTE, type Instant } from '@lailo/transit';
 import type { Waypoint } from '@lailo/transit/plan';
 import { useQuery } from '@tanstack/react-query';
 import { useDevice } from '../../hooks/useDevice.ts';
 import { useConnected } from '../../hooks/useConnected.ts';
 import { useVisible } from '../../hooks/useVisible.ts';
-import { planTrip, type Plan, type PlanProblem } from './plan-trip.ts';
+import { RelayRefusal } from '../../relay/client.ts';
+import { planTrip } from './plan-trip.ts';
 
 export interface PlanEnquiry {
   /** Names the two ends. It stays the same as the rider moves, so that the list holds still. */
@@ -16,7 +18,8 @@ export interface PlanEnquiry {
 }
 
 interface PlanState {
-  answer: Plan | PlanProblem | undefined;
+  /** `outdated` is for a stop that the relay's newer bundle no longer has. */
+  answer: Plan | PlanProblem | 'outdated' | undefined;
   unreachable: boolean;
   refresh(): Promise<unknown>;
 }
@@ -26,7 +29,7 @@ export function usePlan({ id, from, to, leaveAt }: PlanEnquiry): PlanState {
   const device = useDevice();
   const connected = useConnected();
   const isForNow = leaveAt === undefined;
-  const { data, isError, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['plan', id, leaveAt],
     queryFn({ signal }) {
       const departAt = leaveAt ?? Math.round(device.clock.now() / MINUTE) * MINUTE;
@@ -38,9 +41,10 @@ export function usePlan({ id, from, to, leaveAt }: PlanEnquiry): PlanState {
     staleTime: isForNow ? MINUTE : Infinity,
     refetchInterval: isForNow && MINUTE,
   });
+  const isOutdated = error instanceof RelayRefusal && error.code === 'unknown_id';
   return {
-    answer: data,
-    unreachable: !connected || isError,
+    answer: isOutdated ? 'outdated' : data,
+    unreachable: !connected || !!error,
     refresh: async () => connected && refetch(),
   };
 }

@@ -34,6 +34,7 @@ export function wordTransfers({ t }: Words, { legs, transfers }: Itinerary): str
 export function speakLeg({ t, say, duration }: Words, leg: Leg): string {
   if (!isRide(leg)) return t('plan.walk', { duration: duration(leg.durationMin) });
   const routes = leg.options.map(({ name }) => say(name)).join(` ${t('plan.or')} `);
+  if (leg.ferry) return routes;
   return `${t(`common.modes.${leg.options[0].mode}`)} ${routes}`;
 }
 
@@ -41,7 +42,8 @@ export function speakLeg({ t, say, duration }: Words, leg: Leg): string {
 export function wordBoarding({ t, say }: Words, ride: RideLeg): string {
   const stop = say(ride.from.name);
   if (ride.basis === 'assumed') return t('plan.boarding.assumed', { stop });
-  if (ride.headwayMin) return t('plan.boarding.every', { stop, minutes: ride.headwayMin });
+  const minutes = ride.headwayMin;
+  if (minutes) return t(`plan.boarding.${ride.ferry ? 'ferry' : 'every'}`, { stop, minutes });
   const time = clockOf(ride.depTime);
   return t(`plan.boarding.${ride.estimated ? 'estimated' : 'scheduled'}`, { stop, time });
 }

@@ -22,15 +22,18 @@ export const plan: typeof zhHant = {
   leaveNow: 'Leave now',
   leaveAt: '{{day}} at {{time}}',
   tomorrow: 'Tomorrow',
+  timePassed: 'That time has passed',
   hour: 'Hour',
   minute: 'Minute',
   noLocation: 'Your location isn’t available. Turn it on, or choose a place yourself.',
   allowLocation: 'Allow location',
   problems: {
     samePlace: 'The start and the destination are the same place.',
-    noStopNearOrigin: 'There’s no bus stop or metro station within 3 km of the start.',
-    noStopNearDestination: 'There’s no bus stop or metro station within 3 km of the destination.',
+    noStopNearOrigin: 'There’s no bus stop or metro station within a 3 km walk of the start.',
+    noStopNearDestination:
+      'There’s no bus stop or metro station within a 3 km walk of the destination.',
     noWay: 'No way found by bus, coach or metro. Try another place or day.',
+    outdated: 'A stop on this trip has changed. Update the app, or choose a place nearby.',
   },
   afterLastService: 'The last service for this trip has gone. These leave in the morning.',
   byRail: { tra: 'Or take a TRA train', thsr: 'Or take high-speed rail' },
@@ -47,6 +50,7 @@ export const plan: typeof zhHant = {
   transfers_other: '{{count}}\u00a0transfers',
   boarding: {
     every: 'From {{stop}}, every {{minutes}} min',
+    ferry: 'From {{stop}}, about every {{minutes}} min',
     scheduled: 'From {{stop}}, scheduled {{time}}',
     estimated: 'From {{stop}}, estimated {{time}}',
     assumed: 'From {{stop}}, wait estimated',
@@ -60,5 +64,8 @@ export const plan: typeof zhHant = {
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
   every: 'every {{minutes}} min',
+  trainTimes: 'Trains from {{station}}',
+  lastFerry: 'Last boat',
+  ferryNote: 'Sailings change with the season and the weather.',
   noSchedule: 'We have no timetable for this route. Check live times before you leave.',
 };

@@ -26,6 +26,7 @@ export function DepartureSheet({ leaveAt, onChoose, onClose }: DepartureSheetPro
   const [hour, setHour] = useState(Math.floor(minutesIntoDay(opening) / 60));
   const [minute, setMinute] = useState(minutesIntoDay(opening) % 60);
   const chosen = instantAt(date, hour * 60 + minute);
+  const isPast = chosen < now;
 
   return (
     <Sheet title={t('plan.departureTime')} onClose={onClose}>
@@ -48,7 +49,11 @@ export function DepartureSheet({ leaveAt, onChoose, onClose }: DepartureSheetPro
         onChange={setMinute}
       />
       <Stack space="xs">
-        <Button label={wordDeparture(words, chosen, today)} onPress={() => onChoose(chosen)} />
+        <Button
+          disabled={isPast}
+          label={isPast ? t('plan.timePassed') : wordDeparture(words, chosen, today)}
+          onPress={() => onChoose(chosen)}
+        />
         <Button look="quiet" label={t('plan.leaveNow')} onPress={() => onChoose(undefined)} />
       </Stack>
     </Sheet>

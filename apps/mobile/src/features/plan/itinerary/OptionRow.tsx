@@ -3,6 +3,7 @@ import type { RideLeg, RideOption } from '@lailo/transit/plan';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
@@ -23,8 +24,13 @@ function RideBell({ ride, option }: OptionProps): ReactElement {
   const { t, say } = useWords();
   const { routeId, direction, patternId, visit } = option;
   const boarding = { routeId, direction, stopId: ride.fromStop, visit };
-  const alighting = { routeId, direction, stopId: ride.toStop, visit: 1 };
-  const armed = [useArmedAt(boarding), useArmedAt(alighting)].some(Boolean);
+  const alighting = { routeId, direction, stopId: ride.toStop };
+  // A loop can call twice where the ride ends.
+  const armed = [
+    useArmedAt(boarding),
+    useArmedAt({ ...alighting, visit: 1 }),
+    useArmedAt({ ...alighting, visit: 2 }),
+  ].some(Boolean);
   // Only a published time names one departure. Otherwise the reminder is for the next bus.
   const isExact = option === ride.options[0] && !ride.estimated;
   const departure = isExact ? Date.parse(ride.depTime) : undefined;
@@ -37,6 +43,21 @@ function RideBell({ ride, option }: OptionProps): ReactElement {
       onPress={() =>
         openReminderSheet({ ...boarding, patternId, departure, alightStopId: ride.toStop })
       }
+    />
+  );
+}
+
+/** A metro has no live times to remind by, so its place is taken by the station's timetable. */
+function TrainTimes({ ride }: { ride: RideLeg }): ReactElement {
+  const { t, say } = useWords();
+  const { navigate } = useNavigation();
+  return (
+    <IconButton
+      glyph={Clock}
+      size={20}
+      colour="brand"
+      label={t('plan.trainTimes', { station: say(ride.from.name) })}
+      onPress={() => navigate('MetroStation', { stationId: ride.fromStop })}
     />
   );
 }
@@ -62,7 +83,7 @@ export function OptionRow({
         onPress={() =>
           navigate('Route', { routeId, direction, patternId, stopId: ride.fromStop, visit })
         }
-        style={[styles.route, isMetro && styles.withoutBell]}
+        style={styles.route}
       >
         <Inline>
           <Inline grow wrap>
@@ -73,6 +94,7 @@ export function OptionRow({
         </Inline>
       </Touchable>
       {!isMetro && <RideBell ride={ride} option={option} />}
+      {isMetro && option === ride.options[0] && <TrainTimes ride={ride} />}
     </View>
   );
 }
@@ -80,5 +102,4 @@ export function OptionRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   route: { flex: 1, paddingVertical: gap.xs },
-  withoutBell: { paddingRight: gap.md },
 });

@@ -44,7 +44,7 @@ export function RideStep({
   return (
     <>
       {ride.options.map((option) => (
-        <OptionRow key={option.routeId} ride={ride} option={option} live={live} />
+        <OptionRow key={option.patternId} ride={ride} option={option} live={live} />
       ))}
       {ride.basis === 'assumed' && (
         <Caption colour="soon" style={styles.note}>

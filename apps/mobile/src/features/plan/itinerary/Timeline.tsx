@@ -6,7 +6,8 @@ import { useWords } from '../../../i18n/useWords.ts';
 import { Caption, Card, Icon, Inline, LiveBanner } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import type { ItineraryParams } from '../ItineraryScreen.tsx';
-import { useRideEtas } from '../useRideEtas.ts';
+import { useRideEtas, type RideEtas } from '../useRideEtas.ts';
+import { FerryStep } from './FerryStep.tsx';
 import { Junction } from './Junction.tsx';
 import { RideStep } from './RideStep.tsx';
 import { Track } from './Track.tsx';
@@ -22,6 +23,11 @@ function WalkStep({ walk }: { walk: WalkLeg }): ReactElement {
   );
 }
 
+function Step({ leg, live }: { leg: Leg; live: RideEtas | undefined }): ReactElement {
+  if (!isRide(leg)) return <WalkStep walk={leg} />;
+  return leg.ferry ? <FerryStep ride={leg} /> : <RideStep ride={leg} live={live} />;
+}
+
 export function Timeline({ itinerary: { legs }, liveLeg }: ItineraryParams): ReactElement {
   const followed: Leg | undefined = legs[liveLeg ?? -1];
   const live = useRideEtas(followed && isRide(followed) ? [followed] : []);
@@ -34,11 +40,7 @@ export function Timeline({ itinerary: { legs }, liveLeg }: ItineraryParams): Rea
             <Fragment key={index}>
               <Junction before={legs[index - 1]} after={leg} />
               <Track leg={leg}>
-                {isRide(leg) ? (
-                  <RideStep ride={leg} live={leg === followed ? live : undefined} />
-                ) : (
-                  <WalkStep walk={leg} />
-                )}
+                <Step leg={leg} live={leg === followed ? live : undefined} />
               </Track>
             </Fragment>
           ))}

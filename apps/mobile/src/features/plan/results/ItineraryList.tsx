@@ -1,10 +1,10 @@
+import type { Plan } from '@lailo/network/plan';
 import { firstBus, meritsOf, waitsForMorning } from '@lailo/transit/plan';
 import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Banner } from '../../../kit/index.ts';
-import type { Plan } from '../plan-trip.ts';
 import { useRideEtas } from '../useRideEtas.ts';
 import { ItineraryCard } from './ItineraryCard.tsx';
 

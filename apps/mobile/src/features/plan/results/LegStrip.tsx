@@ -4,15 +4,17 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Icon, Inline, RouteBadge } from '../../../kit/index.ts';
+import { Caption, Icon, Inline } from '../../../kit/index.ts';
+import { RideBadge } from '../RideBadge.tsx';
 
-function Routes({ options: [first, second, ...rest] }: Pick<RideLeg, 'options'>): ReactElement {
+function Routes({ ride }: { ride: RideLeg }): ReactElement {
   const { t } = useWords();
+  const [first, second, ...rest] = ride.options;
   return (
     <>
-      <RouteBadge route={first} />
+      <RideBadge ride={ride} option={first} />
       {second && <Caption>{t('plan.or')}</Caption>}
-      {second && <RouteBadge route={second} />}
+      {second && <RideBadge ride={ride} option={second} />}
       {rest.length > 0 && <Caption>+{rest.length}</Caption>}
     </>
   );
@@ -25,7 +27,7 @@ export function LegStrip({ legs }: { legs: readonly Leg[] }): ReactElement {
       {legs.map((leg, index) => (
         <Inline key={index} space="xs">
           {isRide(leg) ? (
-            <Routes options={leg.options} />
+            <Routes ride={leg} />
           ) : (
             <Inline style={styles.walk}>
               <Icon glyph={Footprints} size={16} colour="muted" />

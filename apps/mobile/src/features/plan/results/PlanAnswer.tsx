@@ -16,6 +16,7 @@ const PROBLEMS = {
   noStopNearOrigin: { glyph: MapPinOff, end: 'from' },
   noStopNearDestination: { glyph: MapPinOff, end: 'to' },
   noWay: { glyph: RouteOff, end: 'to' },
+  outdated: { glyph: RouteOff, end: 'to' },
 } as const;
 
 interface PlanAnswerProps {

@@ -1,0 +1,32 @@
+import { boundsAround, type LatLon } from '@lailo/transit';
+import { GRID_WIDTH, LONGEST_WALK_METRES, cellAt, type Barriers } from '@lailo/transit/plan';
+import { oncePerBundle, type Bundle } from '../driver.ts';
+import { unpackDeltas } from '../packing.ts';
+
+/** A relay may be given a bundle from before the table. */
+const hasBarriers = oncePerBundle(async (bundle) => {
+  return (await bundle.all("SELECT 1 FROM sqlite_master WHERE name = 'barriers'")).length > 0;
+});
+
+export async function barriersWhere(
+  bundle: Bundle,
+  condition: string,
+  params: number[] = [],
+): Promise<Barriers> {
+  if (!(await hasBarriers(bundle))) return new Set();
+  const rows = await bundle.all<{ cells: Uint8Array }>(
+    `SELECT cells FROM barriers WHERE ${condition}`,
+    params,
+  );
+  return new Set(rows.flatMap(({ cells }) => unpackDeltas(cells)));
+}
+
+/** All that a walk from or to any of the places could meet. */
+export function barriersNear(bundle: Bundle, places: readonly LatLon[]): Promise<Barriers> {
+  const gridRows = places.flatMap((place) => {
+    const { south, north } = boundsAround(place, LONGEST_WALK_METRES);
+    return [south, north].map((lat) => Math.floor(cellAt({ lat, lon: place.lon }) / GRID_WIDTH));
+  });
+  const condition = places.map(() => 'grid_row BETWEEN ? AND ?').join(' OR ');
+  return barriersWhere(bundle, condition, gridRows);
+}
