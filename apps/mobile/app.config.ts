@@ -3,7 +3,7 @@ import 'tsx/cjs';
 import { join } from 'node:path';
 import { LINK_SCHEME } from '@lailo/contract';
 import type { ExpoConfig } from 'expo/config';
-import { locales, LOCATION_PURPOSE } from './plugins/locales.ts';
+import { locales, LOCATION_PURPOSE, MOTION_PURPOSE } from './plugins/locales.ts';
 import { blockedPermissions, privacyManifests } from './plugins/privacy.ts';
 import { assertReleasable } from './plugins/release-guard.ts';
 import { appGroupOf } from './src/device/surfaces/names.ts';
@@ -71,7 +71,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE.zh,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PURPOSE.zh,
       },
     ],
     [

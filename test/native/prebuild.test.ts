@@ -80,6 +80,8 @@ describe('iOS', () => {
     expect(keys).not.toContain('UIBackgroundModes');
     expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([
       'NSLocationWhenInUseUsageDescription',
+      // Never asked for, but the App Store refuses expo-location without it.
+      'NSMotionUsageDescription',
     ]);
   });
 

@@ -12,6 +12,12 @@ export const LOCATION_PURPOSE: Name = {
   en: 'Finds the stops near you. Your location never leaves your phone.',
 };
 
+/** Never shown. The App Store refuses expo-location's binary without it (expo/expo#49319). */
+export const MOTION_PURPOSE: Name = {
+  zh: '來囉不會讀取你的運動與健身資料。',
+  en: 'Lailo never reads your motion or fitness activity.',
+};
+
 export const SYSTEM_WORDS = { 'zh-Hant': zhHant.system, en: en.system };
 
 export function widgetStrings(language: Language): Record<string, string> {
@@ -32,6 +38,7 @@ export const locales: NonNullable<ExpoConfig['locales']> = Object.fromEntries(
       ios: {
         CFBundleDisplayName: nameIn(APP_NAME, language),
         NSLocationWhenInUseUsageDescription: nameIn(LOCATION_PURPOSE, language),
+        NSMotionUsageDescription: nameIn(MOTION_PURPOSE, language),
         'Localizable.strings': localizableStrings(language),
       },
     },
