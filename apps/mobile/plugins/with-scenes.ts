@@ -2,14 +2,15 @@ import { withBuildProperties } from 'expo-build-properties';
 import { CodeGenerator, withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
 
 // Every launch begins in the background, so only waiting tells whether a scene will come. A debug
-// build is left to the development client, which chooses the bundle.
+// build is left to the development client, which chooses the bundle. The menu's `default()` is nil
+// in a release, and Swift would trap on passing it.
 const START_WITHOUT_SCENE = `#if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 0.5) {
       guard self.window == nil else { return }
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: RCTDevMenuConfiguration.default())
+        devMenuConfiguration: RCTDevMenuConfiguration())
     }
 #endif`;
 
