@@ -17,7 +17,6 @@ if (process.env.NODE_ENV === 'production') {
   assertReleasable({
     bundlePath: join(__dirname, 'assets/network.db'),
     relayUrl: process.env.EXPO_PUBLIC_RELAY_URL,
-    googleClientId: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID,
   });
 }
 
@@ -44,8 +43,6 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    // Where Google sends the rider back after they allow sync.
-    scheme: APP_ID,
     versionCode: Number(BUILD_NUMBER),
     blockedPermissions,
     adaptiveIcon: {

@@ -21,7 +21,6 @@ export async function copyApp() {
   const unset = {
     NODE_ENV: undefined,
     EXPO_PUBLIC_RELAY_URL: undefined,
-    EXPO_PUBLIC_GOOGLE_CLIENT_ID: undefined,
   };
 
   return {
@@ -29,11 +28,7 @@ export async function copyApp() {
     run: execa({ cwd: root, preferLocal: true, env: { ...env, ...unset } }),
     read: (path) => readFile(join(root, path), 'utf8'),
     remove: () => rm(root, { recursive: true, force: true }),
-    configure: (relayUrl, clientId = 'client') =>
-      writeFile(
-        join(root, '.env'),
-        `EXPO_PUBLIC_RELAY_URL=${relayUrl}\nEXPO_PUBLIC_GOOGLE_CLIENT_ID=${clientId}`,
-      ),
+    configure: (relayUrl) => writeFile(join(root, '.env'), `EXPO_PUBLIC_RELAY_URL=${relayUrl}`),
 
     /** Ships the sample's bundle, marked as coming from `source`. */
     async shipBundle(source) {

@@ -59,12 +59,16 @@ test.each([
 });
 
 test.each([
+  ['google-access.ts', 'GoogleAccessModule'],
   ['live-countdown.ts', 'LiveCountdownModule'],
   ['watch-link.ts', 'WatchLinkModule'],
   ['widget-schedule.ts', 'WidgetScheduleModule'],
 ])('%s declares the name, functions and events of %s', (binding, module) => {
   const declared = readSource(`modules/surfaces/${binding}`);
-  const native = readSource(nativeFiles.find((path) => path.includes(module)));
+  const native = readSource(nativeFiles.find((path) => path.includes(module))).replaceAll(
+    ', promise: Promise',
+    '',
+  );
   const signatures = (pattern, text) =>
     [...text.matchAll(pattern)].map(([, name, inputs]) => [name, inputs.split(':').length - 1]);
 

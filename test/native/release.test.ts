@@ -9,8 +9,8 @@ beforeEach(async () => void (app = await copyApp()));
 afterEach(() => app.remove());
 
 /** The command that Xcode and Gradle run to put the app's code into a release. */
-async function bundleRelease(...settings) {
-  await app.configure(...settings);
+async function bundleRelease(relayUrl) {
+  await app.configure(relayUrl);
   return app.run`expo export:embed --dev false --platform ios --entry-file index.ts --bundle-output main.jsbundle`;
 }
 
@@ -21,10 +21,8 @@ test('a release refuses the sample bundle', async () => {
   expect(message).not.toContain('EXPO_PUBLIC_RELAY_URL must');
 });
 
-test('a release names a missing bundle and every missing setting', async () => {
-  await expect(bundleRelease('', '')).rejects.toThrow(
-    /can't be read.*EXPO_PUBLIC_RELAY_URL must.*CLIENT_ID must/s,
-  );
+test('a release names a missing bundle and a missing relay address', async () => {
+  await expect(bundleRelease('')).rejects.toThrow(/can't be read.*EXPO_PUBLIC_RELAY_URL must/s);
 });
 
 test('a release refuses a relay without TLS', async () => {

@@ -3,7 +3,6 @@ import Database from 'better-sqlite3';
 export interface Release {
   bundlePath: string;
   relayUrl: string | undefined;
-  googleClientId: string | undefined;
 }
 
 function faultOfBundle(path: string): string | undefined {
@@ -21,14 +20,13 @@ function faultOfBundle(path: string): string | undefined {
 }
 
 /** Throws with everything that keeps this build from being given to riders. */
-export function assertReleasable({ bundlePath, relayUrl = '', googleClientId }: Release): void {
+export function assertReleasable({ bundlePath, relayUrl = '' }: Release): void {
   const bundleFault = faultOfBundle(bundlePath);
   const faults = [
     bundleFault && `${bundlePath} ${bundleFault}. Run data:fetch and data:build.`,
     // Both systems refuse plain HTTP in a release.
     !(URL.canParse(relayUrl) && relayUrl.startsWith('https://')) &&
       'EXPO_PUBLIC_RELAY_URL must be the https:// address of the relay.',
-    !googleClientId && 'EXPO_PUBLIC_GOOGLE_CLIENT_ID must be set, for sync on Android.',
   ].filter(Boolean);
   if (faults.length > 0) {
     throw new Error(

@@ -13,7 +13,6 @@ export function createMemorySyncStore(): MemorySyncStore {
     signedIn: true,
     hardwareId: async () => 'browser',
     connect: async () => undefined,
-    disconnect: async () => undefined,
     readAll: async () => (store.signedIn ? new Map(store.files) : null),
     write: async (name, text) => void store.files.set(name, text),
   };

@@ -6,7 +6,6 @@ export interface SyncStore {
   hardwareId(): Promise<string>;
   /** Asks for access, where that takes asking. */
   connect(): Promise<void>;
-  disconnect(): Promise<void>;
   /** The text of every file by name, or null while the rider is signed out. */
   readAll(): Promise<Map<string, string> | null>;
   write(name: string, text: string): Promise<void>;

@@ -23,3 +23,4 @@ jest.mock('../../modules/surfaces/watch-link.ts', () => ({
 jest.mock('../../modules/surfaces/widget-schedule.ts', () => ({
   WidgetSchedule: mockModule('start', 'stop'),
 }));
+jest.mock('../../modules/surfaces/google-access.ts', () => ({ GoogleAccess: mockModule('token') }));

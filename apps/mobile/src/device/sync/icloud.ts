@@ -31,7 +31,6 @@ export function createICloudStore(): SyncStore {
     provider: 'iCloud',
     hardwareId: async () => (await getIosIdForVendorAsync()) ?? '',
     connect: async () => undefined,
-    disconnect: async () => undefined,
     async readAll() {
       if (!(await cloud.isCloudAvailable())) return null;
       return readFiles(cloud, await download(cloud));

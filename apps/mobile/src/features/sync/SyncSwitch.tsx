@@ -22,7 +22,7 @@ export function SyncSwitch(): ReactElement {
   }
 
   async function turn(on: boolean): Promise<void> {
-    await (on ? sync.connect() : sync.disconnect());
+    if (on) await sync.connect();
     useSyncState.setState({ enabled: on });
   }
 
