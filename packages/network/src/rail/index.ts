@@ -1,9 +1,7 @@
 import type { RailKind, Station } from '@lailo/transit';
+import type { RailStations } from '@lailo/transit/rail';
 import { oncePerBundle } from '../driver.ts';
 import { allStations } from '../stations.ts';
-
-/** The operators reuse each other's ids, so each has a map of its own. */
-export type RailStations = Record<RailKind, ReadonlyMap<string, Station>>;
 
 /** In the order of their ids, which is their order along the line. */
 export const railStations = oncePerBundle(async (bundle): Promise<RailStations> => {

@@ -3,6 +3,7 @@ export * from './answers.ts';
 export * from './enquiries.ts';
 export * from './fares.ts';
 export * from './journeys.ts';
+export * from './pair-draft.ts';
 export type { PlatformReport, TrainReport } from './progress.ts';
 export type { RailLive, Railway } from './railway.ts';
 export { lineOf, wayOf } from './ring.ts';

@@ -42,3 +42,15 @@ export function standingOf(
   const left = !!report?.left || now >= expectedAt + MINUTE;
   return { delay: undefined, expectedAt: scheduled, left };
 }
+
+/** The trains that have yet to leave, in the order that they are expected to. */
+export function stillToLeave(
+  trains: readonly RailDeparture[],
+  answer: Pick<RailAnswer, 'liveAt'>,
+  now: Instant,
+): (Standing & { train: RailDeparture })[] {
+  return trains
+    .map((train) => ({ train, ...standingOf(train, answer, now) }))
+    .filter(({ left }) => !left)
+    .sort((a, b) => a.expectedAt - b.expectedAt);
+}

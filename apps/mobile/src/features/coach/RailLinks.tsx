@@ -1,14 +1,11 @@
 import { findRailOffers } from '@lailo/network/coach';
 import type { CoachPair } from '@lailo/transit/coach';
 import { useNavigation } from '@react-navigation/native';
-import TrainFront from 'lucide-react-native/icons/train-front';
-import TramFront from 'lucide-react-native/icons/tram-front';
 import type { ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Button } from '../../kit/index.ts';
-
-const GLYPHS = { tra: TramFront, thsr: TrainFront };
+import { MODE_GLYPHS } from '../places/mode-glyphs.ts';
 
 interface RailLinksProps {
   pair: CoachPair;
@@ -27,7 +24,7 @@ export function RailLinks({ pair, brief = false }: RailLinksProps): ReactElement
       <Button
         key={kind}
         look="quiet"
-        glyph={GLYPHS[kind]}
+        glyph={MODE_GLYPHS[kind]}
         label={brief ? t('coach.orByRail', { railway }) : offer}
         aria-label={offer}
         onPress={() => navigate('Rail', { kind, from: from.id, to: to.id })}

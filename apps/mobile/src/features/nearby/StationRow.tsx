@@ -1,22 +1,12 @@
 import type { StationEntry } from '@lailo/transit/nearby';
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { CardSlice, Inline, Tag, Text, Touchable } from '../../kit/index.ts';
-import { corner, inkOn } from '../../theme/index.ts';
+import { CardSlice, Inline, Tag, Touchable } from '../../kit/index.ts';
+import { LineTag } from '../metro/LineTag.tsx';
+import { MODE_GLYPHS } from '../places/mode-glyphs.ts';
+import { useOpenStop } from '../places/useOpenStop.ts';
 import { EntryHeading } from './EntryHeading.tsx';
-import { STATION_GLYPHS } from './markers.tsx';
-
-function LineTag({ code, colour }: { code: string; colour: string }): ReactElement {
-  return (
-    <View style={[styles.line, { backgroundColor: colour }]}>
-      <Text variant="tag" centred style={{ color: inkOn(colour) }}>
-        {code}
-      </Text>
-    </View>
-  );
-}
 
 interface StationRowProps {
   entry: StationEntry;
@@ -31,8 +21,8 @@ export const StationRow = memo(function StationRow({
   last,
 }: StationRowProps): ReactElement {
   const { t, say, sentence, distance } = useWords();
-  const { navigate } = useNavigation();
-  const { kind, id: stationId } = entry.station;
+  const openStop = useOpenStop();
+  const { kind } = entry.station;
   const mode = t(`common.modes.${kind}`);
   const lineNames = entry.lines.map(({ name }) => say(name));
 
@@ -40,15 +30,11 @@ export const StationRow = memo(function StationRow({
     <CardSlice first={first} last={last}>
       <Touchable
         aria-label={sentence(say(entry.name), mode, ...lineNames, distance(entry.metres))}
-        onPress={() =>
-          kind === 'metro'
-            ? navigate('MetroStation', { stationId })
-            : navigate('RailStation', { kind, stationId })
-        }
+        onPress={() => openStop(entry.station)}
       >
         <EntryHeading entry={entry}>
           <Inline wrap space="xs" style={styles.tags}>
-            <Tag tone="brand" glyph={STATION_GLYPHS[kind]} label={mode} />
+            <Tag tone="brand" glyph={MODE_GLYPHS[kind]} label={mode} />
             {entry.lines.map(({ id, line }) => line && <LineTag key={id} {...line} />)}
           </Inline>
         </EntryHeading>
@@ -59,5 +45,4 @@ export const StationRow = memo(function StationRow({
 
 const styles = StyleSheet.create({
   tags: { flexShrink: 1 },
-  line: { minWidth: 24, paddingHorizontal: 5, paddingVertical: 2, borderRadius: corner.badge },
 });

@@ -1,16 +1,12 @@
 import type { NearbyEntry, StationEntry } from '@lailo/transit/nearby';
 import Plus from 'lucide-react-native/icons/plus';
-import TrainFront from 'lucide-react-native/icons/train-front';
-import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
-import TramFront from 'lucide-react-native/icons/tram-front';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon } from '../../kit/index.ts';
 import { corner, themed, usePalette } from '../../theme/index.ts';
 import { BikeMarker } from '../bikes/BikeMarker.tsx';
-
-export const STATION_GLYPHS = { metro: TrainFrontTunnel, tra: TramFront, thsr: TrainFront };
+import { MODE_GLYPHS } from '../places/mode-glyphs.ts';
 
 /** A bus-stop sign, centred on the stop, with its pole below. */
 function StopMarker({ selected }: { selected: boolean }): ReactElement {
@@ -40,7 +36,7 @@ function StationMarker({
   return (
     <View style={[styles.station, selected && styles.selected]}>
       <Icon
-        glyph={STATION_GLYPHS[entry.station.kind]}
+        glyph={MODE_GLYPHS[entry.station.kind]}
         size={selected ? 18 : 14}
         colour={selected ? 'onSign' : 'card'}
       />

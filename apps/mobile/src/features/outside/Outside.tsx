@@ -1,34 +1,28 @@
 import { sitesOutside, type SiteOutside } from '@lailo/network/outside';
 import type { LatLon } from '@lailo/transit';
-import { useNavigation } from '@react-navigation/native';
-import BusFront from 'lucide-react-native/icons/bus-front';
-import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
 import type { ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Caption, Card, Icon, Row, SectionTitle, Stack } from '../../kit/index.ts';
+import { MODE_GLYPHS } from '../places/mode-glyphs.ts';
+import { useOpenStop } from '../places/useOpenStop.ts';
 
 const NAMED_ROUTES = 4;
 
 function SiteRow({ stop, metres, routes }: SiteOutside): ReactElement {
   const { t, say, dotted, distance } = useWords();
-  const { navigate } = useNavigation();
-  const isMetro = stop.kind === 'metro';
+  const openStop = useOpenStop();
   return (
     <Row
-      leading={<Icon glyph={isMetro ? TrainFrontTunnel : BusFront} colour="brand" />}
+      leading={<Icon glyph={MODE_GLYPHS[stop.kind]} colour="brand" />}
       title={say(stop.name)}
       caption={dotted(
-        isMetro && t('common.modes.metro'),
+        stop.kind === 'metro' && t('common.modes.metro'),
         ...routes.slice(0, NAMED_ROUTES).map((route) => say(route.name)),
         routes.length > NAMED_ROUTES && t('rail.outside.more', { count: routes.length }),
       )}
       trailing={<Caption>{distance(metres)}</Caption>}
-      onPress={() =>
-        isMetro
-          ? navigate('MetroStation', { stationId: stop.id })
-          : navigate('Stop', { stopId: stop.id })
-      }
+      onPress={() => openStop(stop)}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { formatClock } from '@lailo/transit';
 import { nextJourney, type RailPair } from '@lailo/transit/rail';
 import { useNavigation } from '@react-navigation/native';
-import TrainFront from 'lucide-react-native/icons/train-front';
-import TramFront from 'lucide-react-native/icons/tram-front';
 import type { ReactElement } from 'react';
 import { useMinute } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { StarredPairRow, StarredPairs, useSavedPairs } from '../pairs/index.ts';
+import { MODE_GLYPHS } from '../places/mode-glyphs.ts';
 import { Marks } from './Marks.tsx';
 import { railPairs } from './saved.ts';
 import { usePairTimetable } from './useRail.ts';
@@ -37,7 +36,7 @@ function StarredRailPair({ pair }: { pair: RailPair }): ReactElement {
     <StarredPairRow
       store={railPairs}
       pair={pair}
-      glyph={pair.kind === 'tra' ? TramFront : TrainFront}
+      glyph={MODE_GLYPHS[pair.kind]}
       from={nameOf(pair.kind, pair.from)}
       to={nameOf(pair.kind, pair.to)}
       departure={next && formatClock(next.expectedAt)}

@@ -1,5 +1,6 @@
-import { railStations, type RailStations } from '@lailo/network/rail';
+import { railStations } from '@lailo/network/rail';
 import type { RailKind } from '@lailo/transit';
+import type { RailStations } from '@lailo/transit/rail';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useWords } from '../../i18n/useWords.ts';
 

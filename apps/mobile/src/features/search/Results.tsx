@@ -1,3 +1,4 @@
+import { isRouteNumber } from '@lailo/network/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useAddressSearch } from '../../hooks/useAddressSearch.ts';
@@ -5,7 +6,6 @@ import { useWords } from '../../i18n/useWords.ts';
 import { Button, EmptyState } from '../../kit/index.ts';
 import { NetworkResults } from './NetworkResults.tsx';
 import { PlaceResults } from './PlaceResults.tsx';
-import { isRouteNumber } from './route-number.ts';
 
 /** Places come last, so that their late arrival moves no other row. */
 export function Results({ text, onClear }: { text: string; onClear(): void }): ReactElement {

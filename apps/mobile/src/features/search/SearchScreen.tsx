@@ -31,7 +31,7 @@ export function SearchScreen(): ReactElement {
   const query = text.trim();
 
   function edit(change: (text: string) => string): void {
-    setText((typed) => change(typed).slice(0, MOST_CHARACTERS));
+    setText((typed) => [...change(typed)].slice(0, MOST_CHARACTERS).join(''));
     list.current?.scrollTo({ y: 0, animated: false });
   }
 

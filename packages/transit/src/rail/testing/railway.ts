@@ -1,7 +1,7 @@
 import { instantAt, parseClock } from '../../time.ts';
 import { lineOf, pairTimetable, Timetable, wayOf } from '../index.ts';
 
-export const TODAY = '2027-01-07';
+const TODAY = '2027-01-07';
 export const YESTERDAY = '2027-01-06';
 
 export const at = (time, date = TODAY) => instantAt(date, parseClock(time));

@@ -1,6 +1,5 @@
-import type { RailStations } from '@lailo/network/rail';
 import { dateOf } from '@lailo/transit';
-import { RAIL_KINDS } from '@lailo/transit/rail';
+import { RAIL_KINDS, type PairDraft, type RailStations } from '@lailo/transit/rail';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useState, type ReactElement } from 'react';
 import { useClock } from '../../../hooks/useClock.ts';
@@ -18,7 +17,7 @@ import { PairCard, PairChips, PairStar, type PairEnd } from '../../pairs/index.t
 import { StationPicker } from '../picker/StationPicker.tsx';
 import { railPairs } from '../saved.ts';
 import { JourneyList } from './JourneyList.tsx';
-import { useChosenPair, type PairDraft } from './useChosenPair.ts';
+import { useChosenPair } from './useChosenPair.ts';
 
 interface PairEnquiryProps {
   screen: ScreenProps<'Rail'>;

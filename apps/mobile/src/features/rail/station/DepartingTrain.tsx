@@ -7,8 +7,9 @@ import { useWords } from '../../../i18n/useWords.ts';
 import { Caption, Inline, Stack, Tag, Text, Touchable } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { TrainName } from '../TrainName.tsx';
+import { TrainTime } from '../TrainTime.tsx';
 import { useStationNames } from '../useStations.ts';
-import { colourOfTimes, punctualityMark, wordTrain } from '../wording.ts';
+import { punctualityMark, wordTrain } from '../wording.ts';
 
 export const DepartingTrain = memo(function DepartingTrain({
   train,
@@ -39,45 +40,26 @@ export const DepartingTrain = memo(function DepartingTrain({
         platform,
       )}
       onPress={() => navigate('Train', { kind, trainNo, date })}
-      style={styles.row}
     >
-      <Stack>
-        <Text
-          variant="time"
-          colour={colourOfTimes(delay, cancelled)}
-          maxFontSizeMultiplier={1.3}
-          style={cancelled && styles.struck}
-        >
-          {time}
-        </Text>
-        {!!delay && (
-          <Caption style={styles.struck}>{formatClock(Date.parse(train.departsAt))}</Caption>
-        )}
-      </Stack>
-      <Stack grow>
-        <Text bold>{towards}</Text>
-        <Inline wrap>
-          <TrainName train={train} />
-          {!!line && <Caption>{line}</Caption>}
-        </Inline>
-      </Stack>
-      <Stack space="xs" style={styles.status}>
-        {punctuality && <Tag {...punctuality} />}
-        {platform && <Caption>{platform}</Caption>}
-      </Stack>
+      <Inline space="md" style={styles.row}>
+        <TrainTime variant="time" expectedAt={expectedAt} delay={delay} cancelled={cancelled} />
+        <Stack grow>
+          <Text bold>{towards}</Text>
+          <Inline wrap>
+            <TrainName train={train} />
+            {!!line && <Caption>{line}</Caption>}
+          </Inline>
+        </Stack>
+        <Stack space="xs" style={styles.status}>
+          {punctuality && <Tag {...punctuality} />}
+          {platform && <Caption>{platform}</Caption>}
+        </Stack>
+      </Inline>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gap.md,
-    minHeight: 62,
-    paddingHorizontal: gap.md,
-    paddingVertical: gap.sm,
-  },
+  row: { minHeight: 62, paddingHorizontal: gap.md, paddingVertical: gap.sm },
   status: { alignItems: 'flex-end' },
-  struck: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,6 @@
 import { stationBoardSchema } from '@lailo/contract/rail';
 import type { RailKind, Station } from '@lailo/transit';
-import { standingOf, type StationBoard } from '@lailo/transit/rail';
+import { stillToLeave, type StationBoard } from '@lailo/transit/rail';
 import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import Search from 'lucide-react-native/icons/search';
@@ -20,11 +20,9 @@ type Bound = (typeof BOUNDS)[number];
 function Departures({ board, bound }: { board: StationBoard; bound: Bound }): ReactElement {
   const { t } = useWords();
   const now = useMinute();
-  const rows = board[bound]
-    .map((train) => ({ train, ...standingOf(train, board, now) }))
-    .filter((row) => !row.left)
-    .sort((a, b) => a.expectedAt - b.expectedAt)
-    .map((row) => <DepartingTrain key={row.train.departsAt + row.train.trainNo} {...row} />);
+  const rows = stillToLeave(board[bound], board, now).map((row) => (
+    <DepartingTrain key={row.train.departsAt + row.train.trainNo} {...row} />
+  ));
   if (rows.length === 0) return <EmptyState glyph={Moon} message={t('rail.station.noMore')} />;
   return <Card>{rows}</Card>;
 }

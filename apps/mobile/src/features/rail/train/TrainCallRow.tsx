@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import {
-  Caption,
   Inline,
   ROUTE_LINE_WIDTH,
   RouteLine,
@@ -17,8 +16,9 @@ import {
 } from '../../../kit/index.ts';
 import { gap, usePalette } from '../../../theme/index.ts';
 import { Marks } from '../Marks.tsx';
+import { TrainTime } from '../TrainTime.tsx';
 import { useStationNames } from '../useStations.ts';
-import { colourOfTimes, marks } from '../wording.ts';
+import { marks } from '../wording.ts';
 
 export type Stretch = 'ridden' | 'other' | 'none';
 
@@ -68,16 +68,13 @@ export const TrainCallRow = memo(function TrainCallRow(call: TrainCallRowProps):
         </Text>
         <Marks marks={tags} />
       </Inline>
-      <View style={styles.times}>
-        <Text
-          bold={ridden}
-          colour={colourOfTimes(delay, cancelled || !ridden)}
-          style={cancelled && styles.struck}
-        >
-          {formatClock(time)}
-        </Text>
-        {scheduled && <Caption>{scheduled}</Caption>}
-      </View>
+      <TrainTime
+        bold={ridden}
+        faded={!ridden}
+        expectedAt={time}
+        delay={delay}
+        cancelled={cancelled}
+      />
       {train && (
         <View testID="train-position" style={[styles.marker, styles[train]]}>
           <VehicleMarker glyph={TrainFront} />
@@ -95,8 +92,6 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingHorizontal: gap.md,
   },
-  times: { alignItems: 'flex-end' },
-  struck: { textDecorationLine: 'line-through' },
   marker: { position: 'absolute', left: gap.md, marginTop: -ROUTE_LINE_WIDTH / 2 },
   at: { top: '50%' },
   heading: { top: 0 },
