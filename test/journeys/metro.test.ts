@@ -102,6 +102,7 @@ test.describe('after midnight', () => {
     await app.open('metro');
     await app.button(/台北車站.*離你最近/).click();
     await expect(trainsTo(page, '往 淡水')).toContainText(/末班車 \d+ 分後開/);
+    await expect(trainsTo(page, '往 北投，區間車')).toContainText('請搭往淡水的列車');
     await expect(trainsTo(page, '往 機場第二航廈站，直達車')).toContainText('末班已過');
   });
 });

@@ -4,6 +4,7 @@ import { prepareNetwork } from '@lailo/dev/stack/network.ts';
 import { nationalSnapshotDir } from '@lailo/dev/stack/paths.ts';
 import { calendarDay, MINUTES_PER_DAY, parseClock } from '@lailo/transit';
 import {
+  longerRunOf,
   nearestPlatform,
   platformsOf,
   sectionsOf,
@@ -49,6 +50,20 @@ test('every platform has trains on every kind of day, each destination once', as
 test('the light-rail loop has trains both ways round', async () => {
   const trains = trainsOn(THURSDAY, await trainsFrom('KLRT-C1'));
   expect(trains.map(({ headsign }) => headsign.zh)).toEqual(['籬仔內(順行)', '籬仔內(逆行)']);
+});
+
+test.each([
+  ['TRTC-R10', ['北投 淡水', '大安 象山']],
+  ['TRTC-O07', []],
+  ['TRTC-G03', []],
+  ['KLRT-C1', []],
+])('at %s, trains that turn back early are told from branches', async (id, expected) => {
+  const all = trainsOn(THURSDAY, await trainsFrom(id));
+  const turns = all.flatMap((trains) => {
+    const longer = longerRunOf(trains, all, network.lines);
+    return longer ? `${trains.headsign.zh} ${longer.headsign.zh}` : [];
+  });
+  expect(turns).toEqual(expected);
 });
 
 test('expresses call at the airport and pass Sanchong', () => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { instantAt, parseClock } from '../time.ts';
+import { coversAt } from './short-turns.ts';
 import { headwayAllDay, trainDayKinds } from './train-day.ts';
 import { trainOutlook } from './train-outlook.ts';
 
@@ -27,6 +28,14 @@ test('a timetable gives the next train and the headway of the moment', () => {
     headway: { minMinutes: 4, maxMinutes: 6 },
     minutesToLast: null,
   });
+});
+
+test('a longer run covers for a short one, unless the short one is the last to go', () => {
+  const [early, late] = [timetabled('07:00 23:00'), timetabled('23:30 24:30')];
+  expect(coversAt(at('23:50'), trains, early)).toBe(true);
+  expect(coversAt(at('24:25'), trains, early)).toBe(false);
+  expect(coversAt(at('08:00'), trains, late)).toBe(true);
+  expect(coversAt(at('24:10'), trains, late)).toBe(false);
 });
 
 test('rush-hour extras have no headway between the rush hours', () => {

@@ -12,6 +12,7 @@ import {
   ScreenControls,
   SegmentBar,
   TravelChips,
+  useTextScale,
 } from '../../kit/index.ts';
 import { usePreferences } from '../../storage/preferences.ts';
 import { gap } from '../../theme/index.ts';
@@ -21,7 +22,7 @@ const TITLE_WIDTH = 108;
 
 export function MetroScreen(): ReactElement {
   const { t } = useWords();
-  const { width, fontScale } = useWindowDimensions();
+  const chipsWidth = useWindowDimensions().width - TITLE_WIDTH * useTextScale(1.4);
   const network = useBundled(metroNetwork, []);
   const mapped = useBundled(systemsWithOfficialMap, []);
   const city = usePreferences((preferences) => preferences.city);
@@ -38,7 +39,7 @@ export function MetroScreen(): ReactElement {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          style={[styles.travel, { maxWidth: width - TITLE_WIDTH * fontScale }]}
+          style={[styles.travel, { maxWidth: chipsWidth }]}
           contentContainerStyle={styles.chips}
         >
           <TravelChips />

@@ -25,6 +25,8 @@ export const metro = {
     lastNow: '末班車即將開出',
     notStarted: '尚未發車',
     ended: '末班已過',
+    shortTurn: '區間車',
+    takeLonger: '請搭往{{place}}的列車',
     noTimes: '業者沒有公布這一天的首末班車時間。',
     note: '時刻依業者公布的時刻表，並非即時動態。',
   },

@@ -42,12 +42,12 @@ export function StationRow(props: StationRowProps): ReactElement {
         selected={nearest}
       />
       <Stack grow style={styles.names}>
-        <Inline wrap>
-          <Text>{say(stop.name)}</Text>
+        <Text>{say(stop.name)}</Text>
+        <Inline wrap space="xs">
+          <Caption>{otherName(stop.name, language)}</Caption>
           {platform.express && <Tag tone="brand" label={t('metro.express')} />}
           {nearest && <Tag tone="sign" label={t('metro.nearest')} />}
-        </Inline>
-        <Caption>{otherName(stop.name, language)}</Caption>
+        </Inline>{' '}
       </Stack>
       <PlatformCodes platforms={[...others, platform]} />
     </Touchable>

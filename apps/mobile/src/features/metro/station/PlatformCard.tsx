@@ -1,7 +1,9 @@
-import type { Platform, Trains } from '@lailo/transit/metro';
+import { metroNetwork } from '@lailo/network/metro';
+import { longerRunOf, type Platform, type Trains } from '@lailo/transit/metro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useBundled } from '../../../hooks/useBundled.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Badge, Caption, Card, Row } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
@@ -17,6 +19,7 @@ export function PlatformCard({ platform, trains, isToday }: PlatformCardProps): 
   const { t, say } = useWords();
   const { navigate } = useNavigation();
   const { id, code, line } = platform;
+  const lines = useBundled(metroNetwork, [])?.lines ?? [];
   return (
     <Card>
       <Row
@@ -26,7 +29,12 @@ export function PlatformCard({ platform, trains, isToday }: PlatformCardProps): 
         onPress={() => navigate('Route', { routeId: line.id, stopId: id })}
       />
       {trains.map((each, index) => (
-        <TrainsRow key={index} trains={each} isToday={isToday} />
+        <TrainsRow
+          key={index}
+          trains={each}
+          longerRun={longerRunOf(each, trains, lines)}
+          isToday={isToday}
+        />
       ))}
       {trains.length === 0 && <Caption style={styles.none}>{t('metro.station.noTimes')}</Caption>}
     </Card>

@@ -1,5 +1,11 @@
 import { formatMinutes } from '@lailo/transit';
-import { headwayAllDay, trainOutlook, type TrainOutlook, type Trains } from '@lailo/transit/metro';
+import {
+  coversAt,
+  headwayAllDay,
+  trainOutlook,
+  type TrainOutlook,
+  type Trains,
+} from '@lailo/transit/metro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../../hooks/useClock.ts';
@@ -19,29 +25,48 @@ function wordWarning({ t }: Words, outlook: TrainOutlook): string | null {
   return minutes > 0 ? t('metro.station.lastIn', { minutes }) : t('metro.station.lastNow');
 }
 
+interface TrainsRowProps {
+  trains: Trains;
+  /** Given where these trains turn back early. */
+  longerRun: Trains | undefined;
+  isToday: boolean;
+}
+
 /** One destination: how often its trains run, and the first and last. */
-export function TrainsRow({ trains, isToday }: { trains: Trains; isToday: boolean }): ReactElement {
+export function TrainsRow({ trains, longerRun, isToday }: TrainsRowProps): ReactElement {
   const words = useWords();
-  const { t, say, dotted, sentence } = words;
+  const { t, say, sentence } = words;
   const flexBasis = DESTINATION_WIDTH * useTextScale(2);
   const now = useMinute();
   const outlook = isToday ? trainOutlook(trains, now) : null;
   const running = outlook?.state === 'running' ? outlook : null;
-  const headway = running ? running.headway : headwayAllDay(trains);
+  const headway = outlook ? running?.headway : headwayAllDay(trains);
+  // While the longer run goes on, nobody has missed the last train to here.
+  const covered = isToday && longerRun && coversAt(now, longerRun, trains);
 
   const title = t('common.towards', { place: say(trains.headsign) });
   const express = trains.express && t('metro.express');
-  const warning = outlook && wordWarning(words, outlook);
-  const notes = [
-    !!running?.next && t('metro.station.next', { time: formatMinutes(running.next) }),
-    headway && wordHeadway(words, headway),
-  ];
+  const shortTurn = longerRun && t('metro.station.shortTurn');
+  const warning = outlook && !covered && wordWarning(words, outlook);
+  const next = !!running?.next && t('metro.station.next', { time: formatMinutes(running.next) });
+  const note =
+    covered && !running
+      ? t('metro.station.takeLonger', { place: say(longerRun.headsign) })
+      : headway && wordHeadway(words, headway);
   const ends = ENDS.map((end) => [t(`metro.station.${end}`), formatMinutes(trains[end])]);
   return (
     <Inline
       accessible
       role="group"
-      aria-label={sentence(title, express, ...ends.map((end) => end.join(' ')), warning, ...notes)}
+      aria-label={sentence(
+        title,
+        express,
+        shortTurn,
+        ...ends.map((end) => end.join(' ')),
+        warning,
+        next,
+        note,
+      )}
       wrap
       style={styles.row}
     >
@@ -49,15 +74,21 @@ export function TrainsRow({ trains, isToday }: { trains: Trains; isToday: boolea
         <Inline wrap>
           <Text>{title}</Text>
           {express && <Tag tone="brand" label={express} />}
+          {shortTurn && <Tag label={shortTurn} />}
           {!!warning && <Tag tone={running ? 'lastBus' : 'plain'} label={warning} />}
         </Inline>
-        {notes.some(Boolean) && <Caption>{dotted(...notes)}</Caption>}
+        <Inline wrap>
+          {next && <Caption colour="text">{next}</Caption>}
+          {!!note && <Caption>{note}</Caption>}
+        </Inline>
       </Stack>
       <Inline space="lg">
         {ends.map(([name, time]) => (
           <Stack key={name} style={styles.end}>
             <Caption>{name}</Caption>
-            <Text variant="heading">{time}</Text>
+            <Text variant="heading" colour={covered && !running ? 'muted' : 'text'}>
+              {time}
+            </Text>
           </Stack>
         ))}
       </Inline>
