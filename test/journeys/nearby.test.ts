@@ -118,6 +118,19 @@ test('an empty, full, closed or silent bike station says so', async ({ app, page
   }
 });
 
+test('bikes can be listed alone, and a county without a feed says so', async ({ app, page }) => {
+  await openNearby(app);
+  await page.getByRole('checkbox', { name: '單車' }).click();
+  await app.button('只看單車').click();
+  const times = list(app).getByTestId('eta').filter({ visible: true });
+  await expect(times).toHaveCount(0);
+  await expect(bikeCard(app, '捷運臺北車站(M2出口)')).toBeInViewport();
+
+  await app.steer({ position: { lat: 23.5665, lon: 119.566 } });
+  await expect(app.text('這個縣市沒有開放公共自行車資料')).toBeVisible();
+  await expect(times.first()).toBeVisible();
+});
+
 test('one request refreshes every stop, and a stop opens its detail', async ({ app, page }) => {
   const asked = new Set();
   page.on('request', (request) => request.url().includes('/eta?') && asked.add(request.url()));

@@ -49,6 +49,10 @@ function stateOf({ open, bikes, docks }: BikeCounts): BikeDisplay['state'] {
   return docks === 0 ? 'full' : 'ready';
 }
 
+export function isInService(counts: BikeCounts | undefined): boolean {
+  return !counts || stateOf(counts) !== 'closed';
+}
+
 /** What a rider is told about a station at `now`. */
 export function displayBikes(counts: BikeCounts | undefined, now: Instant): BikeDisplay {
   if (!counts) return { state: 'unknown', staleMinutes: null };

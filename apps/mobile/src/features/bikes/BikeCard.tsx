@@ -20,12 +20,12 @@ const FIGURES = [
 export const BikeCard = memo(function BikeCard({ entry }: { entry: BikeEntry }): ReactElement {
   const { t, say, sentence, distance, duration } = useWords();
   const { state, staleMinutes } = useClock((now) => displayBikes(entry.counts, now));
-  const counts = state === 'closed' ? undefined : entry.counts;
+  const open = state !== 'closed';
   const warning = state !== 'ready' && state !== 'unknown' && t(`nearby.bikes.states.${state}`);
   const age =
     staleMinutes !== null && t('arrivals.updatedAgo', { duration: duration(staleMinutes) });
-  const figures = FIGURES.map(({ of, glyph }) => {
-    const count = counts?.[of];
+  const figures = (open ? FIGURES : []).map(({ of, glyph }) => {
+    const count = entry.counts?.[of];
     const none: Colour = of === 'electric' ? 'muted' : 'arriving';
     const fresh = count === 0 ? none : 'text';
     const colour: Colour = age || count === undefined ? 'muted' : fresh;
@@ -46,22 +46,30 @@ export const BikeCard = memo(function BikeCard({ entry }: { entry: BikeEntry }):
       )}
     >
       <EntryHeading entry={entry}>
-        {warning && <Tag label={warning} tone={counts && !age ? 'soon' : 'plain'} />}
+        {warning && (
+          <Tag
+            label={warning}
+            tone={open && !age ? 'soon' : 'plain'}
+            {...(!open && { glyph: Bike })}
+          />
+        )}
       </EntryHeading>
-      <Stack style={styles.body}>
-        <Inline wrap style={styles.figures}>
-          {figures.map(({ glyph, colour, label, value }) => (
-            <Inline key={label} space="xs">
-              <Icon glyph={glyph} size={15} colour={colour === 'text' ? 'soon' : colour} />
-              <Text variant="time" colour={colour}>
-                {value}
-              </Text>
-              <Caption>{label}</Caption>
-            </Inline>
-          ))}
-        </Inline>
-        {age && <Caption>{age}</Caption>}
-      </Stack>
+      {open && (
+        <Stack style={styles.body}>
+          <Inline wrap style={styles.figures}>
+            {figures.map(({ glyph, colour, label, value }) => (
+              <Inline key={label} space="xs">
+                <Icon glyph={glyph} size={15} colour={colour === 'text' ? 'soon' : colour} />
+                <Text variant="time" colour={colour}>
+                  {value}
+                </Text>
+                <Caption>{label}</Caption>
+              </Inline>
+            ))}
+          </Inline>
+          {age && <Caption>{age}</Caption>}
+        </Stack>
+      )}
     </Card>
   );
 });

@@ -10,9 +10,10 @@ import { useBikesNear } from './useBikesNear.ts';
 const MOST_STATIONS = 4;
 
 /** A titled section of the bike stations nearest to a position. */
-export function BikesNear({ position }: { position: LatLon }): ReactElement {
+export function BikesNear({ position }: { position: LatLon }): ReactElement | null {
   const { t } = useWords();
   const bikes = useBikesNear(position, NEARBY_METRES);
+  if (!bikes.published) return null;
   return (
     <Stack space="sm">
       <SectionTitle>{t('nearby.bikes.title')}</SectionTitle>

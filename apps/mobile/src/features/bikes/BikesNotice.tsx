@@ -7,6 +7,9 @@ import type { NearBikes } from './useBikesNear.ts';
 /** Says why there are no bikes to show, or why their counts are ageing. */
 export function BikesNotice({ bikes }: { bikes: NearBikes }): ReactElement | null {
   const { t } = useWords();
+  if (!bikes.published) {
+    return <Banner glyph={Bike} tone="plain" message={t('nearby.bikes.noFeed')} />;
+  }
   if (bikes.status === 'failed') {
     const retry = { label: t('common.retry'), onPress: () => void bikes.refresh() };
     return <Banner glyph={Bike} message={t('nearby.bikes.failed')} action={retry} />;

@@ -11,6 +11,8 @@ import type { RelayClient } from '../../relay/client.ts';
 export interface NearBikes extends Omit<Live<unknown>, 'data'> {
   /** Nearest first. Offline, the stations last seen, without counts. */
   entries: BikeEntry[];
+  /** False where there may be bikes, but no city around publishes them. */
+  published: boolean;
 }
 
 /** The relay is given each city's fixed centre, never the point that the rider is looking at. */
@@ -44,5 +46,5 @@ export function useBikesNear(centre: LatLon | undefined, radius: number): NearBi
     const near = centre && lastSeen ? pointsWithin(lastSeen, centre, radius) : [];
     return near.map(({ point, metres }) => bikeEntry(point, metres, !!data));
   }, [centre, radius, lastSeen, data]);
-  return { entries, status: cities ? status : 'loading', refresh };
+  return { entries, published: cities?.length !== 0, status: cities ? status : 'loading', refresh };
 }

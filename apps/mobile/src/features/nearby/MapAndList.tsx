@@ -39,6 +39,11 @@ export function MapAndList({
       pin?.name ?? t(pin ? 'nearby.mapCentre' : 'nearby.here'),
       t('nearby.within', { distance: wordRadius(words, nearby.surroundings.metres) }),
     );
+  const { bikesOnly } = nearby;
+  const bikeFilter = {
+    label: t(bikesOnly ? 'nearby.bikes.notOnly' : 'nearby.bikes.only'),
+    onPress: () => nearby.setBikesOnly(!bikesOnly),
+  };
 
   return (
     <>
@@ -54,7 +59,13 @@ export function MapAndList({
         }}
       />
       <MapControls viewpoint={viewpoint} covered={covered} />
-      <NearbySheet heights={heights} caption={caption ?? ''} level={level} onLevel={setLevel}>
+      <NearbySheet
+        heights={heights}
+        caption={caption ?? ''}
+        filter={bikesOnly === undefined ? undefined : bikeFilter}
+        level={level}
+        onLevel={setLevel}
+      >
         {obstacle ? (
           <WherePrompt
             obstacle={obstacle}

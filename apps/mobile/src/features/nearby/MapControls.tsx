@@ -4,9 +4,11 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Chip, ChipBar, IconButton, TravelChips } from '../../kit/index.ts';
+import { Chip, ChipBar, IconButton, Inline, TravelChips } from '../../kit/index.ts';
 import { setPreferences, usePreferences } from '../../storage/preferences.ts';
 import { corner, gap, themed, TOUCH_SIZE } from '../../theme/index.ts';
+import { DirectionsButton } from '../plan/DirectionsButton.tsx';
+import { placeOfAddress } from '../plan/trip.ts';
 import type { Viewpoint } from './useViewpoint.ts';
 
 export const CHIPS_HEIGHT = TOUCH_SIZE + gap.xs;
@@ -21,6 +23,7 @@ export function MapControls({ viewpoint, covered }: MapControlsProps): ReactElem
   const styles = useStyles();
   const { t } = useWords();
   const showBikes = usePreferences((preferences) => preferences.showBikes);
+  const { pin } = viewpoint;
   return (
     <>
       <View style={styles.chips}>
@@ -35,13 +38,21 @@ export function MapControls({ viewpoint, covered }: MapControlsProps): ReactElem
         </ChipBar>
       </View>
       {viewpoint.centre && (
-        <IconButton
-          glyph={viewpoint.pin ? Locate : LocateFixed}
-          colour={viewpoint.pin ? 'text' : 'rider'}
-          label={t('nearby.recentre')}
-          onPress={viewpoint.followRider}
-          style={[styles.recentre, { bottom: covered + gap.md }]}
-        />
+        <Inline style={[styles.corner, { bottom: covered + gap.md }]}>
+          {pin?.name !== undefined && (
+            <View style={styles.round}>
+              <DirectionsButton to={placeOfAddress({ label: pin.name, ...pin.centre })} />
+            </View>
+          )}
+          <View style={styles.round}>
+            <IconButton
+              glyph={pin ? Locate : LocateFixed}
+              colour={pin ? 'text' : 'rider'}
+              label={t('nearby.recentre')}
+              onPress={viewpoint.followRider}
+            />
+          </View>
+        </Inline>
       )}
     </>
   );
@@ -49,9 +60,8 @@ export function MapControls({ viewpoint, covered }: MapControlsProps): ReactElem
 
 const useStyles = themed((palette) => ({
   chips: { paddingTop: gap.xs, paddingHorizontal: gap.lg },
-  recentre: {
-    position: 'absolute',
-    right: gap.lg,
+  corner: { position: 'absolute', right: gap.lg },
+  round: {
     borderRadius: corner.round,
     borderWidth: 1,
     borderColor: palette.rule,

@@ -93,6 +93,6 @@ export function WherePrompt({ obstacle, onPlace, hidden }: WherePromptProps): Re
 }
 
 const styles = StyleSheet.create({
-  others: { justifyContent: 'center', marginTop: -gap.md, marginHorizontal: gap.lg },
+  others: { justifyContent: 'center', marginHorizontal: gap.lg },
   places: { marginTop: gap.md, marginHorizontal: gap.lg },
 });

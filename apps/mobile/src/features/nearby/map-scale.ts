@@ -1,3 +1,4 @@
+import { isInService } from '@lailo/transit/bikes';
 import { spreadOut, type NearbyEntry } from '@lailo/transit/nearby';
 
 /** At zoom 0 and Taiwan's latitude. Each step of zoom halves it. */
@@ -14,6 +15,11 @@ export function roomyEntries(entries: readonly NearbyEntry[], zoom: number): Nea
   const metresPerPoint = METRES_PER_POINT / 2 ** zoom;
   const only = (kind: NearbyEntry['kind']): NearbyEntry[] =>
     entries.filter((entry) => entry.kind === kind);
-  const bikes = spreadOut(only('bikes'), BIKE_MARKER_POINTS * metresPerPoint);
+  // A closed station must not crowd out the working one beside it.
+  const working = entries.filter((entry) => entry.kind === 'bikes' && isInService(entry.counts));
+  const bikes = spreadOut(
+    [...new Set([...working, ...only('bikes')])],
+    BIKE_MARKER_POINTS * metresPerPoint,
+  );
   return spreadOut([...bikes, ...only('station'), ...only('stop')], MARKER_POINTS * metresPerPoint);
 }

@@ -17,6 +17,9 @@ export interface Nearby extends Omit<Live<unknown>, 'data'> {
   times: StopTimes;
   /** Undefined while the layer is off. */
   bikes: NearBikes | undefined;
+  /** Whether stops and stations are left out. Undefined while there are no bikes to list. */
+  bikesOnly: boolean | undefined;
+  setBikesOnly(only: boolean): void;
   widen(): void;
 }
 
@@ -39,15 +42,21 @@ export function useNearby(centre: LatLon | undefined): Nearby {
     showBikes ? surroundings?.centre : undefined,
     surroundings?.metres ?? NEARBY_METRES,
   );
+  const [wantsBikesOnly, setBikesOnly] = useState(false);
+  if (wantsBikesOnly && !showBikes) setBikesOnly(false);
+  const bikesOnly = bikes.entries.length > 0 ? wantsBikesOnly : undefined;
+  const stops = bikesOnly ? undefined : surroundings?.entries;
 
   return {
     surroundings,
     entries: useMemo(
-      () => nearestFirst([...(surroundings?.entries ?? []), ...bikes.entries]),
-      [surroundings, bikes.entries],
+      () => nearestFirst([...(stops ?? []), ...bikes.entries]),
+      [stops, bikes.entries],
     ),
     times: useMemo(() => ({ etas: live.data, loading, sort }), [live.data, loading, sort]),
     bikes: showBikes ? bikes : undefined,
+    bikesOnly,
+    setBikesOnly,
     status: live.status,
     refresh: () => Promise.all([stopIds.length > 0 && refresh(), showBikes && bikes.refresh()]),
     widen: () => setMayWiden(true),

@@ -1,3 +1,4 @@
+import { isInService } from '@lailo/transit/bikes';
 import type { NearbyEntry } from '@lailo/transit/nearby';
 import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
@@ -13,7 +14,10 @@ export interface Selection {
 }
 
 /** Keeps map and list in step: the selected marker is the card at the top of the list. */
-export function useSelection({ entries, bikes }: Nearby, pin: object | undefined): Selection {
+export function useSelection(
+  { entries, bikes, bikesOnly = false }: Nearby,
+  pin: object | undefined,
+): Selection {
   const list = useRef<FlashListRef<NearbyEntry>>(null);
   const animated = !useReducedMotion();
   const [top, setTop] = useState(0);
@@ -28,11 +32,11 @@ export function useSelection({ entries, bikes }: Nearby, pin: object | undefined
   useEffect(() => {
     setTop(0);
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [pin]);
+  }, [pin, bikesOnly]);
 
-  // Whoever switches bikes on wants the nearest one, which can be far down among the stops.
+  // Whoever switches bikes on wants the nearest open station, which can be far down the list.
   const bikesShown = !!bikes;
-  const nearestBikes = bikes?.entries[0]?.key;
+  const nearestBikes = bikes?.entries.find(({ counts }) => isInService(counts))?.key;
   const awaitingBikes = useRef(false);
   const revealBikes = useEffectEvent(reveal);
   useEffect(() => {

@@ -29,9 +29,12 @@ export const nearby: typeof zhHant = {
     bikes: 'Bikes',
     electric: 'Electric',
     docks: 'Docks',
-    states: { empty: 'No bikes', full: 'Full', closed: 'Closed' },
+    states: { empty: 'No bikes', full: 'No docks', closed: 'Closed' },
     fullMark: 'Full',
     none: 'No bike stations nearby',
+    noFeed: 'No bike-share data is published here',
+    only: 'Bikes only',
+    notOnly: 'Show all',
     failed: 'Bike counts can’t be updated right now.',
   },
 };

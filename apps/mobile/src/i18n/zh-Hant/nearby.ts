@@ -30,6 +30,9 @@ export const nearby = {
     states: { empty: '無車可借', full: '車位已滿', closed: '暫停營運' },
     fullMark: '滿',
     none: '附近沒有公共自行車站',
+    noFeed: '這個縣市沒有開放公共自行車資料',
+    only: '只看單車',
+    notOnly: '顯示全部',
     failed: '暫時無法更新單車資訊',
   },
 };
