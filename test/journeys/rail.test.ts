@@ -40,8 +40,7 @@ test('@acceptance high-speed trains from Taipei to Zuoying are sorted by departu
 }) => {
   await app.open();
   await app.button('高鐵').click();
-  await app.button('選擇出發站').click();
-  await app.button(/^台北 離你最近/).click();
+  await expect(app.button('出發，台北')).toBeVisible();
   await app.button('選擇抵達站').click();
   await page.getByLabel('搜尋車站或縣市').fill('高雄');
   await app.button(/^左營/).click();
@@ -186,6 +185,18 @@ test('swaps, carries a trip between operators, and stars it for Favourites', asy
   await app.restart();
   await app.tab('最愛').click();
   await expect(app.button(/^左營 到 台北/)).toContainText(/高鐵 \d+ 次.*08:\d\d$/);
+});
+
+test('after the last train, it leads to the coaches between the two cities', async ({
+  app,
+  control,
+}) => {
+  await control.setClock(Date.parse('2027-01-07T23:50:00+08:00'));
+  await app.open('rail');
+  await app.button('宜蘭').click();
+  await app.button('改查客運').click();
+  await expect(app.button('出發，臺北市')).toBeVisible();
+  await expect(app.button('抵達，宜蘭縣')).toBeVisible();
 });
 
 test('says what is wrong with an unknown station, or the same one twice', async ({ app }) => {

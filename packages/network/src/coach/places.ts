@@ -1,4 +1,4 @@
-import { distanceMetres, groupBy, type Name } from '@lailo/transit';
+import { distanceMetres, groupBy, type CityCode, type Name } from '@lailo/transit';
 import {
   createPlaceSearch,
   isTerminal,
@@ -59,8 +59,11 @@ export async function citiesReachedFrom(bundle: Bundle, from: CoachPlace): Promi
     .filter(({ city }) => city !== from.city && reached.has(city));
 }
 
-/** The pair's two cities, if a coach runs directly between them. */
-export async function widerPair(bundle: Bundle, pair: CoachPair): Promise<CoachPair | null> {
+/** The cities of two places, if a coach runs directly between them. */
+export async function widerPair(
+  bundle: Bundle,
+  pair: Record<keyof CoachPair, { city: CityCode }>,
+): Promise<CoachPair | null> {
   const from = (await coachCities(bundle)).find(
     ({ place }) => place.city === pair.from.city,
   )?.place;

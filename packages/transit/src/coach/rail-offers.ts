@@ -1,9 +1,9 @@
 import { minBy } from '../collections.ts';
 import { distanceMetres } from '../geo.ts';
 import type { RailKind, Station, Town } from '../network.ts';
+import { chiefStation } from '../rail/stations.ts';
 import { RAIL_KINDS } from '../rail/train.ts';
-import { foldText } from '../text.ts';
-import { placeNameKey, townOf, type CoachPair, type CoachPlace } from './places.ts';
+import { townOf, type CoachPair, type CoachPlace } from './places.ts';
 
 const WALK_METRES = 1000;
 
@@ -13,7 +13,7 @@ export interface RailOffer {
   to: Station;
 }
 
-/** For a city or town, the station named after it or else its largest. For a stop, the nearest. */
+/** For a city or town, its chief station. For a stop, the nearest. */
 function stationFor(
   place: CoachPlace,
   stations: Station[],
@@ -27,10 +27,7 @@ function stationFor(
   const within = stations.filter((station) =>
     place.kind === 'city' ? station.city === place.city : station.townId === townId,
   );
-  return (
-    within.find((station) => placeNameKey(place.name).startsWith(foldText(station.name.zh))) ??
-    minBy(within, (station) => station.grade)
-  );
+  return chiefStation(place.name, within);
 }
 
 /** The railways that have a station at both ends of the journey. */

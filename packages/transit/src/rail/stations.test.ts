@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { areaOf, counterpartOf, matchStations } from './stations.ts';
+import { areaOf, cityStations, counterpartOf, matchStations } from './stations.ts';
 
 const station = (zh, en, city, lat = 0, lon = 0) => ({
   name: { zh, en },
@@ -42,4 +42,10 @@ test('the other operator’s station is the namesake, else the nearest, and neve
   expect(counterpartOf(station('台中', '', '', 24.112, 120.616), STATIONS)).toBe(taichung);
   expect(counterpartOf(station('烏日', '', '', 24.112, 120.616), STATIONS)).toBe(xinwuri);
   expect(counterpartOf(station('花蓮', '', '', 23.993, 121.602), STATIONS)).toBeUndefined();
+});
+
+test('a city’s station is its namesake, or else its largest', () => {
+  const halt = { ...station('內惟', 'Neiwei', 'Kaohsiung'), grade: 4 };
+  const names = cityStations([halt, ...STATIONS], CITIES).map(({ name }) => name.zh);
+  expect(names).toEqual(['左營', '臺中']);
 });

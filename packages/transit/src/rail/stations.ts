@@ -1,5 +1,5 @@
 import { CITY_CODES, type CityCode } from '../cities.ts';
-import { minBy } from '../collections.ts';
+import { groupBy, minBy } from '../collections.ts';
 import { distanceMetres, type LatLon } from '../geo.ts';
 import type { City, Station } from '../network.ts';
 import { foldText, type Name } from '../text.ts';
@@ -44,6 +44,27 @@ export function matchStations(
     .filter(({ rank }) => rank >= 0)
     .sort((a, b) => a.rank - b.rank || a.station.grade - b.station.grade)
     .map(({ station }) => station);
+}
+
+/** Stations of this grade and better are where the fast trains call. */
+const MAIN_GRADE = 1;
+
+export function isMainStation({ grade }: Station): boolean {
+  return grade <= MAIN_GRADE;
+}
+
+/** Of the stations in a city or town, the one named after it, or else the largest. */
+export function chiefStation(place: Name, within: readonly Station[]): Station | undefined {
+  return (
+    within.find(({ name }) => foldText(place.zh).startsWith(foldText(name.zh))) ??
+    minBy(within, ({ grade }) => grade)
+  );
+}
+
+/** The chief station of each city that has any, in the order of `cities`. */
+export function cityStations(stations: readonly Station[], cities: readonly City[]): Station[] {
+  const byCity = groupBy(stations, ({ city }) => city);
+  return cities.flatMap(({ code, name }) => chiefStation(name, byCity.get(code) ?? []) ?? []);
 }
 
 export function nearestStation(stations: readonly Station[], to: LatLon): Station | undefined {

@@ -34,7 +34,7 @@ export function MetroStationScreen({ route }: ScreenProps<'MetroStation'>): Reac
       </Header>
       <ScreenScroll>
         <StationTrains station={station} holidays={holidays} />
-        <Outside position={stop} exceptSiteId={stop.siteId} />
+        <Outside station={stop} />
         <BikesNear position={stop} />
       </ScreenScroll>
     </Screen>

@@ -2,6 +2,7 @@ import { formatClock, MINUTE, type Instant } from '@lailo/transit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption, Text, type TextProps } from '../../kit/index.ts';
+import { gap } from '../../theme/index.ts';
 import { colourOfTimes } from './wording.ts';
 
 interface TrainTimeProps extends Pick<TextProps, 'variant' | 'bold'> {
@@ -40,6 +41,6 @@ export function TrainTime({
 }
 
 const styles = StyleSheet.create({
-  times: { alignItems: 'center' },
+  times: { alignItems: 'center', paddingVertical: gap.xs },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -6,6 +6,7 @@ export const places: typeof zhHant = {
   editTitle: 'Edit place',
   saveNamed: 'Save {{name}} as a place',
   editNamed: 'Edit {{name}}',
+  moreRoutes: '{{routes}}… ({{total}} routes)',
   custom: 'Custom',
   label: 'Place name',
   faults: { empty: 'Enter a name.', tooLong: 'Use {{most}} characters or fewer.' },

@@ -70,6 +70,7 @@ export const rail: typeof zhHant = {
   clearFilters: 'Show all trains',
   allLeft: 'No more trains today',
   tomorrow: 'No more trains today. Tomorrow’s times appear after midnight.',
+  byCoach: 'See coaches instead',
   offline: 'Today’s trains need a connection.',
   failed: 'The timetable can’t be loaded right now. Try again in a moment.',
   stale: 'These times are from {{time}} today and may have changed.',
@@ -85,6 +86,7 @@ export const rail: typeof zhHant = {
     to: 'Choose destination',
     search: 'Station or city',
     nearest: 'Nearest',
+    main: 'Main stations',
     recent: 'Recent',
     nothing: 'Nothing matches “{{query}}”. Try a station or city name.',
     areas: { north: 'North', central: 'Central', south: 'South', east: 'East' },
@@ -118,7 +120,5 @@ export const rail: typeof zhHant = {
 
   outside: {
     title: 'Outside the station',
-    more_one: '{{count}} route in all',
-    more_other: '{{count}} routes in all',
   },
 };

@@ -4,6 +4,7 @@ export const places = {
   editTitle: '編輯地點',
   saveNamed: '將{{name}}存為常用地點',
   editNamed: '編輯{{name}}',
+  moreRoutes: '{{routes}} 等 {{total}} 條路線',
   custom: '自訂',
   label: '地點名稱',
   faults: { empty: '請輸入名稱', tooLong: '名稱最多 {{most}} 個字' },

@@ -55,14 +55,15 @@ export const rail = {
   wait: '等 {{duration}}',
   changeAtRisk: '可能趕不上轉乘',
 
-  choosePair: '選擇出發與抵達車站，就能看到今天的班次。',
+  choosePair: '選好起訖站，今天的班次一次看完。',
   sameStation: '出發與抵達是同一站，請換一個車站。',
   unknownStation: '找不到這個車站，請重新選擇。',
   noTrains: '今天這兩站之間沒有直達或轉乘一次的班次。',
   noMatch: '今天沒有符合條件的班次。',
   clearFilters: '顯示全部班次',
   allLeft: '今天的班次都已開出',
-  tomorrow: '今天的班次都已開出，午夜過後會顯示明天的時刻。',
+  tomorrow: '今天的班次都已開出。\n午夜過後會顯示明天的時刻。',
+  byCoach: '改查客運',
   offline: '需要網路連線才能查詢今天的班次。',
   failed: '暫時無法取得時刻表，請稍後再試。',
   stale: '這是今天 {{time}} 的資料，班次可能已有異動',
@@ -75,6 +76,7 @@ export const rail = {
     to: '選擇抵達站',
     search: '搜尋車站或縣市',
     nearest: '離你最近',
+    main: '主要車站',
     recent: '最近查過',
     nothing: '找不到「{{query}}」，試試站名或縣市。',
     areas: { north: '北部', central: '中部', south: '南部', east: '東部' },
@@ -104,7 +106,5 @@ export const rail = {
 
   outside: {
     title: '站外轉乘',
-    more_one: '等 {{count}} 條路線',
-    more_other: '等 {{count}} 條路線',
   },
 };

@@ -20,6 +20,7 @@ import { RailBanners } from '../RailBanners.tsx';
 import { railPairs } from '../saved.ts';
 import { Unanswered } from '../Unanswered.tsx';
 import { usePairTimetable } from '../useRail.ts';
+import { CoachLink } from './CoachLink.tsx';
 import { FilterChips } from './FilterChips.tsx';
 import { JourneyRow } from './JourneyRow.tsx';
 
@@ -54,8 +55,14 @@ export function JourneyList({ pair, header }: { pair: RailPair; header: ReactNod
         </EmptyState>
       );
     }
-    if (departed > 0) return <EmptyState glyph={Moon} message={t('rail.tomorrow')} />;
-    return <EmptyState glyph={SearchX} message={t('rail.noTrains')} />;
+    return (
+      <EmptyState
+        glyph={departed > 0 ? Moon : SearchX}
+        message={t(departed > 0 ? 'rail.tomorrow' : 'rail.noTrains')}
+      >
+        <CoachLink pair={pair} />
+      </EmptyState>
+    );
   }
 
   return (

@@ -7,7 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Icon, Inline, Stack, Touchable } from '../../../kit/index.ts';
+import { Caption, Icon, Inline, Stack, Touchable, useNarrowerThan } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { TimesLine } from '../../pairs/index.ts';
 import { Marks } from '../Marks.tsx';
@@ -17,12 +17,16 @@ import { colourOfTimes, seatMarks, wordCountdown, wordPrice, wordTrain } from '.
 import { journeyMarks, wordBoarding, wordChange } from './journey-wording.ts';
 import { useFare } from './useFare.ts';
 
+/** Any narrower, and the fare leaves the times too little room. */
+const FARE_BESIDE_WIDTH = 350;
+
 export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactElement {
   const { train, change, cancelled, left } = journey;
   const words = useWords();
   const { t } = words;
   const nameOf = useStationNames();
   const { navigate } = useNavigation();
+  const narrow = useNarrowerThan(FARE_BESIDE_WIDTH);
   const price = useFare(journey);
   const moment = useClock((now) => ({
     countdown: wordCountdown(words, journey, now),
@@ -37,6 +41,7 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
   const arrival = formatClock(journey.expectedArrival);
   const duration = words.duration(journey.minutes);
   const fare = price === undefined ? undefined : wordPrice(words, price);
+  const note = words.dotted(narrow && fare, boarding);
   const label = words.sentence(
     wordTrain(words, train),
     t('rail.departs', { time: departure }),
@@ -72,13 +77,15 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
               cancelled={cancelled}
             />
           </Stack>
-          <Caption maxFontSizeMultiplier={1.3} style={styles.fare}>
-            {fare}
-          </Caption>
+          {!narrow && (
+            <Caption maxFontSizeMultiplier={1.3} style={styles.fare}>
+              {fare}
+            </Caption>
+          )}
         </Inline>
-        {!!boarding && <Caption>{boarding}</Caption>}
-        {seats.length > 0 && (
+        {(!!note || seats.length > 0) && (
           <Inline wrap space="xs">
+            {!!note && <Caption>{note}</Caption>}
             <Marks marks={seats} />
           </Inline>
         )}

@@ -14,6 +14,7 @@ import {
 } from '../../../kit/index.ts';
 import type { ScreenProps } from '../../../navigation.tsx';
 import { PairCard, PairChips, PairStar, type PairEnd } from '../../pairs/index.ts';
+import { MainStations } from '../picker/MainStations.tsx';
 import { StationPicker } from '../picker/StationPicker.tsx';
 import { railPairs } from '../saved.ts';
 import { JourneyList } from './JourneyList.tsx';
@@ -72,6 +73,11 @@ export function PairEnquiry({ screen, stations }: PairEnquiryProps): ReactElemen
           <EmptyState glyph={TrainFront} message={t(`rail.${gap.reason}`)}>
             <Button label={t(`rail.picker.${gap.end}`)} onPress={() => setPicking(gap.end)} />
           </EmptyState>
+          <MainStations
+            kind={draft.kind}
+            except={[draft.from, draft.to]}
+            onPick={({ id }) => choose({ ...draft, [gap.end]: id })}
+          />
         </ScreenScroll>
       )}
       {picking && (

@@ -9,8 +9,10 @@ import {
 } from '@lailo/transit/rail';
 import { useEffect, useMemo } from 'react';
 import type { ScreenProps } from '../../../navigation.tsx';
+import { usePreferences } from '../../../storage/preferences.ts';
 import { useSavedPairs } from '../../pairs/index.ts';
 import { railPairs } from '../saved.ts';
+import { useCityStations } from '../useStations.ts';
 
 interface ChosenPair {
   draft: PairDraft;
@@ -21,14 +23,22 @@ interface ChosenPair {
   switchTo(kind: RailKind): void;
 }
 
-/** The screen's parameters hold the choice. Without stations in them, it is the last pair. */
+/**
+ * The screen's parameters hold the choice. Without stations in them it is the last pair, or at
+ * first a start in the rider's city.
+ */
 export function useChosenPair(
   { route: { params }, navigation }: ScreenProps<'Rail'>,
   stations: RailStations,
 ): ChosenPair {
   const { recent } = useSavedPairs(railPairs);
+  const city = usePreferences((preferences) => preferences.city);
+  const cityStationsOf = useCityStations();
   const lastOn = (kind: RailKind): PairDraft =>
-    recent.find((pair) => pair.kind === kind) ?? { kind };
+    recent.find((pair) => pair.kind === kind) ?? {
+      kind,
+      from: cityStationsOf(kind).find((station) => station.city === city)?.id,
+    };
   const draft =
     params?.from || params?.to ? params : lastOn(params?.kind ?? recent[0]?.kind ?? 'tra');
 

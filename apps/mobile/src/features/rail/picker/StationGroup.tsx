@@ -1,11 +1,9 @@
 import type { Station } from '@lailo/transit';
+import { isMainStation } from '@lailo/transit/rail';
 import type { ReactElement } from 'react';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Inline, SectionTitle, Stack, Text, Touchable } from '../../../kit/index.ts';
 import { corner, gap, themed } from '../../../theme/index.ts';
-
-/** Stations of this grade and better are where the fast trains call. */
-const MAIN_GRADE = 1;
 
 interface StationGroupProps {
   title: string;
@@ -23,7 +21,7 @@ export function StationGroup({ title, stations, onPick }: StationGroupProps): Re
       <Inline wrap style={styles.grid}>
         {stations.map((station) => (
           <Touchable key={station.id} onPress={() => onPick(station)} style={styles.station}>
-            <Text centred bold={station.grade <= MAIN_GRADE}>
+            <Text centred bold={isMainStation(station)}>
               {say(station.name)}
             </Text>
           </Touchable>

@@ -7,6 +7,7 @@ import { useWords } from '../../../i18n/useWords.ts';
 import { Card, Icon, Row, ScreenScroll } from '../../../kit/index.ts';
 import { PickerFrame, useSavedPairs } from '../../pairs/index.ts';
 import { railPairs } from '../saved.ts';
+import { MainStations } from './MainStations.tsx';
 import { StationGroup } from './StationGroup.tsx';
 import { StationMatches } from './StationMatches.tsx';
 import { StationsByArea } from './StationsByArea.tsx';
@@ -33,9 +34,10 @@ export function StationPicker({
 
   const all = [...stations.values()];
   const nearest = position && nearestStation(all, position);
-  const recent = useSavedPairs(railPairs)
+  const lookedUp = useSavedPairs(railPairs)
     .recent.filter((pair) => pair.kind === kind)
     .flatMap(({ from, to }) => [from, to].flatMap((id) => stations.get(id) ?? []));
+  const recent = [...new Set(lookedUp)].slice(0, MAX_RECENT);
 
   return (
     <PickerFrame {...frame} searchLabel={t('rail.picker.search')} query={query} onQuery={setQuery}>
@@ -59,11 +61,10 @@ export function StationPicker({
               />
             </Card>
           )}
-          <StationGroup
-            title={t('rail.picker.recent')}
-            stations={[...new Set(recent)].slice(0, MAX_RECENT)}
-            onPick={onPick}
-          />
+          <StationGroup title={t('rail.picker.recent')} stations={recent} onPick={onPick} />
+          {kind === 'tra' && (
+            <MainStations kind={kind} except={recent.map(({ id }) => id)} onPick={onPick} />
+          )}
           <StationsByArea kind={kind} stations={all} onPick={onPick} />
         </ScreenScroll>
       )}

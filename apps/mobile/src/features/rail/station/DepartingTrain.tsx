@@ -44,15 +44,14 @@ export const DepartingTrain = memo(function DepartingTrain({
       <Inline space="md" style={styles.row}>
         <TrainTime variant="time" expectedAt={expectedAt} delay={delay} cancelled={cancelled} />
         <Stack grow>
-          <Text bold>{towards}</Text>
+          <Inline wrap style={styles.spread}>
+            <Text bold>{towards}</Text>
+            {punctuality && <Tag {...punctuality} />}
+          </Inline>
           <Inline wrap>
             <TrainName train={train} />
-            {!!line && <Caption>{line}</Caption>}
+            <Caption>{words.dotted(line, platform)}</Caption>
           </Inline>
-        </Stack>
-        <Stack space="xs" style={styles.status}>
-          {punctuality && <Tag {...punctuality} />}
-          {platform && <Caption>{platform}</Caption>}
         </Stack>
       </Inline>
     </Touchable>
@@ -61,5 +60,5 @@ export const DepartingTrain = memo(function DepartingTrain({
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingHorizontal: gap.md, paddingVertical: gap.sm },
-  status: { alignItems: 'flex-end' },
+  spread: { justifyContent: 'space-between' },
 });

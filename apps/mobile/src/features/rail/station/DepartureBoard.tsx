@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useMinute } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Button, Card, EmptyState, ScreenScroll, SegmentBar } from '../../../kit/index.ts';
+import { BikesNear } from '../../bikes/BikesNear.tsx';
 import { Outside } from '../../outside/Outside.tsx';
 import { RailBanners } from '../RailBanners.tsx';
 import { Unanswered } from '../Unanswered.tsx';
@@ -45,19 +46,20 @@ export function DepartureBoard({
   return (
     <ScreenScroll refresh={live.refresh}>
       <RailBanners kind={kind} live={live} />
-      <SegmentBar<Bound>
-        options={BOUNDS.map((value) => ({ value, label: t(`rail.station.bounds.${value}`) }))}
-        value={bound}
-        onChange={setChosen}
-      />
-      {live.data ? <Departures board={live.data} bound={bound} /> : <Unanswered live={live} />}
       <Button
         look="secondary"
         glyph={Search}
         label={t('rail.station.fromHere')}
         onPress={() => navigate('Rail', { kind, from: station.id })}
       />
-      <Outside position={station} />
+      <SegmentBar<Bound>
+        options={BOUNDS.map((value) => ({ value, label: t(`rail.station.bounds.${value}`) }))}
+        value={bound}
+        onChange={setChosen}
+      />
+      {live.data ? <Departures board={live.data} bound={bound} /> : <Unanswered live={live} />}
+      <Outside station={station} />
+      <BikesNear position={station} />
     </ScreenScroll>
   );
 }
