@@ -25,6 +25,18 @@ export function CoachScreen({ route: { params } }: ScreenProps<'Coach'>): ReactE
   const today = serviceDateOf(useMinute());
   const [chosenDate, setDate] = useState<LocalDate>();
   const date = chosenDate && chosenDate > today ? chosenDate : today;
+  const choosing = {
+    onPair: setEnds,
+    onPick: setPicking,
+    otherPairs: (
+      <PairChips<CoachPair>
+        store={coachPairs}
+        current={pair}
+        namesOf={(saved) => wordPair(words, saved)}
+        onPick={setEnds}
+      />
+    ),
+  };
 
   return (
     <Screen>
@@ -39,12 +51,6 @@ export function CoachScreen({ route: { params } }: ScreenProps<'Coach'>): ReactE
           onPick={setPicking}
           onSwap={() => setEnds({ from: to, to: from })}
         />
-        <PairChips<CoachPair>
-          store={coachPairs}
-          current={pair}
-          namesOf={(saved) => wordPair(words, saved)}
-          onPick={setEnds}
-        />
       </ScreenControls>
       {pair ? (
         <Departures
@@ -52,11 +58,10 @@ export function CoachScreen({ route: { params } }: ScreenProps<'Coach'>): ReactE
           pair={pair}
           date={date}
           onDate={setDate}
-          onPair={setEnds}
-          onPick={setPicking}
+          {...choosing}
         />
       ) : (
-        <FirstSteps from={from} onPair={setEnds} onPick={setPicking} />
+        <FirstSteps from={from} {...choosing} />
       )}
       {picking && (
         <PlacePicker

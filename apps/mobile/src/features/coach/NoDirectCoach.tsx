@@ -14,6 +14,7 @@ export function NoDirectCoach({
   pair,
   onPair,
   onPick,
+  otherPairs,
 }: PairActions & { pair: CoachPair }): ReactElement {
   const words = useWords();
   const { t } = words;
@@ -23,6 +24,7 @@ export function NoDirectCoach({
     : t('coach.noDirect', wordPair(words, pair));
   return (
     <ScreenScroll>
+      {otherPairs}
       <EmptyState glyph={RouteOff} message={message}>
         {wider ? (
           <Button label={t('coach.widen', wordPair(words, wider))} onPress={() => onPair(wider)} />

@@ -1,7 +1,7 @@
 import { operatorsOf, type Corridor } from '@lailo/transit/coach';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Chip, ChipBar, ScreenControls } from '../../kit/index.ts';
+import { Chip, ChipBar } from '../../kit/index.ts';
 
 interface OperatorChipsProps {
   corridor: Corridor;
@@ -19,22 +19,20 @@ export function OperatorChips({
   const operators = operatorsOf(corridor);
   if (operators.length < 2) return null;
   return (
-    <ScreenControls>
-      <ChipBar>
+    <ChipBar>
+      <Chip
+        label={words.t('coach.allOperators')}
+        selected={operatorId === undefined}
+        onPress={() => onChange(undefined)}
+      />
+      {operators.map((operator) => (
         <Chip
-          label={words.t('coach.allOperators')}
-          selected={operatorId === undefined}
-          onPress={() => onChange(undefined)}
+          key={operator.id}
+          label={words.say(operator.name).replace(/(客運| Bus)$/, '')}
+          selected={operator.id === operatorId}
+          onPress={() => onChange(operator.id === operatorId ? undefined : operator.id)}
         />
-        {operators.map((operator) => (
-          <Chip
-            key={operator.id}
-            label={words.say(operator.name).replace(/(客運| Bus)$/, '')}
-            selected={operator.id === operatorId}
-            onPress={() => onChange(operator.id === operatorId ? undefined : operator.id)}
-          />
-        ))}
-      </ChipBar>
-    </ScreenControls>
+      ))}
+    </ChipBar>
   );
 }

@@ -1,8 +1,9 @@
 import type { CoachPlace, ListedPlace } from '@lailo/transit/coach';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Button, Inline, ScreenScroll, Stack } from '../../kit/index.ts';
+import { Button, Inline, ScreenScroll } from '../../kit/index.ts';
 import { PlaceChips } from './PlaceChips.tsx';
 import { PlaceRows } from './PlaceRows.tsx';
 
@@ -37,19 +38,19 @@ export function PlaceBrowser({ places, onPick }: PlaceBrowserProps): ReactElemen
   const within = places.filter(({ place }) => place.city === city.city);
   return (
     <ScreenScroll key={city.city}>
-      <Inline>
+      <Inline wrap>
         <Button
           look="quiet"
           glyph={ChevronLeft}
           label={t('coach.allCities')}
           onPress={() => setCity(undefined)}
         />
-        <Stack grow>
-          <Button
-            label={t('coach.wholeCity', { city: say(city.name) })}
-            onPress={() => onPick(city)}
-          />
-        </Stack>
+
+        <Button
+          label={t('coach.wholeCity', { city: say(city.name) })}
+          onPress={() => onPick(city)}
+          style={styles.whole}
+        />
       </Inline>
       <PlaceChips title={t('coach.kinds.town')} places={ofKind('town', within)} onPick={onPick} />
       <PlaceRows kind="terminal" places={within} onPick={onPick} />
@@ -57,3 +58,5 @@ export function PlaceBrowser({ places, onPick }: PlaceBrowserProps): ReactElemen
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({ whole: { flexGrow: 1, flexShrink: 1 } });

@@ -59,7 +59,7 @@ export const RideCard = memo(function RideCard(entry: BoardEntry): ReactElement 
           <RouteBadge route={{ ...route, name: pattern.name }} />
           <Stack grow>
             <Inline wrap>
-              <Text>{wordOperators(words, ride.leg)}</Text>
+              <Text maxFontSizeMultiplier={1.5}>{wordOperators(words, ride.leg)}</Text>
               {last && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
               {ride.mayNotRun && (
                 <Tag tone="soon" glyph={TriangleAlert} label={t('timetable.mayNotRun')} />

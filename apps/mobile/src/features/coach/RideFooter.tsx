@@ -29,8 +29,8 @@ export function RideFooter(entry: BoardEntry): ReactElement {
     (thenAt && t('coach.then', { time: formatClock(thenAt) })) ??
     (leg.route.road && t(`common.roads.${leg.route.road}`));
   return (
-    <Inline style={styles.footer}>
-      <Inline grow wrap>
+    <Inline wrap style={styles.footer}>
+      <Inline wrap style={styles.notes}>
         {fare && (
           <Text variant="control">{t(`timetable.price.${fare.basis}`, { price: fare.price })}</Text>
         )}
@@ -49,5 +49,12 @@ export function RideFooter(entry: BoardEntry): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { minHeight: TOUCH_SIZE, paddingLeft: gap.md, paddingRight: gap.xs },
+  notes: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '40%',
+    minHeight: TOUCH_SIZE,
+    alignContent: 'center',
+  },
+  footer: { paddingLeft: gap.md, paddingRight: gap.xs },
 });

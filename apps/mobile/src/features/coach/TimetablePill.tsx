@@ -17,9 +17,9 @@ export function TimetablePill({ basis, departsAt }: TimetablePillProps): ReactEl
   const left = departsAt - useMinute();
   return (
     <View style={[useStyles().pill, { minWidth: useEtaPillWidth() }]}>
-      {left > 0 && left < HOUR && (
+      {left >= 0 && left < HOUR && (
         <Text variant="tag" maxFontSizeMultiplier={1.5}>
-          {t('coach.leavesIn', { minutes: left / MINUTE })}
+          {left > 0 ? t('coach.leavesIn', { minutes: left / MINUTE }) : t('coach.leavesNow')}
         </Text>
       )}
       <Text variant="tag" colour="muted" maxFontSizeMultiplier={1.5}>

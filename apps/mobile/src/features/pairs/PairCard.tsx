@@ -29,7 +29,9 @@ export function PairCard({ onPick, onSwap, ...names }: PairCardProps): ReactElem
     const side = end === 'to' && styles.right;
     return (
       <Touchable aria-label={sentence(label, name)} onPress={() => onPick(end)} style={styles.end}>
-        <Caption style={side}>{label}</Caption>
+        <Caption maxFontSizeMultiplier={1.4} style={side}>
+          {label}
+        </Caption>
         <Text
           variant={long ? 'heading' : 'time'}
           colour={names[end] === undefined ? 'brand' : 'text'}
@@ -61,8 +63,8 @@ export function PairCard({ onPick, onSwap, ...names }: PairCardProps): ReactElem
 }
 
 const useStyles = themed((palette) => ({
-  ends: { paddingHorizontal: gap.lg },
-  end: { flex: 1, minHeight: 68, paddingVertical: gap.sm },
+  ends: { paddingHorizontal: gap.md },
+  end: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-start', paddingVertical: gap.md },
   right: { textAlign: 'right' },
   swap: { borderRadius: corner.round, borderWidth: 1, borderColor: palette.rule },
 }));

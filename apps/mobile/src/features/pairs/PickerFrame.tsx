@@ -42,7 +42,7 @@ export function PickerFrame({
       <SafeAreaProvider>
         <Screen>
           <Inline style={styles.heading}>
-            <Text role="heading" variant="time" style={styles.title}>
+            <Text role="heading" variant="time" maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </Text>
             <IconButton glyph={X} label={t('common.close')} onPress={onClose} />

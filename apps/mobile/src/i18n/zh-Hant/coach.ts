@@ -25,6 +25,7 @@ export const coach = {
   byRail: '改搭{{railway}}：{{from}}到{{to}}',
   orByRail: '改搭{{railway}}',
   leavesIn: '{{minutes}} 分後',
+  leavesNow: '即將發車',
   left: '已開出',
   about: '預估 {{duration}}',
   leaves: '{{time}} 從{{stop}}出發',
