@@ -22,3 +22,16 @@ export function hitsIn(results: SearchResults, group: SearchGroup): Hit[] {
   if (group === 'routes') return results.routes.map(routeHit);
   return group === 'stops' ? results.stops.map(stopHit) : results.stations.map(stationHit);
 }
+
+/** Whether another bus stop among `hits` would read the same, by name and town. */
+export function hasTwin(hit: Hit, hits: readonly Hit[]): boolean {
+  if (hit.kind !== 'stop') return false;
+  const { name, townId } = hit.place;
+  return hits.some(
+    (other) =>
+      other !== hit &&
+      other.kind === 'stop' &&
+      other.place.townId === townId &&
+      other.place.name.zh === name.zh,
+  );
+}
