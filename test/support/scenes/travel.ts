@@ -1,5 +1,11 @@
 import { first, goOffline, liveTimes, row, tap } from './steps.ts';
 
+const LATE = '2027-01-07T23:50:00+08:00';
+const JADE_MOUNTAIN = { lat: 23.47, lon: 120.957 };
+
+const search = (app, text) => app.page.getByRole('searchbox').fill(text);
+const pickDestination = (app, { pairs }) => tap(app, new RegExp(`^${pairs.to}[，,]`));
+
 export const TRAVEL_SCENES = {
   nearby: { steps: liveTimes },
   'nearby-bikes': {
@@ -13,6 +19,10 @@ export const TRAVEL_SCENES = {
   },
   'nearby-denied': { phone: { locationPermission: 'denied' } },
   'nearby-offline': { steps: goOffline },
+  'nearby-nothing': {
+    phone: { position: JADE_MOUNTAIN },
+    steps: (app, { nearby }) => app.button(nearby.widen).waitFor(),
+  },
   search: { link: 'search' },
   'search-routes': {
     link: 'search',
@@ -22,41 +32,86 @@ export const TRAVEL_SCENES = {
   },
   'search-names': {
     link: 'search',
-    steps: (app) => app.page.getByRole('searchbox').fill('市政府'),
+    steps: (app) => search(app, '市政府'),
   },
   'search-nothing': {
     link: 'search',
-    steps: (app) => app.page.getByRole('searchbox').fill('zzzz'),
+    steps: (app) => search(app, 'zzzz'),
+  },
+  'search-offline': {
+    link: 'search',
+    async steps(app) {
+      await goOffline(app);
+      await search(app, '市府路1號');
+    },
+  },
+  'save-place': {
+    link: 'search',
+    async steps(app, { places }) {
+      await search(app, '市府路1號');
+      await tap(app, new RegExp(places.saveNamed.replace('{{name}}', '.+')));
+      await app.sheet.waitFor();
+    },
   },
   coach: { link: 'coach', steps: (app) => row(app, 'ride').waitFor() },
   'coach-empty': { link: 'coach', stores: {} },
   'coach-picker': {
     link: 'coach',
-    steps: (app, words) => tap(app, new RegExp(`^${words.pairs.to}[，,]`)),
+    steps: pickDestination,
   },
   'coach-trip': {
     link: 'coach',
     steps: (app) => first(row(app, 'ride').getByRole('button')).click(),
   },
-  'coach-late': { link: 'coach', now: '2027-01-07T23:50:00+08:00' },
+  'coach-late': { link: 'coach', now: LATE },
+  'coach-offline': { link: 'coach', steps: goOffline },
   rail: { link: 'rail', steps: (app) => row(app, 'journey').waitFor() },
+  'rail-empty': { link: 'rail', stores: {} },
+  'rail-late': { link: 'rail', now: LATE },
+  'rail-stale': {
+    link: 'rail',
+    async steps(app) {
+      await row(app, 'journey').waitFor();
+      await goOffline(app);
+    },
+  },
+  'rail-failed': {
+    link: 'rail',
+    async steps(app, { common, rail }) {
+      await app.control.startOutage('serverError');
+      await tap(app, common.modes.thsr, 'tab');
+      await app.text(rail.failed).waitFor();
+    },
+  },
   'rail-high-speed': {
     link: 'rail',
     steps: (app, words) => tap(app, words.common.modes.thsr, 'tab'),
   },
   'rail-picker': {
     link: 'rail',
-    steps: (app, words) => tap(app, new RegExp(`^${words.pairs.to}[，,]`)),
+    steps: pickDestination,
   },
   'rail-train': { link: 'rail', steps: (app) => row(app, 'journey').click() },
   'rail-station': {
     link: 'search',
-    async steps(app, { common, search }) {
-      await app.page.getByRole('searchbox').fill('臺中');
-      const stations = app.page.getByRole('group', { name: search.groups.stations });
-      await first(stations.getByRole('button', { name: common.modes.tra })).click();
+    async steps(app, words) {
+      await search(app, '臺中');
+      const stations = app.page.getByRole('group', { name: words.search.groups.stations });
+      await first(stations.getByRole('button', { name: words.common.modes.tra })).click();
     },
   },
   metro: { link: 'metro' },
+  'metro-diagram': {
+    link: 'metro',
+    steps: (app, { metro }) => tap(app, metro.views.diagram, 'tab'),
+  },
+  'metro-list': {
+    link: 'metro',
+    async steps(app, { metro }) {
+      await tap(app, metro.systems.TYMC, 'radio');
+      await tap(app, metro.views.list, 'tab');
+    },
+  },
   'metro-station': { link: 'route/TRTC-BL', steps: (app) => tap(app, 'BL12') },
+  'metro-station-late': { link: 'route/TRTC-BL', now: LATE, steps: (app) => tap(app, 'BL12') },
 };
