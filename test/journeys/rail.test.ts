@@ -43,7 +43,7 @@ test('@acceptance high-speed trains from Taipei to Zuoying are sorted by departu
   await expect(app.button('出發，台北')).toBeVisible();
   await app.button('選擇抵達站').click();
   await page.getByLabel('搜尋車站或縣市').fill('高雄');
-  await app.button(/^左營/).click();
+  await app.button(/^左營 高雄市/).click();
 
   await expect(app.text('今天・1 月 7 日 週四')).toBeVisible();
   const departures = await departuresShown(page);

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { first, goOffline, liveTimes, row, tap } from './steps.ts';
 
 const LATE = '2027-01-07T23:50:00+08:00';
@@ -17,7 +18,10 @@ export const TRAVEL_SCENES = {
       ]);
     },
   },
-  'nearby-denied': { phone: { locationPermission: 'denied' } },
+  'nearby-denied': {
+    phone: { locationPermission: 'denied' },
+    steps: (app, { nearby }) => expect(app.button(nearby.pickCity)).toBeInViewport(),
+  },
   'nearby-offline': { steps: goOffline },
   'nearby-nothing': {
     phone: { position: JADE_MOUNTAIN },

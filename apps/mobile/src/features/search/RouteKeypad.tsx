@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { usePreferences } from '../../storage/preferences.ts';
-import { NAMED_COLOURS, gap, themed } from '../../theme/index.ts';
+import { NAMED_COLOURS, corner, gap, themed } from '../../theme/index.ts';
 import { KeypadKey, type Key } from './KeypadKey.tsx';
 
 interface RouteKeypadProps {
@@ -78,6 +78,12 @@ export function RouteKeypad({ onEdit, onKeyboard }: RouteKeypadProps): ReactElem
 const KEY_GAP = 6;
 
 const useStyles = themed((palette) => ({
-  keypad: { gap: KEY_GAP, padding: gap.sm, backgroundColor: palette.well },
+  keypad: {
+    gap: KEY_GAP,
+    padding: gap.sm,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+    backgroundColor: palette.well,
+  },
   row: { flexDirection: 'row', gap: KEY_GAP },
 }));

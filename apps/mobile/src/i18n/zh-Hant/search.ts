@@ -4,7 +4,7 @@ export const search = {
   more: { routes: '更多路線', stops: '更多站牌', stations: '更多車站', places: '更多地點' },
   nearestNumber: '最接近的門牌',
   circular: '{{place}} 循環',
-  invitation: '輸入路線號碼或站名，全臺公車、客運、捷運與火車都找得到，離線也能查。',
+  invitation: '全臺路線、站牌與車站都找得到，\n離線也能查。',
   nothingFound: '找不到「{{text}}」的路線、站牌或地點，試試少打幾個字。',
   startOver: '重新輸入',
   recent: '最近搜尋',
