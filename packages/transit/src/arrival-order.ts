@@ -1,6 +1,6 @@
 import { displayArrival } from './arrival-display.ts';
 import type { Eta } from './live.ts';
-import type { StopService } from './network.ts';
+import { setsDownOnly, type StopService } from './network.ts';
 import { DAY, MINUTE, type Instant } from './time.ts';
 
 /** Those after `unknown` mean that no bus is coming. */
@@ -47,9 +47,9 @@ export function compareRouteNames(a: string, b: string): number {
 
 const TIERS = { boardable: 0, setsDownOnly: 1, notRunning: 2 };
 
-function tierOf({ terminates, boarding }: StopService, rank: number): number {
+function tierOf(service: StopService, rank: number): number {
   if (rank > UNKNOWN_RANK) return TIERS.notRunning;
-  return terminates || boarding === 'alightOnly' ? TIERS.setsDownOnly : TIERS.boardable;
+  return setsDownOnly(service) ? TIERS.setsDownOnly : TIERS.boardable;
 }
 
 /** By tier, then by the `arrivalRank` that `rankOf` gives, then by name. */

@@ -111,6 +111,10 @@ export interface StopService {
   terminates: boolean;
 }
 
+export function setsDownOnly({ terminates, boarding }: StopService): boolean {
+  return terminates || boarding === 'alightOnly';
+}
+
 export type RailKind = 'tra' | 'thsr';
 
 export interface Station extends LatLon {

@@ -1,5 +1,6 @@
 import { minBy } from '../collections.ts';
 import type { Call } from '../network.ts';
+import { ranked } from '../ranking.ts';
 
 export interface RideEnds {
   board: Call;
@@ -21,10 +22,10 @@ export const canAlight = (call: Pick<Call, 'boarding'>): boolean => call.boardin
 
 /** The place's own stops, then terminals, then the route's end, then the busiest. */
 function foremost(calls: Call[], place: Catchment, routeEnd: Call | undefined): Call | undefined {
-  return minBy(calls, (call) => {
+  return ranked(calls, (call) => {
     const { nextDoor, terminal, routes } = place.get(call.stop.id)!;
-    return 4 * Number(nextDoor) - 2 * Number(terminal) - Number(call === routeEnd) + 1 / routes;
-  });
+    return [nextDoor, !terminal, call !== routeEnd, -routes];
+  })[0];
 }
 
 /** Where to board and alight, if the pattern can be ridden so. Ties go to the shorter ride. */

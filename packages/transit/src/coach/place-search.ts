@@ -1,3 +1,4 @@
+import { ranked } from '../ranking.ts';
 import { foldText } from '../text.ts';
 import type { CoachPlace } from './places.ts';
 
@@ -27,13 +28,11 @@ export function createPlaceSearch(places: readonly ListedPlace[]): (text: string
       // Folding removes spaces, so one can mark where each name starts.
       names: ` ${fold(listed.place.name.zh)} ${fold(listed.place.name.en)}`,
     }));
-    return entries
-      .filter(({ names }) => names.includes(wanted))
-      .map(({ listed, names }) => ({
-        listed,
-        rank: 2 * Number(listed.place.kind === 'stop') - Number(names.includes(` ${wanted}`)),
-      }))
-      .sort((a, b) => a.rank - b.rank)
+    const matches = entries.filter(({ names }) => names.includes(wanted));
+    return ranked(matches, ({ listed, names }) => [
+      listed.place.kind === 'stop',
+      !names.includes(` ${wanted}`),
+    ])
       .slice(0, MAX_RESULTS)
       .map(({ listed }) => listed);
   };

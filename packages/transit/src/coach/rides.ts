@@ -1,5 +1,5 @@
 import { minBy, uniqueBy } from '../collections.ts';
-import { bandsDuring, departuresDuring, timeAtCall } from '../schedule.ts';
+import { bandsDuring, departuresDuring, timeAtCall, timeFromFirstStop } from '../schedule.ts';
 import type { HeadwayBand, Trip } from '../schedule.ts';
 import {
   calendarDay,
@@ -58,7 +58,7 @@ function tripRides(leg: Leg, trips: Trip[], period: Period, holidays: Holidays):
 function bandRides(leg: Leg, period: Period, holidays: Holidays): Ride[] {
   const { pattern, board, alight, bands } = leg;
   if (bands.length === 0) return [];
-  const toBoard = Math.round(board.runSeconds / 60) * MINUTE;
+  const toBoard = timeFromFirstStop(board);
   return bandsDuring(period, bands, holidays).map(({ band, from, to }) => ({
     id: `${subRouteKey(pattern)} ${from} ${to}`,
     leg,

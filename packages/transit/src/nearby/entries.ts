@@ -1,7 +1,7 @@
 import type { BikeCounts, BikeStation } from '../bikes/index.ts';
 import { uniqueBy } from '../collections.ts';
 import type { LatLon } from '../geo.ts';
-import type { Route, Station, Stop, StopService } from '../network.ts';
+import { setsDownOnly, type Route, type Station, type Stop, type StopService } from '../network.ts';
 import type { Name } from '../text.ts';
 
 interface Entry extends LatLon {
@@ -57,9 +57,7 @@ export function bikeEntry(station: BikeStation, metres: number, online: boolean)
 
 /** The few routes that stand for a stop: in the given order, but those that can be boarded first. */
 export function leadingServices(services: readonly StopService[], count: number): StopService[] {
-  const boardable = services.filter(
-    ({ terminates, boarding }) => !terminates && boarding !== 'alightOnly',
-  );
+  const boardable = services.filter((service) => !setsDownOnly(service));
   return [...new Set([...boardable, ...services])].slice(0, count);
 }
 
