@@ -1,11 +1,16 @@
-import { servicesAtStops } from '@lailo/network';
-import { callKey, dateOf, serviceDateOf, type LocalDate } from '@lailo/transit';
-import { boardOf, ridesOn, runBy, type BoardEntry, type Corridor } from '@lailo/transit/coach';
+import { callKey, dateOf, serviceDateOf, type Eta, type LocalDate } from '@lailo/transit';
+import {
+  boardOf,
+  ridesOn,
+  runBy,
+  type BoardEntry,
+  type Corridor,
+  type Leg,
+} from '@lailo/transit/coach';
 import { useMemo } from 'react';
-import { useBundled } from '../../hooks/useBundled.ts';
 import { useMinute } from '../../hooks/useClock.ts';
 import type { Live } from '../../hooks/useLive.ts';
-import { useStopEtas } from '../arrivals/useArrivals.ts';
+import { useWholeStopEtas } from '../arrivals/useWholeStopEtas.ts';
 import { useCorrections } from '../timetable/useCoachData.ts';
 
 interface Board {
@@ -24,8 +29,7 @@ export function useBoard(
   const { legs } = corridor;
   const now = useMinute();
   const stopIds = date === serviceDateOf(now) ? legs.map(({ board }) => board.stop.id) : [];
-  const live = useStopEtas(stopIds);
-  const services = useBundled(servicesAtStops, [[...new Set(stopIds)]]);
+  const live = useWholeStopEtas(stopIds);
   const corrections = useCorrections(date <= dateOf(now) ? legs.map(({ route }) => route) : []);
 
   const shown = useMemo(
@@ -34,19 +38,9 @@ export function useBoard(
   );
   const rides = useMemo(() => ridesOn(date, shown, corrections), [date, shown, corrections]);
   const entries = useMemo(() => {
-    // An ETA names the main variant's pole, which another variant may not share.
-    const byStop = new Map(
-      services?.map((service) => [
-        callKey({ ...service, stopId: service.stop.id }),
-        live.data?.get(callKey(service)),
-      ]),
-    );
-    return boardOf(
-      rides,
-      ({ pattern: { routeId, direction }, board: { stop, visit } }) =>
-        byStop.get(callKey({ routeId, direction, stopId: stop.id, visit })),
-      now,
-    );
-  }, [rides, services, live.data, now]);
+    const etaAtBoarding = ({ pattern: { routeId, direction }, board }: Leg): Eta | undefined =>
+      live.data?.get(callKey({ routeId, direction, stopId: board.stop.id, visit: board.visit }));
+    return boardOf(rides, etaAtBoarding, now);
+  }, [rides, live.data, now]);
   return { shown, entries, live };
 }
