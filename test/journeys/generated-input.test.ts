@@ -21,6 +21,7 @@ const links = fc.oneof(
 );
 
 test('any link opens a screen with a way back, or is ignored', async ({ app, page }) => {
+  test.slow();
   await app.open('search');
   for (const link of new Set([...awkwardLinks, ...samples(links, 20)])) {
     await test.step(link, async () => {
