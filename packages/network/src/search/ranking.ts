@@ -17,6 +17,7 @@ type Pass = [where: 'home' | 'away', field: TermField, match: Match];
 /** Exact names rank first, then the rider's own area. */
 const PASSES: readonly Pass[] = [
   ['home', 'names', 'whole'],
+  ['home', 'names', 'number'],
   ['away', 'names', 'whole'],
   ['home', 'codes', 'whole'],
   ['home', 'names', 'start'],
@@ -48,6 +49,8 @@ export function rankEntries(
   const found = new Set<number>();
   let rank = PASSES.length;
   passes.forEach(([where, field, match], pass) => {
+    // A number stands for a longer name only where no route has that number alone.
+    if (match === 'number' && found.size > 0) return;
     for (const terms of candidates) {
       const isHere = (terms.area === home) === (where === 'home');
       if (isHere) collectKeys(terms[field], folded, match, found, limit);

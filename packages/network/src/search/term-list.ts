@@ -22,7 +22,10 @@ export function packTerms(entries: readonly TermEntry[]): string {
   return lines.join('');
 }
 
-export type Match = 'whole' | 'start' | 'part';
+/** `number` is a start that ends where the term's number does: the 205 of 205中華幹線. */
+export type Match = 'whole' | 'number' | 'start' | 'part';
+
+const END_OF_NUMBER = /^\d[^\d-]/;
 
 /** Adds the keys of the entries with a matching term to `found`, until it holds `limit`. */
 export function collectKeys(
@@ -36,6 +39,8 @@ export function collectKeys(
   for (let from = 0; found.size < limit;) {
     const at = list.indexOf(needle, from);
     if (at < 0) return;
+    from = at + needle.length;
+    if (match === 'number' && !END_OF_NUMBER.test(list.slice(from - 1, from + 1))) continue;
     let key = 0;
     for (let index = list.lastIndexOf('\n', at) + 1; list[index] !== '\t'; index++) {
       key = key * 10 + DIGITS.indexOf(list.charAt(index));

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Button, Caption, Inline, Text } from '../../kit/index.ts';
+import { Button, Caption, Inline, Text, useLargeText } from '../../kit/index.ts';
 import { gap, TOUCH_SIZE } from '../../theme/index.ts';
 import { remindOfRide } from '../timetable/remind.ts';
 import { useFareTables } from '../timetable/useCoachData.ts';
@@ -22,6 +22,7 @@ export function RideFooter(entry: BoardEntry): ReactElement {
     () => headlineFare(quotesFor(tables, leg.pattern.calls, leg)),
     [tables, leg],
   );
+  const largeText = useLargeText();
   const offer = useClock((now) => reminderOffer(entry, now));
 
   const note =
@@ -29,7 +30,7 @@ export function RideFooter(entry: BoardEntry): ReactElement {
     (thenAt && t('coach.then', { time: formatClock(thenAt) })) ??
     (leg.route.road && t(`common.roads.${leg.route.road}`));
   return (
-    <Inline wrap style={styles.footer}>
+    <Inline wrap={largeText} style={styles.footer}>
       <Inline wrap style={styles.notes}>
         {fare && (
           <Text variant="control">{t(`timetable.price.${fare.basis}`, { price: fare.price })}</Text>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { usePlaceNames } from '../../hooks/usePlaceNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { RouteBadge, Row } from '../../kit/index.ts';
-import { splitRouteNumber } from '../../kit/route-number.ts';
+import { splitRouteName } from '../../kit/route-number.ts';
 
 export function RouteResult({ route, onOpen }: { route: Route; onOpen(): void }): ReactElement {
   const { t, say, dotted, sentence } = useWords();
@@ -14,9 +14,12 @@ export function RouteResult({ route, onOpen }: { route: Route; onOpen(): void })
   const [origin, destination] = [say(route.origin), say(route.destination)];
   const ends =
     origin === destination ? t('search.circular', { place: origin }) : `${origin} – ${destination}`;
-  // The rest of a long name reads better in the row than in the badge.
-  const [number, rest] = splitRouteNumber(say(route.name));
-  const name = { zh: splitRouteNumber(route.name.zh)[0], en: number };
+  const name = say(route.name);
+  // What the badge has no room for, out of its brackets.
+  const rest = name
+    .slice(splitRouteName(name).label.length)
+    .trim()
+    .replace(/^\(([^)]*)\)$/, '$1');
   const operators = route.operators.map((operator) => say(operator.name));
   const caption = {
     bus: places.city(route.region),
@@ -26,10 +29,10 @@ export function RouteResult({ route, onOpen }: { route: Route; onOpen(): void })
 
   return (
     <Row
-      leading={<RouteBadge route={{ ...route, name }} />}
-      title={route.line ? say(route.name) : ends}
-      caption={dotted(rest?.replace(/^\(([^)]*)\)$/, '$1'), caption)}
-      aria-label={sentence(say(route.name), !route.line && ends, caption)}
+      leading={<RouteBadge brief route={route} />}
+      title={route.line ? name : ends}
+      caption={dotted(rest, caption)}
+      aria-label={sentence(name, !route.line && ends, caption)}
       onPress={() => {
         onOpen();
         navigate('Route', { routeId: route.id });

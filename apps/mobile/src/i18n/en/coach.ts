@@ -32,7 +32,7 @@ export const coach: typeof zhHant = {
   byRail: 'Take {{railway}} instead: {{from}} to {{to}}',
   orByRail: 'Or by {{railway}}',
   leavesIn: 'in {{minutes}} min',
-  leavesNow: 'leaving',
+  leavesNow: 'now',
   left: 'Departed',
   about: 'est. {{duration}}',
   leaves: 'leaves {{stop}} at {{time}}',
