@@ -79,6 +79,7 @@ export const TRAVEL_SCENES = {
       await goOffline(app);
     },
   },
+  'rail-offline': { link: 'rail', phone: { online: false } },
   'rail-failed': {
     link: 'rail',
     async steps(app, { common, rail }) {

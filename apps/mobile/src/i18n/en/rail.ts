@@ -32,7 +32,7 @@ export const rail: typeof zhHant = {
     dining: 'Dining car',
   },
   cabins: { standard: 'Standard', business: 'Business', unreserved: 'Non-reserved' },
-  seats: { available: '{{cabin}}: seats', few: '{{cabin}}: few left', full: '{{cabin}}: full' },
+  seats: { available: '{{cabin}}: available', few: '{{cabin}}: few left', full: '{{cabin}}: full' },
   passengers: {
     adult: 'Adult',
     child: 'Child',
@@ -52,7 +52,7 @@ export const rail: typeof zhHant = {
   last: 'Last train',
   chartered: 'Tour or group only',
   noCards: 'No EasyCard or iPASS',
-  platform: 'Platform {{platform}}',
+  platform: 'Platform\u00a0{{platform}}',
   departs: 'leaves {{time}}',
   arrives: 'arrives {{time}}',
   scheduled: 'Scheduled {{time}}',
@@ -62,7 +62,7 @@ export const rail: typeof zhHant = {
   wait: '{{duration}} wait',
   changeAtRisk: 'Change at risk',
 
-  choosePair: 'Choose two stations to see today’s trains.',
+  choosePair: 'Choose two stations\nto see today’s trains.',
   sameStation: 'That’s the same station twice. Choose another one.',
   unknownStation: 'That station can’t be found. Choose another one.',
   noTrains: 'No train joins these stations today, directly or with one change.',

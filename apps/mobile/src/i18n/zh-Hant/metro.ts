@@ -1,6 +1,6 @@
 export const metro = {
   systems: { TRTC: '臺北', NTMC: '新北', TYMC: '桃園機場', TMRT: '臺中', KRTC: '高雄' },
-  views: { official: '官方路網圖', diagram: '路線簡圖', list: '車站列表' },
+  views: { official: '官方地圖', diagram: '路線簡圖', list: '車站列表' },
   officialMap: '{{system}}捷運官方路網圖',
   diagram: '{{system}}捷運路線簡圖，也可以從車站列表選擇車站',
   tapElsewhere: '想查看車站資訊，請點選路線簡圖或車站列表',

@@ -46,7 +46,7 @@ export function JourneyList({ pair, header }: { pair: RailPair; header: ReactNod
   const rows: (Journey | typeof FOLD)[] = departed > 0 ? [FOLD, ...shown] : shown;
 
   function renderAbsence(): ReactElement | null {
-    if (!live.data) return <Unanswered live={live} />;
+    if (!live.data) return <Unanswered live={live} offlineAction={<CoachLink pair={pair} />} />;
     if (toCome.length > 0) return null;
     if (filters.length > 0) {
       return (

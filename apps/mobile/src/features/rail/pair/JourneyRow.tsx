@@ -7,7 +7,15 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Icon, Inline, Stack, Touchable, useNarrowerThan } from '../../../kit/index.ts';
+import {
+  Caption,
+  Icon,
+  Inline,
+  Stack,
+  Tag,
+  Touchable,
+  useNarrowerThan,
+} from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { TimesLine } from '../../pairs/index.ts';
 import { Marks } from '../Marks.tsx';
@@ -17,8 +25,8 @@ import { colourOfTimes, seatMarks, wordCountdown, wordPrice, wordTrain } from '.
 import { journeyMarks, wordBoarding, wordChange } from './journey-wording.ts';
 import { useFare } from './useFare.ts';
 
-/** Any narrower, and the fare leaves the times too little room. */
-const FARE_BESIDE_WIDTH = 350;
+/** Any narrower, and the fare and the line move under the times. */
+const ROOMY_WIDTH = 350;
 
 export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactElement {
   const { train, change, cancelled, left } = journey;
@@ -26,7 +34,7 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
   const { t } = words;
   const nameOf = useStationNames();
   const { navigate } = useNavigation();
-  const narrow = useNarrowerThan(FARE_BESIDE_WIDTH);
+  const narrow = useNarrowerThan(ROOMY_WIDTH);
   const price = useFare(journey);
   const moment = useClock((now) => ({
     countdown: wordCountdown(words, journey, now),
@@ -41,7 +49,8 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
   const arrival = formatClock(journey.expectedArrival);
   const duration = words.duration(journey.minutes);
   const fare = price === undefined ? undefined : wordPrice(words, price);
-  const note = words.dotted(narrow && fare, boarding);
+  const line = !cancelled && train.line && t(`rail.lines.${train.line}`);
+  const note = words.dotted(narrow && fare, narrow && line, boarding);
   const label = words.sentence(
     wordTrain(words, train),
     t('rail.departs', { time: departure }),
@@ -49,6 +58,7 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
     t('rail.arrives', { time: arrival }),
     duration,
     fare,
+    line,
     ...[...tags, ...seats].map((mark) => mark.label),
     boarding,
   );
@@ -64,6 +74,7 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
           <View style={styles.name}>
             <TrainName train={train} />
           </View>
+          {!narrow && line && <Tag label={line} />}
           <Marks marks={tags} />
         </Inline>
         <Inline space="xs">
@@ -107,7 +118,7 @@ const styles = StyleSheet.create({
   ride: { gap: 2, paddingHorizontal: gap.md, paddingVertical: 10 },
   heading: { justifyContent: 'flex-end' },
   name: { flexGrow: 1 },
-  fare: { minWidth: 48, textAlign: 'right' },
+  fare: { minWidth: 44, marginLeft: gap.xs, textAlign: 'right' },
   change: {
     flexDirection: 'row',
     alignItems: 'center',

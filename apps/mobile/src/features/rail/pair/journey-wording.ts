@@ -15,7 +15,6 @@ export function journeyMarks(words: Words, journey: Journey, moment: Moment): Ma
   if (cancelled) return marks(punctuality);
   return marks(
     train.chartered && { label: t('rail.chartered'), tone: 'plain' },
-    train.line && { label: t(`rail.lines.${train.line}`), tone: 'plain' },
     change?.atRisk === false && { label: t('rail.oneChange'), tone: 'plain' },
     change?.atRisk && { label: t('rail.changeAtRisk'), tone: 'urgent' },
     journey.fastest && { label: t('rail.fastest'), tone: 'brand' },

@@ -2,8 +2,10 @@ import type { Station } from '@lailo/transit';
 import { isMainStation } from '@lailo/transit/rail';
 import type { ReactElement } from 'react';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Inline, SectionTitle, Stack, Text, Touchable } from '../../../kit/index.ts';
+import { Inline, SectionTitle, Stack, Text, Touchable, useLargeText } from '../../../kit/index.ts';
 import { corner, gap, themed } from '../../../theme/index.ts';
+
+const CELL_WIDTHS = { 'zh-Hant': '25%', en: '33.3%' } as const;
 
 interface StationGroupProps {
   title: string;
@@ -12,19 +14,22 @@ interface StationGroupProps {
 }
 
 export function StationGroup({ title, stations, onPick }: StationGroupProps): ReactElement | null {
-  const { say } = useWords();
+  const { say, language } = useWords();
   const styles = useStyles();
+  const minWidth = useLargeText() ? '50%' : CELL_WIDTHS[language];
   if (stations.length === 0) return null;
   return (
     <Stack role="group" aria-label={title} space="sm">
       <SectionTitle>{title}</SectionTitle>
       <Inline wrap style={styles.grid}>
         {stations.map((station) => (
-          <Touchable key={station.id} onPress={() => onPick(station)} style={styles.station}>
-            <Text centred bold={isMainStation(station)}>
-              {say(station.name)}
-            </Text>
-          </Touchable>
+          <Stack key={station.id} style={[styles.cell, { minWidth }]}>
+            <Touchable onPress={() => onPick(station)} style={styles.station}>
+              <Text centred bold={isMainStation(station)}>
+                {say(station.name)}
+              </Text>
+            </Touchable>
+          </Stack>
         ))}
       </Inline>
     </Stack>
@@ -32,10 +37,10 @@ export function StationGroup({ title, stations, onPick }: StationGroupProps): Re
 }
 
 const useStyles = themed((palette) => ({
-  grid: { rowGap: gap.sm },
+  grid: { gap: 0, rowGap: 0, margin: -gap.xs },
+  cell: { maxWidth: '100%', padding: gap.xs },
   station: {
-    minWidth: '22.5%',
-    paddingHorizontal: gap.md,
+    paddingHorizontal: 2,
     borderRadius: corner.control,
     borderWidth: 1,
     borderColor: palette.rule,
