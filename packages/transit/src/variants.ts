@@ -1,4 +1,5 @@
 import { groupBy, minBy } from './collections.ts';
+import { distanceMetres } from './geo.ts';
 import type { Direction, Pattern, Stop } from './network.ts';
 import type { Schedule } from './schedule.ts';
 import { runsOn, type CalendarDay } from './service-days.ts';
@@ -27,6 +28,10 @@ export function restsOn(variant: Variant, { trips, bands }: Schedule, day: Calen
     variant.patternIds.includes(patternId),
   );
   return own.length > 0 && !own.some(({ service }) => runsOn(service, day));
+}
+
+export function farthestStop({ calls }: Pattern, from: Stop): Stop | undefined {
+  return minBy(calls, ({ stop }) => -distanceMetres(from, stop))?.stop;
 }
 
 const MOST_TELLING_STOPS = 2;

@@ -11,6 +11,7 @@ import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { EtaPill, RouteBadge, Row, Tag, useNarrowerThan } from '../../kit/index.ts';
 import { TOUCH_SIZE } from '../../theme/index.ts';
+import { useFarEnd } from './useFarEnd.ts';
 import { speakArrival, wordStaleness, wordWay } from './wording.ts';
 
 /** Any narrower, and a badge and a pill leave a destination less than a word. */
@@ -50,7 +51,12 @@ const DrawnRow = memo(function DrawnRow({
   const stacked = useNarrowerThan(ONE_LINE_WIDTH + (Action ? TOUCH_SIZE : 0));
 
   const { route, direction, patternId, stopId, visit, boarding, terminates } = service;
-  const { towards, note } = wordWay(words, route, service.headsign);
+  const farEnd = useFarEnd(service);
+  const { towards, note = farEnd && t('arrivals.loop') } = wordWay(
+    words,
+    route,
+    farEnd?.name ?? service.headsign,
+  );
   const title = terminates ? t('arrivals.terminates') : towards;
   const restriction = boarding === 'alightOnly' && !terminates && t('common.boarding.alightOnly');
   const then = following === undefined ? undefined : t('arrivals.then', { minutes: following });

@@ -4,7 +4,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, EtaPill, Icon, IconButton, Stack, Text, Touchable } from '../../kit/index.ts';
+import {
+  Caption,
+  EtaPill,
+  Icon,
+  IconButton,
+  Stack,
+  Text,
+  Touchable,
+  useNarrowerThan,
+} from '../../kit/index.ts';
 import { column, gap, themed } from '../../theme/index.ts';
 import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
 import type { Countdown } from './agent/state.ts';
@@ -14,12 +23,17 @@ import { useAgent } from './useAgent.ts';
 import { useOpenRoute } from './useOpenRoute.ts';
 import { wordApproach, wordSubject } from './wording.ts';
 
+/** The bar stays over every tab, so it can't grow far. */
+const COMPACT = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+const ROOM_FOR_GLYPH = 360;
+
 function Bar({ countdown }: { countdown: Countdown }): ReactElement {
   const styles = useStyles();
   const words = useWords();
   const { t, say } = words;
   const agent = useAgent();
   const openRoute = useOpenRoute();
+  const narrow = useNarrowerThan(ROOM_FOR_GLYPH);
   const approach = approachOfCountdown(countdown);
   const arrival = useClock((now) => displayApproach(approach, now));
   const title = wordSubject(words, countdown);
@@ -34,12 +48,12 @@ function Bar({ countdown }: { countdown: Countdown }): ReactElement {
           onPress={() => openRoute(countdown)}
           style={styles.summary}
         >
-          <Icon glyph={Timer} colour="brand" />
+          {!narrow && <Icon glyph={Timer} colour="brand" />}
           <Stack grow>
-            <Text variant="control" numberOfLines={1}>
+            <Text variant="control" {...COMPACT}>
               {title}
             </Text>
-            <Caption numberOfLines={1}>
+            <Caption {...COMPACT}>
               {wordStaleness(words, arrival) ??
                 words.dotted(arrival.lastBus && t('arrivals.lastBus'), progress)}
             </Caption>

@@ -17,6 +17,7 @@ export const arrivals: typeof zhHant = {
   updatedAgo: 'updated {{duration}} ago',
   then: 'then {{minutes}} min',
   lastBus: 'Last bus',
+  loop: 'Loop',
   terminates: 'Ends here',
   outdated: 'Routes or stops here have changed. Update the app for live times.',
 };

@@ -15,6 +15,7 @@ export const arrivals = {
   updatedAgo: '{{duration}}前更新',
   then: '下一班 {{minutes}} 分',
   lastBus: '末班車',
+  loop: '循環線',
   terminates: '終點站',
   outdated: '路線或站牌已有異動，請更新 App 以查看即時動態',
 };

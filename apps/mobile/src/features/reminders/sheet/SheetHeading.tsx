@@ -8,9 +8,20 @@ import {
 import type { ReactElement } from 'react';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, EtaPill, Inline, RouteBadge, Stack, Text } from '../../../kit/index.ts';
+import {
+  Caption,
+  EtaPill,
+  Inline,
+  RouteBadge,
+  Stack,
+  Text,
+  widthInDigits,
+} from '../../../kit/index.ts';
 import { wordStaleness, wordWay } from '../../arrivals/wording.ts';
 import type { Place } from './place.ts';
+
+/** A longer destination goes under the badge and the pill, not between them. */
+const WIDEST_BESIDE = 24;
 
 interface SheetHeadingProps {
   place: Place;
@@ -27,18 +38,26 @@ export function SheetHeading({ place, eta, departure, loading }: SheetHeadingPro
       : { ...UNKNOWN_ARRIVAL, kind: 'scheduled', at: departure, estimated: false },
   );
   const { towards, note } = wordWay(words, place.route, place.pattern.headsign);
+  const way = words.dotted(note, towards);
+  const fitsBeside = widthInDigits(way) <= WIDEST_BESIDE;
+  const caption = (
+    <Caption maxFontSizeMultiplier={1.4}>
+      {words.dotted(way, wordStaleness(words, arrival))}
+    </Caption>
+  );
   return (
-    <Inline space="md">
-      <RouteBadge brief route={place.route} />
-      <Stack grow>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
-          {words.say(place.call.stop.name)}
-        </Text>
-        <Caption maxFontSizeMultiplier={1.4}>
-          {words.dotted(note, towards, wordStaleness(words, arrival))}
-        </Caption>
-      </Stack>
-      <EtaPill arrival={arrival} loading={loading} />
-    </Inline>
+    <Stack space="xs">
+      <Inline space="md">
+        <RouteBadge brief route={place.route} />
+        <Stack grow>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+            {words.say(place.call.stop.name)}
+          </Text>
+          {fitsBeside && caption}
+        </Stack>
+        <EtaPill arrival={arrival} loading={loading} />
+      </Inline>
+      {!fitsBeside && caption}
+    </Stack>
   );
 }
