@@ -2,6 +2,7 @@ export * from './alighting-choice.ts';
 export { progressOf, type Armed } from './armed.ts';
 export * from './boarding-choice.ts';
 export * from './destinations.ts';
+export * from './late-firing.ts';
 export * from './machine.ts';
 export * from './model.ts';
 export { callIn, etaAt, placeOn, type CallRef, type Place, type Way } from './place.ts';

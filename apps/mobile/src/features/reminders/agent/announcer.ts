@@ -5,8 +5,8 @@ import {
   type ArmedReminder,
   type EndedReminder,
 } from '@lailo/contract/reminders';
-import { MINUTE, SECOND, type Instant } from '@lailo/transit';
-import { ALIGHTING_STOPS, type Fired, type Outcome } from '@lailo/transit/reminders';
+import { SECOND } from '@lailo/transit';
+import { agedFiring, lastEstimate, type Outcome } from '@lailo/transit/reminders';
 import type { LocalNotification } from '../../../ports/notifications.ts';
 import { amendReminder, type AgentContext } from './context.ts';
 import type { Reminder } from './state.ts';
@@ -15,29 +15,6 @@ import type { Reminder } from './state.ts';
 const BACKUP_DELAY = 30 * SECOND;
 /** An alarm isn't moved for less. */
 const ALARM_TOLERANCE = 5 * SECOND;
-/** How long a firing without minutes of its own is worth telling. */
-const UNTIMED_MINUTES = 10;
-
-/** A firing as it stands at `now`, by when the bus may have been and gone. */
-function aged(fired: Fired & { at: string }, now: Instant): Outcome {
-  const minutesLate = Math.max(0, Math.round((now - Date.parse(fired.at)) / MINUTE));
-  const minutes = (fired.minutes ?? UNTIMED_MINUTES) - minutesLate;
-  if (minutes < -1) return { state: 'expired', reason: 'passed' };
-  // The bus has driven on, so the stops that it had left are no longer known.
-  const stops = minutesLate > 0 && (fired.stops ?? 0) > 0 ? null : fired.stops;
-  return { ...fired, stops, minutes: fired.minutes && Math.max(0, minutes) };
-}
-
-function lastEstimate({ dueAt, stops, basis, lastBus }: ArmedReminder, at: Instant): Fired {
-  const minutes = dueAt ? Math.max(0, Math.floor((Date.parse(dueAt) - at) / MINUTE)) : null;
-  return {
-    state: 'fired',
-    basis: basis === 'live' ? 'lost' : basis,
-    minutes,
-    stops: Math.min(stops ?? Infinity, ALIGHTING_STOPS),
-    lastBus,
-  };
-}
 
 /** Shows a reminder's one notification: from the relay's event, or else from a backup alarm. */
 export class Announcer {
@@ -76,7 +53,8 @@ export class Announcer {
   async announce(reminder: Reminder, ending: EndedReminder): Promise<Outcome> {
     if (reminder.delivery === 'apns') return ending;
     await this.clearAlarm(reminder);
-    const outcome = ending.state === 'fired' ? aged(ending, this.context.clock.now()) : ending;
+    const outcome =
+      ending.state === 'fired' ? agedFiring(ending, this.context.clock.now()) : ending;
     const notification = this.word(reminder, outcome);
     if (notification) await this.context.notifications.show(notification);
     return outcome;
