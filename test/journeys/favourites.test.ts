@@ -93,6 +93,23 @@ test('the usual reminder is three taps from a cold start', async ({ app, control
   await expect(app.button('變更 307 的提醒')).toBeVisible();
 });
 
+test('the stop last got off at is offered again', async ({ app, control }) => {
+  async function openAlighting() {
+    await app.button(/^臺北車站\(忠孝\)，/).click();
+    await app.settled();
+    await app.tab('下車提醒').click();
+  }
+  await control.setEta({ ...AT_MAIN_STATION, seconds: 720 });
+  await app.open('route/TPE16111?dir=0&stop=TPE15250');
+  await openAlighting();
+  await app.sheet.getByRole('button', { name: /^捷運南京復興站/ }).click();
+  await app.button('設定提醒').click();
+  await expect(app.sheet).toBeHidden();
+
+  await openAlighting();
+  await expect(app.button(/^捷運南京復興站.*更改$/)).toBeVisible();
+});
+
 test('a stop can be narrowed to the routes that the rider takes', async ({ app }) => {
   await app.open('stop/TPE15250');
   await app.button('加入最愛').first().click();

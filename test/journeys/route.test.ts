@@ -97,6 +97,12 @@ for (const link of [LINK, 'stop/TPE15250', 'favourites']) {
   });
 }
 
+test('after the last bus, says when the first one comes', async ({ app, control }) => {
+  await control.setClock(Date.parse('2027-01-07T23:50:00+08:00'));
+  await app.open(LINK);
+  await expect(app.text(/^明天首班車：臺北車站\(忠孝\) 約 0[56]:\d\d$/)).toBeVisible();
+});
+
 test('draws the buses on a map', async ({ app, page }) => {
   await app.open(LINK);
   await app.button('顯示地圖').click();

@@ -23,9 +23,14 @@ export const SCENES = {
   ...SETTINGS_SCENES,
 };
 
-export async function stage(app, { link = '', stores = livedIn, phone, now, steps }, locale) {
+export async function stage(
+  app,
+  { link = '', stores = livedIn, phone, now, relay = {}, steps },
+  locale,
+) {
   if (now) await app.control.setClock(Date.parse(now));
   else if (link === ROUTE) await app.control.setEta({ ...AT_MAIN_STATION, seconds: 590 });
+  for (const [path, answer] of Object.entries(relay)) await app.page.route(`**/${path}?*`, answer);
   await app.open(link, { stores, phone });
   await steps?.(app, WORDS[locale]);
   await expect(

@@ -15,13 +15,8 @@ const DETOUR = {
 
 const openTimetable = (app, { route }) => tap(app, route.timetable);
 
-async function announceDetour(app, { route }) {
-  const headers = { 'access-control-allow-origin': '*' };
-  await liveTimes(app);
-  await app.page.route('**/alerts?*', (request) => request.fulfill({ json: [DETOUR], headers }));
-  await app.letPass(305);
-  await tap(app, route.readAlerts);
-}
+const announceDetour = (request) =>
+  request.fulfill({ json: [DETOUR], headers: { 'access-control-allow-origin': '*' } });
 
 /** The country's longest names: of a route and its operator, a destination, and a stop. */
 const LONGEST = {
@@ -46,7 +41,16 @@ export const BUS_SCENES = {
   'route-metro': { link: 'route/TRTC-BL' },
   'route-gone': { link: 'route/TPE0' },
   'route-late': { link: ROUTE, now: LATE, steps: anyAnswer },
-  'route-alert': { link: ROUTE, steps: announceDetour },
+  'route-alert': {
+    link: ROUTE,
+    relay: { alerts: announceDetour },
+    steps: (app, { route }) => tap(app, route.readAlerts),
+  },
+  'route-failed': {
+    link: ROUTE,
+    relay: { eta: (request) => request.abort() },
+    steps: (app, { common }) => app.text(common.liveFailed).waitFor(),
+  },
   'route-variants': {
     link: 'route/THB1916',
     steps: (app, { route }) => tap(app, route.variantCount.replace('{{total}}', '')),
@@ -55,6 +59,7 @@ export const BUS_SCENES = {
   timetable: { link: 'route/THB1916', steps: openTimetable },
   'timetable-none': { link: 'route/KHH36', steps: openTimetable },
   stop: { link: STOP, steps: liveTimes },
+  'stop-loading': { link: STOP, relay: { eta: () => undefined } },
   'stop-late': { link: STOP, now: LATE, steps: anyAnswer },
   'stop-offline': { link: STOP, steps: goOffline },
   ...(national && LONGEST),

@@ -47,6 +47,14 @@ export const REMINDER_SCENES = {
     },
   },
   'reminder-last-bus': { link: ROUTE, steps: openSheetWhen('lastBus') },
+  'reminder-set': {
+    link: ROUTE,
+    async steps(app, { reminders }) {
+      await openSheetWhen('lastBus')(app);
+      await app.button(reminders.confirm).click();
+      await expect(app.sheet).toBeHidden();
+    },
+  },
   'reminder-skipped': { link: ROUTE, steps: openSheetWhen('skipped') },
   'reminder-failed': {
     link: ROUTE,

@@ -7,6 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords.ts';
 import { corner, gap, themed } from '../theme/index.ts';
@@ -62,6 +63,8 @@ export function Sheet({ title, hideTitle = false, onClose, children }: SheetProp
 
   useEffect(() => {
     rendered.current = true;
+    // A toast would lie over the sheet's buttons.
+    hideMessage();
     sheet.current?.present();
     const back =
       Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', onBack) : null;

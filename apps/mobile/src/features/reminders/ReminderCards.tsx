@@ -16,7 +16,7 @@ import { useReminders } from './store.ts';
 import { useAgent } from './useAgent.ts';
 import { useCancelReminder } from './useCancelReminder.ts';
 import { useOpenRoute } from './useOpenRoute.ts';
-import { wordApproach, wordSubject } from './wording.ts';
+import { wordApproach, wordPromise, wordSubject } from './wording.ts';
 
 /** An ended reminder stays this long, so that the rider can see what became of it. */
 const ENDED_STAYS = 10 * MINUTE;
@@ -29,9 +29,6 @@ function ArmedCard({ reminder }: { reminder: Reminder }): ReactElement {
   const [openRoute, cancel] = [useOpenRoute(), useCancelReminder()];
   const approach = approachOfReminder(reminder);
   const arrival = useClock((now) => displayApproach(approach, now));
-  const promise = reminder.leadMin
-    ? t('reminders.promiseMinutes', { minutes: reminder.leadMin })
-    : t('reminders.promiseStops');
 
   return (
     <Card testID="reminder" style={styles.armed}>
@@ -42,7 +39,7 @@ function ArmedCard({ reminder }: { reminder: Reminder }): ReactElement {
           title={wordSubject(words, reminder)}
           tags={arrival.lastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
           caption={words.dotted(
-            promise,
+            wordPromise(words, reminder),
             wordStaleness(words, arrival) ?? wordApproach(words, approach),
           )}
           onPress={() => openRoute(reminder)}

@@ -9,6 +9,7 @@ import {
   reminderStateSchema,
   type CallId,
   type Reminder,
+  type Wish,
 } from './agent/state.ts';
 
 /** Only the agent changes it. */
@@ -19,9 +20,23 @@ export const useReminders = stored('reminders', {
 
 /** What the rider chose last time, which the sheet offers first. */
 export const useHabits = stored('reminder-habits', {
-  schema: z.object({ leadMin: z.literal(LEADS).optional(), withCountdown: z.boolean() }),
+  schema: z.object({
+    leadMin: z.literal(LEADS).optional(),
+    withCountdown: z.boolean(),
+    /** The `callKey`s of the stops last got off at, the latest first. */
+    destinations: z.array(z.string()).optional(),
+  }),
   initial: { withCountdown: true },
 });
+
+const DESTINATIONS_KEPT = 20;
+
+export function noteHabit(wish: Wish): void {
+  if (wish.type === 'board') return void useHabits.setState({ leadMin: wish.leadMin });
+  useHabits.setState(({ destinations = [] }) => ({
+    destinations: [...new Set([callKey(wish), ...destinations])].slice(0, DESTINATIONS_KEPT),
+  }));
+}
 
 type ArmedChoice = Omit<Reminder, 'progress' | 'heardAt' | 'alarmAt'>;
 

@@ -24,6 +24,12 @@ export function wordSubject({ t, say }: Words, { type, route, stop }: Wish): str
   });
 }
 
+export function wordPromise({ t }: Words, { leadMin }: Wish): string {
+  return leadMin
+    ? t('reminders.promiseMinutes', { minutes: leadMin })
+    : t('reminders.promiseStops');
+}
+
 /** 4 stops away · live data lost */
 export function wordApproach({ t, dotted }: Words, { stops, basis }: Approach): string {
   return dotted(

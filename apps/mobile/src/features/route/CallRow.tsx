@@ -10,15 +10,17 @@ import {
   EtaPill,
   RouteLine,
   Stack,
-  Tag,
   Text,
   Touchable,
   useTextScale,
 } from '../../kit/index.ts';
 import { gap, themed, typeScale } from '../../theme/index.ts';
 import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
-import { ReminderTag } from '../reminders/ReminderTag.tsx';
+import { callIdOf } from '../reminders/sheet/place.ts';
+import { useArmedAt } from '../reminders/store.ts';
+import { wordPromise } from '../reminders/wording.ts';
 import { ApproachingBuses } from './ApproachingBuses.tsx';
+import { CallTags } from './CallTags.tsx';
 import type { DiagramRow } from './useRouteDiagram.ts';
 
 /** The pill and the line leave a name less than half of a phone. */
@@ -42,7 +44,9 @@ const DrawnRow = memo(function DrawnRow(
   const { t, say } = words;
   // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
   const roomForAge = typeScale.caption.lineHeight * useTextScale(CAPPED.maxFontSizeMultiplier);
+  const armed = useArmedAt(callIdOf(row));
 
+  const lastBus = arrival.lastBus && row.tagsLastBus;
   const isMetro = route.mode === 'metro';
   const [first, last] = [call.order === 1, call.order === pattern.calls.length];
   const plates = row.approaching.split(' ').filter(Boolean);
@@ -56,7 +60,13 @@ const DrawnRow = memo(function DrawnRow(
     say(call.stop.name),
     isMetro ? stationCode(call.stopId) : speakArrival(words, arrival),
     ...notes,
+    armed && wordPromise(words, armed),
     ...plates.map((plate) => t('route.busApproaching', { plate })),
+  );
+  const name = (
+    <Text bold={selected} {...CAPPED} style={styles.name}>
+      {say(call.stop.name)}
+    </Text>
   );
 
   return (
@@ -73,9 +83,13 @@ const DrawnRow = memo(function DrawnRow(
         selected={selected}
       />
       <Stack grow style={!age && { paddingVertical: roomForAge / 2 }}>
-        <Text bold={selected} {...CAPPED} style={styles.name}>
-          {say(call.stop.name)}
-        </Text>
+        {lastBus || armed ? (
+          <CallTags lastBus={lastBus} armed={armed}>
+            {name}
+          </CallTags>
+        ) : (
+          name
+        )}
         {!!caption && <Caption {...CAPPED}>{caption}</Caption>}
         {!!age && (
           <Caption {...CAPPED} numberOfLines={1}>
@@ -83,13 +97,6 @@ const DrawnRow = memo(function DrawnRow(
           </Caption>
         )}
       </Stack>
-      {arrival.lastBus && row.tagsLastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
-      <ReminderTag
-        routeId={route.id}
-        direction={pattern.direction}
-        stop={call.stop}
-        visit={call.visit}
-      />
       {plates.length > 0 && <ApproachingBuses plates={plates} markerOnly={!!age} />}
     </Touchable>
   );

@@ -7,7 +7,7 @@ import {
   type Eta,
   type Instant,
 } from '@lailo/transit';
-import { boardingChoice, LEADS, type Lead } from '@lailo/transit/reminders';
+import { boardingChoice, LEADS, type BusChoice, type Lead } from '@lailo/transit/reminders';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Moon from 'lucide-react-native/icons/moon';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -40,10 +40,15 @@ function ruledOut(
 }
 
 /** Says what the reminder will go by, unless that is the live estimate on show. */
-function wordBasis({ t }: Words, arrival: ArrivalDisplay, departure?: Instant): string | null {
+function wordBasis(
+  { t }: Words,
+  arrival: ArrivalDisplay,
+  bus: BusChoice,
+  departure?: Instant,
+): string | null {
   if (departure !== undefined) return t('reminders.byDeparture', { time: formatClock(departure) });
   if (arrival.kind === 'minutes' || arrival.kind === 'arriving') return null;
-  return t(arrival.kind === 'scheduled' ? 'reminders.byTimetable' : 'reminders.noEstimate');
+  return t(bus.dueAt ? 'reminders.byTimetable' : 'reminders.noEstimate');
 }
 
 export function BoardingForm({ place, eta, departure, loading }: BoardingFormProps): ReactElement {
@@ -74,7 +79,7 @@ export function BoardingForm({ place, eta, departure, loading }: BoardingFormPro
   );
   const passedLead = LEADS.find((lead) => !next.leads.includes(lead));
   const arrival = displayArrival(eta, now);
-  const basis = wordBasis(words, arrival, departure);
+  const basis = wordBasis(words, arrival, next, departure);
   // The ETA speaks of a tapped departure only if that is the one it names.
   const isNext =
     departure === undefined || (arrival.kind === 'scheduled' && arrival.at === departure);

@@ -1,3 +1,4 @@
+import { callKey } from '@lailo/transit';
 import { REMINDER_TYPES, type Destination } from '@lailo/transit/reminders';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useBundled } from '../../../hooks/useBundled.ts';
@@ -5,12 +6,20 @@ import { useWords } from '../../../i18n/useWords.ts';
 import { LiveBanner, SegmentBar, Sheet, toast } from '../../../kit/index.ts';
 import { useRouteEtas } from '../../arrivals/useArrivals.ts';
 import { closeReminderSheet, type SheetRequest } from '../open-sheet.ts';
-import { useArmedAt } from '../store.ts';
+import { useArmedAt, useHabits } from '../store.ts';
 import { AlightingForm } from './AlightingForm.tsx';
 import { BoardingForm } from './BoardingForm.tsx';
 import { DestinationList } from './DestinationList.tsx';
 import { callIdOf, etaOfPlace, readPlace, type Place } from './place.ts';
 import { SheetHeading } from './SheetHeading.tsx';
+
+function usualDestination({ destinations }: Place): Destination | undefined {
+  const byKey = new Map(destinations.map((each) => [callKey(callIdOf(each)), each]));
+  return useHabits
+    .getState()
+    .destinations?.map((key) => byKey.get(key))
+    .find(Boolean);
+}
 
 function Forms({ place, request }: { place: Place; request: SheetRequest }): ReactElement {
   const { t } = useWords();
@@ -22,7 +31,7 @@ function Forms({ place, request }: { place: Place; request: SheetRequest }): Rea
   const endsHere = !!useArmedAt(callIdOf(place), 'alight') || place.destinations.length === 0;
   const [type, setType] = useState(request.type ?? (endsHere ? 'alight' : 'board'));
   const [destination, setDestination] = useState<Destination | undefined>(
-    place.suggested ?? (endsHere ? place : undefined),
+    () => place.suggested ?? (endsHere ? place : usualDestination(place)),
   );
 
   return (

@@ -3,7 +3,7 @@ import { useWords } from '../../../i18n/useWords.ts';
 import { confirmByTouch, toast } from '../../../kit/index.ts';
 import type { Wish } from '../agent/state.ts';
 import { closeReminderSheet, useSheet } from '../open-sheet.ts';
-import { useHabits } from '../store.ts';
+import { noteHabit, useHabits } from '../store.ts';
 import { useAgent } from '../useAgent.ts';
 import { useNotificationPermission } from '../useNotificationPermission.ts';
 import { wordFailure } from '../wording.ts';
@@ -31,7 +31,7 @@ export function useSubmission(wish: Wish): Submission {
     }
     if (permission !== 'granted') return null;
     await reminders.arm(wish);
-    if (wish.type === 'board') useHabits.setState({ leadMin: wish.leadMin });
+    noteHabit(wish);
     if (!useHabits.getState().withCountdown) return t('reminders.armed');
     return countdown.start(wish).then(
       () => t('reminders.armed'),
