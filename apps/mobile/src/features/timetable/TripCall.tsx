@@ -64,7 +64,7 @@ export function TripCall({
         </Stack>
         <Leader />
         <Stack style={styles.time}>
-          <Text variant={isEnd ? 'time' : 'heading'} colour={colour}>
+          <Text variant={isEnd ? 'time' : 'heading'} colour={colour} maxFontSizeMultiplier={1.4}>
             {formatMinutes(minutes)}
           </Text>
           {!!note && <Caption>{note}</Caption>}

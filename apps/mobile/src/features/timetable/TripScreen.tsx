@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Header, Screen, useListPadding } from '../../kit/index.ts';
+import { Header, routeTitle, Screen, useListPadding } from '../../kit/index.ts';
 import type { ScreenProps } from '../../navigation.tsx';
 import { gap } from '../../theme/index.ts';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
@@ -40,7 +40,7 @@ export function TripScreen({ route: { params } }: ScreenProps<'Trip'>): ReactEle
   return (
     <Screen>
       <Header
-        title={say(route.mode === 'coach' ? pattern.name : route.name)}
+        {...routeTitle(say(route.mode === 'coach' ? pattern.name : route.name))}
         subtitle={dotted(
           date && day(date),
           t('timetable.trip', { time }),

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
 import { Banner, Button, Card, Icon, Inline, Stack, SwitchRow } from '../../../kit/index.ts';
+import { splitRouteName } from '../../../kit/route-number.ts';
 import type { Wish } from '../agent/state.ts';
 import { closeReminderSheet } from '../open-sheet.ts';
 import { useArmedAt, useHabits, useReminders } from '../store.ts';
@@ -43,7 +44,10 @@ export function Confirmation({ place, wish, disabled, children }: ConfirmationPr
         <SwitchRow
           leading={<Icon glyph={Timer} />}
           title={t('reminders.countdown.title')}
-          caption={replaced && t('reminders.countdown.replaces', { route: say(replaced) })}
+          caption={
+            replaced &&
+            t('reminders.countdown.replaces', { route: splitRouteName(say(replaced)).label })
+          }
           value={withCountdown}
           onChange={(value) => useHabits.setState({ withCountdown: value })}
         />
