@@ -5,7 +5,7 @@ import { TDX_BASE_URL, urlOf, type TdxRequest } from './request.ts';
 import { RowReader, type TdxQuery } from './rows.ts';
 import { TokenSource, type TdxCredentials } from './token.ts';
 import { Turnstile } from './turnstile.ts';
-import { Wire, jsonOf, jsonPiecesOf, type WireAnswer } from './wire.ts';
+import { Wire, jsonOf, readPiecesOf, type WireAnswer } from './wire.ts';
 
 export interface TdxClientOptions extends TdxCredentials {
   baseUrl?: string | undefined;
@@ -49,7 +49,7 @@ export class TdxClient {
   async rows<Row>(query: TdxQuery<Row>, call: CallOptions = {}): Promise<Row[]> {
     const read: Read<RowReader<Row>> = async (answer) => {
       const reader = new RowReader(query);
-      for await (const piece of jsonPiecesOf(answer)) reader.add(piece);
+      await readPiecesOf(answer, (piece) => reader.add(piece));
       return reader;
     };
     return (await this.fetch(query, call, read)).finish();

@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { jsonPieces } from './json-pieces.ts';
+import { readJsonPieces } from './json-pieces.ts';
 
 async function piecesOf(text, size) {
+  const bytes = Buffer.from(text);
   async function* chunks() {
-    for (let from = 0; from < text.length; from += size) yield text.slice(from, from + size);
+    for (let from = 0; from < bytes.length; from += size) yield bytes.subarray(from, from + size);
   }
   const pieces = [];
-  for await (const piece of jsonPieces(chunks())) pieces.push(piece);
+  await readJsonPieces(chunks(), (piece) => pieces.push(piece));
   return pieces;
 }
 

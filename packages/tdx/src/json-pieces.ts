@@ -9,10 +9,10 @@ class ListScanner {
   private escaped = false;
 
   /** The index of the chunk's last comma between two items. */
-  lastBreak(chunk: string): number | undefined {
+  lastBreak(chunk: Buffer): number | undefined {
     let found: number | undefined;
     for (let index = 0; index < chunk.length; index++) {
-      const code = chunk.charCodeAt(index);
+      const code = chunk[index];
       if (this.escaped) this.escaped = false;
       else if (code === QUOTE) this.inString = !this.inString;
       else if (this.inString) this.escaped = code === BACKSLASH;
@@ -29,17 +29,24 @@ class ListScanner {
 /**
  * Parses a JSON list as a series of shorter lists, and any other value whole. A region's estimates
  * run to tens of megabytes, which in one piece would stop every timer and swell the heap.
+ *
+ * Only bytes are held between chunks. Text or rows would be moved to the old heap, and splinter it.
  */
-export async function* jsonPieces(chunks: AsyncIterable<string>): AsyncGenerator<unknown> {
+export async function readJsonPieces(
+  chunks: AsyncIterable<Buffer>,
+  onPiece: (piece: unknown) => void,
+): Promise<void> {
   const scanner = new ListScanner();
-  let pending = '';
+  let pending: Buffer[] = [];
+  // Trimming drops a byte order mark too.
+  const parse = (parts: Buffer[]): void => onPiece(JSON.parse(String(Buffer.concat(parts)).trim()));
   for await (const chunk of chunks) {
     const cut = scanner.lastBreak(chunk);
-    if (cut === undefined) pending += chunk;
+    if (cut === undefined) pending.push(chunk);
     else {
-      yield JSON.parse(`${pending}${chunk.slice(0, cut)}]`);
-      pending = `[${chunk.slice(cut + 1)}`;
+      parse([...pending, chunk.subarray(0, cut), Buffer.from(']')]);
+      pending = [Buffer.from('['), chunk.subarray(cut + 1)];
     }
   }
-  yield JSON.parse(pending);
+  parse(pending);
 }

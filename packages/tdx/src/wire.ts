@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import { createBrotliDecompress, createGunzip } from 'node:zlib';
 import { Agent, request } from 'undici';
 import { TdxError } from './errors.ts';
-import { jsonPieces } from './json-pieces.ts';
+import { readJsonPieces } from './json-pieces.ts';
 
 /** TDX refuses an address that opens more than 60. */
 const MAX_CONNECTIONS = 40;
@@ -52,14 +52,9 @@ export class Wire {
   }
 }
 
-async function* textOf({ headers, bytes }: WireAnswer): AsyncGenerator<string> {
+function bodyOf({ headers, bytes }: WireAnswer): Transform {
   const body = DECODERS.get(String(headers['content-encoding']))?.() ?? new PassThrough();
-  let isFirst = true;
-  for await (const chunk of body.end(bytes).setEncoding('utf8') as AsyncIterable<string>) {
-    // Trimming drops a byte order mark too.
-    yield isFirst ? chunk.trimStart() : chunk;
-    isFirst = false;
-  }
+  return body.end(bytes);
 }
 
 function notJson(cause: unknown): never {
@@ -67,14 +62,10 @@ function notJson(cause: unknown): never {
 }
 
 export function jsonOf(answer: WireAnswer): Promise<unknown> {
-  return json(textOf(answer)).catch(notJson);
+  return json(bodyOf(answer)).catch(notJson);
 }
 
 /** As `jsonOf`, but a long list comes as several short ones. */
-export async function* jsonPiecesOf(answer: WireAnswer): AsyncGenerator<unknown> {
-  try {
-    yield* jsonPieces(textOf(answer));
-  } catch (cause) {
-    notJson(cause);
-  }
+export function readPiecesOf(answer: WireAnswer, onPiece: (piece: unknown) => void): Promise<void> {
+  return readJsonPieces(bodyOf(answer), onPiece).catch(notJson);
 }

@@ -1,9 +1,8 @@
 import {
-  ESTIMATE_TEXTS,
+  PACKED_ESTIMATES,
   POSITIONS,
   STOP_EVENTS,
   liveQuery,
-  packEstimates,
   unpackEstimates,
   wholeIsCheaper,
   type LiveFeed,
@@ -64,9 +63,9 @@ export class LiveFeeds implements OnModuleInit {
     for (const [region, own] of groupBy(routes, (route) => route.region)) {
       const routeIds = own.map(({ id }) => id);
       this.regions.set(region, {
-        estimates: this.open(ESTIMATE_TEXTS, region, routeIds, packEstimates),
-        positions: this.open(POSITIONS, region, routeIds, (rows) => rows),
-        stopEvents: this.open(STOP_EVENTS, region, routeIds, (rows) => rows),
+        estimates: this.open(PACKED_ESTIMATES, region, routeIds),
+        positions: this.open(POSITIONS, region, routeIds),
+        stopEvents: this.open(STOP_EVENTS, region, routeIds),
       });
     }
   }
@@ -136,16 +135,15 @@ export class LiveFeeds implements OnModuleInit {
     return this.regions.get(route.region)!;
   }
 
-  private open<Row, Kept extends { routeId: string }>(
+  private open<Row extends { routeId: string }>(
     feed: LiveFeed<Row>,
     region: Region,
     routeIds: string[],
-    keep: (rows: Row[]) => Kept[],
-  ): RegionFeed<Kept> {
+  ): RegionFeed<Row> {
     return new RegionFeed(
       {
         routeIds,
-        load: (wanted, payer) => this.tdx.rows(liveQuery(feed, region, wanted), payer).then(keep),
+        load: (wanted, payer) => this.tdx.rows(liveQuery(feed, region, wanted), payer),
         wholeIsCheaper: (wanted) => wholeIsCheaper(feed, wanted, routeIds.length),
         slowdown: (payer) => this.tdx.slowdown(payer),
       },

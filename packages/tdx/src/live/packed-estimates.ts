@@ -5,18 +5,16 @@ import { z } from 'zod';
 import { ESTIMATES, STATES } from './estimates.ts';
 import type { LiveFeed } from './live-feed.ts';
 
-/** Some of a route's estimates, in a quarter of the room that they take as objects. */
-interface EstimateText {
+/** Characters. Below this, deflating takes more time than the room is worth. */
+const WORTH_DEFLATING = 1000;
+
+/** Some of a route's estimates, in a small part of the room that they take as objects. */
+export interface PackedEstimates {
   routeId: string;
   /** JSON tuples, with commas between. */
   text: string;
-}
-
-/** All of a route's estimates for keeping, in a tenth of the room again. */
-export interface PackedEstimates {
-  routeId: string;
-  /** A byte to a character, since each of zlib's own results pins a buffer of 16 kB. */
-  deflated: string;
+  /** Then `text` has a byte to a character, as each of zlib's own results pins a buffer of 16 kB. */
+  deflated: boolean;
 }
 
 type PackedBus = [seconds: number, plate: string | null, last: number];
@@ -31,7 +29,7 @@ type PackedReport = [
   buses: PackedBus[],
 ];
 
-function toText(report: EstimateReport): EstimateText {
+function pack(report: EstimateReport): PackedEstimates {
   const packed: PackedReport = [
     report.stopId,
     report.subRouteId ?? null,
@@ -42,26 +40,18 @@ function toText(report: EstimateReport): EstimateText {
     report.nextDeparture === undefined ? null : report.nextDeparture - report.at,
     report.buses.map(({ seconds, plate, last }) => [seconds, plate ?? null, Number(last)]),
   ];
-  return { routeId: report.routeId, text: JSON.stringify(packed) };
+  return { routeId: report.routeId, text: JSON.stringify(packed), deflated: false };
 }
 
-function joinByRoute(texts: EstimateText[]): EstimateText[] {
-  return Array.from(
-    groupBy(texts, ({ routeId }) => routeId),
-    ([routeId, own]) => ({ routeId, text: own.map(({ text }) => text).join() }),
-  );
+function join(routeId: string, rows: PackedEstimates[]): PackedEstimates {
+  const text = rows.map((row) => row.text).join();
+  if (text.length < WORTH_DEFLATING) return { routeId, text, deflated: false };
+  return { routeId, text: deflateRawSync(text, { level: 1 }).toString('latin1'), deflated: true };
 }
 
-export function packEstimates(texts: EstimateText[]): PackedEstimates[] {
-  return joinByRoute(texts).map(({ routeId, text }) => ({
-    routeId,
-    deflated: deflateRawSync(text, { level: 1 }).toString('latin1'),
-  }));
-}
-
-export function unpackEstimates({ routeId, deflated }: PackedEstimates): EstimateReport[] {
-  const text = inflateRawSync(Buffer.from(deflated, 'latin1')).toString();
-  return (JSON.parse(`[${text}]`) as PackedReport[]).map(
+export function unpackEstimates({ routeId, text, deflated }: PackedEstimates): EstimateReport[] {
+  const tuples = deflated ? inflateRawSync(Buffer.from(text, 'latin1')).toString() : text;
+  return (JSON.parse(`[${tuples}]`) as PackedReport[]).map(
     ([stopId, subRouteId, direction, sequence, at, state, untilDeparture, buses]) => ({
       routeId,
       subRouteId: subRouteId ?? undefined,
@@ -80,9 +70,9 @@ export function unpackEstimates({ routeId, deflated }: PackedEstimates): Estimat
   );
 }
 
-/** N1 for `packEstimates`: the country has some 300,000 rows, and each poll replaces them all. */
-export const ESTIMATE_TEXTS: LiveFeed<EstimateText> = {
+/** N1 for keeping: the country has some 300,000 rows, and each poll replaces them all. */
+export const PACKED_ESTIMATES: LiveFeed<PackedEstimates> = {
   ...ESTIMATES,
-  row: z.compile(ESTIMATES.row.transform(toText)),
-  merge: joinByRoute,
+  row: z.compile(ESTIMATES.row.transform(pack)),
+  merge: (rows) => [...groupBy(rows, (row) => row.routeId)].map((route) => join(...route)),
 };
