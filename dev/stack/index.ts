@@ -5,5 +5,5 @@ export { WEEKDAY_MORNING, startSimulator } from '../simulator/index.ts';
 export { createDatabase } from './database.ts';
 export { prepareNetwork } from './network.ts';
 export { nationalSnapshotDir } from './paths.ts';
-export { startRelayProcess, type RelayProcess } from './relay-process.ts';
-export { startStack, type Stack } from './stack.ts';
+export { startRelayProcess } from './relay-process.ts';
+export { startStack } from './stack.ts';

@@ -4,7 +4,7 @@ import {
   activityAttributes,
 } from '@lailo/mobile/src/features/surfaces/activity-attributes.ts';
 import { createFedSurface } from '@lailo/mobile/src/features/surfaces/fed-surface.ts';
-import { epochSeconds } from '@lailo/mobile/src/features/surfaces/frames/list-frame.ts';
+import { epochSeconds } from '@lailo/transit';
 import { widgetTimeline } from '@lailo/mobile/src/features/surfaces/frames/widget-timeline.ts';
 import { watchPayload } from '@lailo/mobile/src/features/surfaces/watch-payload.ts';
 import type { CoreServices } from '@lailo/mobile/src/ports/index.ts';

@@ -1,5 +1,5 @@
 import type { Pill } from '@lailo/contract/surfaces';
-import { epochSeconds } from '@lailo/mobile/src/features/surfaces/frames/list-frame.ts';
+import { epochSeconds } from '@lailo/transit';
 import { isLong } from '@lailo/mobile/src/features/surfaces/frames/shorten.ts';
 import type { ReactNode } from 'react';
 import { paint } from '../colours.ts';

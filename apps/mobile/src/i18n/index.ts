@@ -13,7 +13,7 @@ declare module 'i18next' {
 }
 
 /** The rider's choice, or else whichever of our two languages the phone lists first. */
-export function chosenLanguage(): Language {
+function chosenLanguage(): Language {
   const { language } = usePreferences.getState();
   if (language !== 'system') return language;
   const spoken = getLocales().map((locale) => locale.languageCode);

@@ -6,7 +6,7 @@ import { useFavourites } from '../features/favourites/store.ts';
 import { usePreferences } from '../storage/preferences.ts';
 import { storesLoaded } from '../storage/stored.ts';
 
-export const MAIN_STATION = 'TPE15250';
+const MAIN_STATION = 'TPE15250';
 const UPDATED_AT = '2027-01-07T08:00:00+08:00';
 
 /** A rider with no favourites, on the sample network, for whom the 307 is five minutes away. */

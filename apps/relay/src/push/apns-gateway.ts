@@ -1,7 +1,7 @@
-import type { Clock } from '@lailo/transit';
+import { epochSeconds, type Clock } from '@lailo/transit';
 import { ApnsConnection, type ApnsAnswer } from './apns-connection.ts';
 import { ProviderToken, type SigningKey } from './provider-token.ts';
-import { epochSeconds, type Push } from './push.ts';
+import type { Push } from './push.ts';
 
 export interface ApnsAccount extends SigningKey {
   url: string;

@@ -5,8 +5,8 @@ import {
   type CountdownContent,
   type Notice,
 } from '@lailo/contract/reminders';
-import { MINUTE, type Instant } from '@lailo/transit';
-import { epochSeconds, type Device, type Push } from './push.ts';
+import { epochSeconds, MINUTE, type Instant } from '@lailo/transit';
+import type { Device, Push } from './push.ts';
 
 /** A running card is updated as each minute passes, so by then several updates were missed. */
 const CARD_STALE_AFTER = 3 * MINUTE;

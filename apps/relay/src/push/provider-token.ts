@@ -1,8 +1,7 @@
 import type { KeyObject } from 'node:crypto';
-import { MINUTE, type Clock, type Instant } from '@lailo/transit';
+import { epochSeconds, MINUTE, type Clock, type Instant } from '@lailo/transit';
 import { SignJWT } from 'jose';
 import { ageOf } from '../timing/age.ts';
-import { epochSeconds } from './push.ts';
 
 /** APNs refuses a token older than an hour, and one replaced within twenty minutes. */
 const REPLACE_AFTER = 45 * MINUTE;

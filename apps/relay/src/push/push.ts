@@ -1,5 +1,5 @@
 import type { ApnsEnvironment } from '@lailo/contract/reminders';
-import { SECOND, type Instant } from '@lailo/transit';
+import type { Instant } from '@lailo/transit';
 
 export interface Device {
   token: string;
@@ -18,7 +18,3 @@ export interface Push extends Device {
 
 /** `gone` is a token that APNs has retired. Only a `failed` push is worth sending again. */
 export type PushResult = 'sent' | 'gone' | 'refused' | 'failed';
-
-export function epochSeconds(instant: Instant): number {
-  return Math.floor(instant / SECOND);
-}

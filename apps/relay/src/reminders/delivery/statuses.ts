@@ -5,9 +5,8 @@ import {
   type CountdownContent,
   type CountdownStatus,
 } from '@lailo/contract/reminders';
-import { MINUTE, toTaipeiIso, type Instant } from '@lailo/transit';
+import { epochSeconds, MINUTE, toTaipeiIso, type Instant } from '@lailo/transit';
 import { progressOf, type Armed, type Outcome } from '@lailo/transit/reminders';
-import { epochSeconds } from '../../push/push.ts';
 import type { Status, Watch } from '../watch.ts';
 
 function isoOrNull(instant: Instant | null): string | null {

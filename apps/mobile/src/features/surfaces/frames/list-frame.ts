@@ -4,9 +4,9 @@ import {
   callKey,
   displayArrival,
   dueAt,
+  epochSeconds,
   formatClock,
   MINUTE,
-  SECOND,
   type Eta,
   type Instant,
 } from '@lailo/transit';
@@ -22,8 +22,6 @@ export interface FrameOptions {
 }
 
 export const MARK_JOINT = ' · ';
-
-export const epochSeconds = (instant: Instant): number => Math.floor(instant / SECOND);
 
 /** Once a bus should have gone, the one after it takes its place, if that one is known. */
 function stillToCome(eta: Eta | undefined, at: Instant): Eta | undefined {

@@ -1,7 +1,6 @@
 import type { WidgetTimeline } from '@lailo/contract/surfaces';
-import { HOUR, MINUTE, uniqueBy, type Eta, type Instant } from '@lailo/transit';
+import { epochSeconds, HOUR, MINUTE, uniqueBy, type Eta, type Instant } from '@lailo/transit';
 import type { Board } from './board.ts';
-import { epochSeconds } from './list-frame.ts';
 import { WIDGET_FRESH_FOR, WIDGET_REFRESH, widgetFrame, type WidgetSize } from './widget-frame.ts';
 
 const RETRY = 5 * MINUTE;
