@@ -1,14 +1,9 @@
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import type { LocationService } from '../ports/location.ts';
-import type { Permission } from '../ports/permission.ts';
+import { toPermission } from './permission.ts';
 
 const RECENT_FIX_MS = 120_000;
-
-function toPermission({ granted, canAskAgain }: Location.PermissionResponse): Permission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'askable' : 'denied';
-}
 
 export const location: LocationService = {
   permission: async () => toPermission(await Location.getForegroundPermissionsAsync()),

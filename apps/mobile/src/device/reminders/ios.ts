@@ -5,18 +5,13 @@ import * as Notifications from 'expo-notifications';
 import pTimeout from 'p-timeout';
 import { Linking } from 'react-native';
 import type { LocalNotification } from '../../ports/notifications.ts';
-import type { Permission } from '../../ports/permission.ts';
+import { toPermission } from '../permission.ts';
 import { createLiveActivity } from '../surfaces/ios/live-activity.ts';
 import type { PlatformServices } from './index.ts';
 import { createTaps } from './taps.ts';
 
 /** Without a network, iOS neither gives a token nor fails. */
 const TOKEN_TIMEOUT = 8 * SECOND;
-
-function toPermission({ granted, canAskAgain }: Notifications.PermissionResponse): Permission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'askable' : 'denied';
-}
 
 async function channelOf(token: string): Promise<Channel> {
   const environment = await getIosPushNotificationServiceEnvironmentAsync();
