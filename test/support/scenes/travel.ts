@@ -7,8 +7,27 @@ const JADE_MOUNTAIN = { lat: 23.47, lon: 120.957 };
 const search = (app, text) => app.page.getByRole('searchbox').fill(text);
 const pickDestination = (app, { pairs }) => tap(app, new RegExp(`^${pairs.to}[，,]`));
 
+// The sheet comes up a few frames after the map.
+const nearbyList = (app) => expect(row(app, 'selected-entry')).toBeInViewport();
+const nearbyTimes = (app) => liveTimes(app).then(() => nearbyList(app));
+
 export const TRAVEL_SCENES = {
-  nearby: { steps: liveTimes },
+  nearby: { steps: nearbyTimes },
+  'nearby-late': { now: LATE, steps: nearbyList },
+  'nearby-stale': {
+    async steps(app) {
+      await nearbyTimes(app);
+      await app.control.startOutage('serverError');
+      await app.letPass(100);
+    },
+  },
+  'nearby-place': {
+    link: 'favourites',
+    async steps(app) {
+      await tap(app, '市府路1號');
+      await nearbyList(app);
+    },
+  },
   'nearby-bikes': {
     async steps(app, { nearby }) {
       await liveTimes(app);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { instantAt, parseClock } from '../time.ts';
 import { coversAt } from './short-turns.ts';
 import { headwayAllDay, trainDayKinds } from './train-day.ts';
-import { trainOutlook } from './train-outlook.ts';
+import { isLateEvening, lastTrainsLeft, trainOutlook } from './train-outlook.ts';
 
 const days = (weekdays, holidays) => ({
   weekdays,
@@ -36,6 +36,14 @@ test('a longer run covers for a short one, unless the short one is the last to g
   expect(coversAt(at('24:25'), trains, early)).toBe(false);
   expect(coversAt(at('08:00'), trains, late)).toBe(true);
   expect(coversAt(at('24:10'), trains, late)).toBe(false);
+});
+
+test("late in the evening, a station's last trains drop off as they leave", () => {
+  const today = [trains, timetabled('07:00 23:00'), timetabled('06:00 24:05')];
+  const left = ['23:50', '24:10', '24:30'].map((time) => lastTrainsLeft(today, at(time)));
+  expect(left).toEqual([[1445, 1460], [1460], []]);
+  const late = ['22:59', '23:00', '25:00', '05:00'].filter((time) => isLateEvening(at(time)));
+  expect(late).toEqual(['23:00', '25:00']);
 });
 
 test('rush-hour extras have no headway between the rush hours', () => {

@@ -30,6 +30,7 @@ export const metro: typeof zhHant = {
     last: 'Last',
     next: 'Due {{time}}',
     lastIn: 'Last train in {{minutes}} min',
+    lastAt: 'Last {{times}}',
     lastNow: 'Last train leaving',
     notStarted: 'Not running yet',
     ended: 'Last train has left',

@@ -22,6 +22,7 @@ export const metro = {
     last: '末班車',
     next: '表定 {{time}}',
     lastIn: '末班車 {{minutes}} 分後開',
+    lastAt: '末班 {{times}}',
     lastNow: '末班車即將開出',
     notStarted: '尚未發車',
     ended: '末班已過',
