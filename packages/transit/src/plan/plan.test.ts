@@ -12,6 +12,7 @@ import {
   stretchOf,
   waitsForMorning,
   walkLeg,
+  worthOffering,
 } from './index.ts';
 
 const EIGHT = Date.parse(UPDATED_AT);
@@ -48,6 +49,41 @@ test('a merit goes to one itinerary, and to none where all are alike', () => {
     ['leastWalking'],
     [],
   ]);
+});
+
+test('the first to arrive is not called fastest beside a shorter trip', () => {
+  const later = itineraryOf([{ ...ride, ...legSpan(D, X, at(30), 10) }]);
+  expect(meritsOf(planned, [planned, later])).toEqual(['arrivesFirst']);
+});
+
+describe('worthOffering', () => {
+  const by = (routeId, start, minutes, mode = 'bus') => ({
+    ...{ mode, routeId, options: [{ routeId }], waitMin: 0 },
+    ...legSpan(A, Z, at(start), minutes),
+  });
+  const onFoot = (minutes) => itineraryOf([walkLeg(A, Z, EIGHT, { minutes })]);
+  const direct = itineraryOf([by('1', 5, 10)]);
+
+  test.each([
+    [8, 'walk'],
+    [11, 'walk 1'],
+    [18, '1 walk'],
+    [40, '1'],
+  ])('beside a bus that gets there in 15 minutes, a walk of %i gives: %s', (minutes, order) => {
+    const offered = worthOffering([direct], onFoot(minutes));
+    expect(offered.map(({ legs }) => legs[0].routeId ?? 'walk').join(' ')).toBe(order);
+  });
+
+  test.each([
+    ['a change of bus to save a minute', false, [by('2', 0, 5), by('3', 9, 5)]],
+    ['a change of bus to save five', true, [by('2', 0, 3), by('3', 5, 5)]],
+    ['a change of metro', true, [by('R', 0, 5, 'metro'), by('G', 9, 5, 'metro')]],
+    ['the next bus of the same route', false, [by('1', 10, 10)]],
+    ['another route soon after', true, [by('2', 10, 10)]],
+    ['another route long after', false, [by('2', 30, 10)]],
+  ])('%s: %s', (_, isOffered, legs) => {
+    expect(worthOffering([direct, itineraryOf(legs)])).toHaveLength(isOffered ? 2 : 1);
+  });
 });
 
 test.each([

@@ -63,11 +63,14 @@ export function findBarriers(routes: readonly RouteWithPatterns[], outlines: Lat
   const roads = roadCells(routes);
   const stepsByRoad = stepsAlong(roads);
   const cities = cityBlocks(roads);
+  const riverbeds = openBorders(roads, borders);
   const suspects = new Set<Cell>();
   const certain: Cell[] = [];
   for (const seam of seamsBetween(roads, borders)) {
+    const inCity = cities.has(blockOf(seam.cell));
     // Out of town, most gaps between bus routes are fields with lanes across them.
-    if (!seam.partsTowns && !cities.has(blockOf(seam.cell))) continue;
+    if (!seam.partsTowns && !inCity) continue;
+    if (seam.partsTowns && inCity) riverbeds.add(seam.cell);
     const detour = detourAt(stepsByRoad, seam);
     if (detour >= DETOUR.slight) suspects.add(seam.cell);
     if (detour >= DETOUR.telling) certain.push(seam.cell);
@@ -77,5 +80,5 @@ export function findBarriers(routes: readonly RouteWithPatterns[], outlines: Lat
     .filter((stretch) => stretch.length >= SHORTEST)
     .flat();
   // A river runs on to its bridge, although the way round grows short there.
-  return takeJoined(openBorders(roads, borders), barriers, TO_THE_BRIDGE);
+  return takeJoined(riverbeds, barriers, TO_THE_BRIDGE);
 }

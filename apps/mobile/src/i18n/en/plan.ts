@@ -18,6 +18,7 @@ export const plan: typeof zhHant = {
   recentTrips: 'Recent trips',
   recentCleared: 'Recent trips cleared',
   fromPlace: 'From {{place}}',
+  fromHere: 'From your location',
   departureTime: 'Departure time',
   leaveNow: 'Leave now',
   leaveAt: '{{day}} at {{time}}',
@@ -38,6 +39,7 @@ export const plan: typeof zhHant = {
   afterLastService: 'The last service for this trip has gone. These leave in the morning.',
   byRail: { tra: 'Or take a TRA train', thsr: 'Or take high-speed rail' },
   merits: {
+    arrivesFirst: 'Arrives first',
     fastest: 'Fastest',
     fewestTransfers: 'Fewest transfers',
     leastWalking: 'Least walking',

@@ -56,7 +56,9 @@ function RecentTrips({ onChange }: Pick<ShortcutsProps, 'onChange'>): ReactEleme
               key={tripKey(trip)}
               leading={<Icon glyph={History} colour="muted" />}
               title={to}
-              caption={t('plan.fromPlace', { place: from })}
+              caption={
+                trip.from === 'here' ? t('plan.fromHere') : t('plan.fromPlace', { place: from })
+              }
               aria-label={t('pairs.between', { from, to })}
               onPress={() => onChange(trip)}
             />

@@ -86,7 +86,7 @@ export function OptionRow({
         style={styles.route}
       >
         <Inline>
-          <Inline grow wrap>
+          <Inline grow wrap={!!live}>
             <RouteBadge route={option} />
             <Text>{words.dotted(isMetro && say(option.name), towards)}</Text>
           </Inline>
