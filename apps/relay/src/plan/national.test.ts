@@ -120,10 +120,20 @@ describe.skipIf(!nationalSnapshotDir)('on the whole country', () => {
   test('no trip across town walks through a barrier, or rides where walking does as well', async () => {
     const aside = fc.integer({ min: -150, max: 150 }).map((steps) => steps / 10_000);
     const draw = fc.noBias(fc.tuple(fc.nat(stops.length - 1), aside, aside));
-    let [ridden, walkedRound] = [0, 0];
+    const isShutIn = (place) => {
+      const near = stops.filter(
+        (stop) => Math.abs(stop.lat - place.lat) < 0.03 && distanceMetres(stop, place) <= 3000,
+      );
+      return near.length > 0 && !near.some((stop) => findWalk(source.barriers, place, stop));
+    };
+    let [ridden, walkedRound, shutIn] = [0, 0, 0];
     for (const [stop, north, east] of fc.sample(draw, { seed: 7, numRuns: 300 })) {
       const from = { lat: stops[stop].lat + 0.001, lon: stops[stop].lon };
       const to = { lat: from.lat + north, lon: from.lon + east };
+      if (isShutIn(from) || isShutIn(to)) {
+        shutIn++;
+        continue;
+      }
       const onFoot = findWalk(source.barriers, from, to)?.minutes ?? Infinity;
       const found = (await fromDoorToDoor(from, to)) ?? [];
       const routes = found.map(({ legs }) => legs.flatMap((leg) => leg.routeId ?? []).join());
@@ -140,6 +150,19 @@ describe.skipIf(!nationalSnapshotDir)('on the whole country', () => {
       }
     }
     expect(Math.min(ridden, walkedRound)).toBeGreaterThan(10);
+    // Such a place ignores the barriers, so it has to be rare.
+    expect(shutIn).toBeLessThanOrEqual(3);
+  });
+
+  test('a long walk leads where the buses go far round, but not across a bay', async () => {
+    const leadsOnFoot = async (from, to) => !(await fromDoorToDoor(from, to))[0].legs.some(isRide);
+    const named = (zh, city) => stops.find((stop) => stop.name.zh === zh && stop.city === city);
+    expect(
+      await leadsOnFoot(named('大西村', 'MiaoliCounty'), named('造橋國中', 'MiaoliCounty')),
+    ).toBe(true);
+    expect(
+      await leadsOnFoot(named('馬公總站', 'PenghuCounty'), named('風櫃牌樓站', 'PenghuCounty')),
+    ).toBe(false);
   });
 
   const ferriesOf = ({ legs }) => legs.flatMap((leg) => (leg.ferry ? leg.options[0].name.en : []));

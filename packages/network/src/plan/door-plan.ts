@@ -10,6 +10,7 @@ import {
 import type { Bundle } from '../driver.ts';
 import { barriersNear } from './barriers.ts';
 import { nearestStop } from './ends.ts';
+import { hikeQuickerThan } from './hike.ts';
 
 const SAME_PLACE_METRES = 40;
 
@@ -55,6 +56,10 @@ export async function planDoorToDoor(
   const planned = origin.stop.id === destination.stop.id ? [] : await ask(query);
   const approaches = { barriers, first: origin.walk, last: destination.walk };
   const found = planned.map((itinerary) => doorToDoor(itinerary, trip, approaches));
-  const itineraries = worthOffering(found, found.find(({ legs }) => !legs.some(isRide)) ?? walk);
+  const onFoot = found.find(({ legs }) => !legs.some(isRide)) ?? walk;
+  const offers = worthOffering(found, onFoot);
+  const hike = !onFoot && (await hikeQuickerThan(offers, bundle, barriers, trip));
+  // Not everybody can walk that far, so the best ride stays.
+  const itineraries = hike ? [hike, ...offers.slice(0, 1)] : offers;
   return itineraries.length > 0 ? { departAt, itineraries } : 'noWay';
 }

@@ -30,7 +30,9 @@ export async function nearestStop(
       if (!walk.via) return nearest;
     }
   }
-  return nearest;
+  if (nearest || barriers.size === 0) return nearest;
+  // Every barrier has a bus on each side, so those that shut a place in were wrongly inferred.
+  return nearestStop(bundle, new Set(), place);
 }
 
 export async function findRailways(bundle: Bundle, from: LatLon, to: LatLon): Promise<RailOffer[]> {

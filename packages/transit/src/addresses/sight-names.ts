@@ -9,7 +9,6 @@ export const SIGHT_NAMES = `
 國父紀念館; Sun Yat-sen Memorial Hall
 艋舺龍山寺; Longshan Temple; Lungshan Temple
 台北市行天宮; Xingtian Temple
-台北市保安宮; Dalongdong Baoan Temple
 台北市孔廟; Taipei Confucius Temple
 西門町; Ximending
 西門紅樓; The Red House; Ximen Red House
