@@ -67,6 +67,19 @@ describe("a region's feed", () => {
     expect(load.mock.calls.slice(2)).toEqual([[['R1', 'R2'], other]]);
   });
 
+  it('has rows for a rider whose call was overtaken by one for the whole region', async () => {
+    const { ask, load, feed } = setUp();
+    const answers = [];
+    load.mockImplementation(() => new Promise((resolve) => answers.push(resolve)));
+    const seen = ask(['R0']).then(() => feed.latest('R0')?.value);
+    await vi.waitFor(() => expect(answers).toHaveLength(1));
+    void ask(routeIds);
+    await vi.waitFor(() => expect(answers).toHaveLength(2));
+    answers[0]([{ routeId: 'R0' }]);
+    setTimeout(() => answers[1]([{ routeId: 'R0' }]));
+    expect(await seen).toEqual([{ routeId: 'R0' }]);
+  });
+
   it('does not let a slow answer replace a newer one', async () => {
     const { ask, load, clock, feed } = setUp();
     let answerSlowly;

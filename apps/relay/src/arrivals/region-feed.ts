@@ -71,7 +71,8 @@ export class RegionFeed<Row extends { routeId: string }> {
     if (slowdown <= this.slowdownOf(slot, now)) slot.asked = { at: now, payer };
     if (!isDue(slot, FRESH_FOR * slowdown, now)) return;
     if (!slot.loading) await this.join(slot, payer);
-    await slot.loading;
+    // A later call may take the slot over.
+    while (slot.loading) await slot.loading;
   }
 
   private join(slot: RouteSlot<Row>, payer: Payer): Promise<void> {
