@@ -1,7 +1,7 @@
 import type { Instant } from '@lailo/transit';
-import { inArray, lte, sql } from 'drizzle-orm';
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { Pool } from 'pg';
+import { getTableColumns, inArray, lte, sql, type SQL, type Table } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { DatabaseService } from '../../database/database.service.ts';
 import {
   messages,
@@ -21,6 +21,18 @@ export interface Entry {
   message?: Message | undefined;
 }
 
+/** Inserts any number of rows as one parameter, if the statement's `held` has found the term. */
+function insertIfHeld<Of extends Table>(table: Of, rows: Of['$inferSelect'][]): SQL {
+  const names = Object.keys(getTableColumns(table)).map(
+    (name) => [toSnakeCase(name), name] as const,
+  );
+  const records = rows.map((row) =>
+    Object.fromEntries(names.map(([column, name]) => [column, row[name]])),
+  );
+  return sql`INSERT INTO ${table} SELECT given.*
+    FROM held, jsonb_populate_recordset(NULL::${table}, ${JSON.stringify(records)}) AS given`;
+}
+
 /**
  * One relay's hold on the tables. A relay that loses its lock learns so a second late, so each
  * write checks that no other has begun a later term.
@@ -30,17 +42,16 @@ export class Store {
 
   private constructor(
     private readonly db: NodePgDatabase,
-    private readonly pool: Pool,
     private readonly term: number,
   ) {}
 
-  static async takeOver({ db, pool }: DatabaseService): Promise<Store> {
+  static async takeOver({ db }: DatabaseService): Promise<Store> {
     const [taken] = await db
       .insert(terms)
       .values({ term: 1 })
       .onConflictDoUpdate({ target: terms.single, set: { term: sql`${terms.term} + 1` } })
       .returning();
-    return new Store(db, pool, taken!.term);
+    return new Store(db, taken!.term);
   }
 
   load(): Promise<[WatchRow[], Message[]]> {
@@ -52,43 +63,30 @@ export class Store {
     return new Map(found.map(({ key, status }) => [key, status]));
   }
 
-  write(entries: readonly Entry[]): Promise<void> {
+  /** One statement, as each round trip waits for a turn of a busy event loop, and firings with it. */
+  async write(entries: readonly Entry[]): Promise<void> {
     const rows = entries.flatMap(({ row }) => row ?? []);
-    const ended = entries.filter(({ row }) => !row).map(({ key }) => key);
     const newOutcomes = entries.flatMap(({ outcome }) => outcome ?? []);
     const newMessages = entries.flatMap(({ message }) => message ?? []);
+    const keysWithout = (part: keyof Entry): SQL =>
+      sql`ANY(${sql.param(entries.filter((entry) => !entry[part]).map(({ key }) => key))})`;
 
-    return this.transaction(async (tx) => {
-      // A machine that vanished here would otherwise keep the next relay from taking over.
-      await tx.execute(sql`SET LOCAL idle_in_transaction_session_timeout = '15s'`);
-      this.assertTerm(await tx.select().from(terms).for('share'));
-
-      if (rows.length > 0) {
-        const set = { channel: sql`excluded.channel`, armed: sql`excluded.armed` };
-        await tx.insert(reminders).values(rows).onConflictDoUpdate({ target: reminders.key, set });
-      }
-      if (ended.length > 0) {
-        await tx.delete(reminders).where(inArray(reminders.key, ended));
-        await tx.delete(messages).where(inArray(messages.key, ended));
-      }
-      if (newOutcomes.length > 0)
-        await tx.insert(outcomes).values(newOutcomes).onConflictDoNothing();
-      if (newMessages.length > 0) await tx.insert(messages).values(newMessages);
-    });
+    const held = await this.db.execute<{ term: number }>(sql`
+      WITH held AS (SELECT term FROM ${terms} WHERE term = ${this.term} FOR SHARE),
+      saved AS (${insertIfHeld(reminders, rows)}
+        ON CONFLICT (key) DO UPDATE SET channel = excluded.channel, armed = excluded.armed),
+      ended AS (DELETE FROM ${reminders} USING held WHERE key = ${keysWithout('row')}),
+      recorded AS (${insertIfHeld(outcomes, newOutcomes)} ON CONFLICT DO NOTHING),
+      posted AS (${insertIfHeld(messages, newMessages)} ON CONFLICT DO NOTHING),
+      delivered AS (DELETE FROM ${messages} USING held WHERE key = ${keysWithout('message')})
+      SELECT term FROM held`);
+    this.assertTerm(held.rows);
   }
 
   /** Forgets old outcomes, and lets a relay with nothing to write learn that it is superseded. */
   async upkeep(now: Instant): Promise<void> {
     this.assertTerm(await this.db.select().from(terms));
     await this.db.delete(outcomes).where(lte(outcomes.expiresAt, now));
-  }
-
-  /** Given the pool itself, drizzle never returns a connection that was cut just before `BEGIN`. */
-  private async transaction(work: Parameters<NodePgDatabase['transaction']>[0]): Promise<void> {
-    const client = await this.pool.connect();
-    await drizzle(client, { casing: 'snake_case' })
-      .transaction(work)
-      .finally(() => client.release());
   }
 
   private assertTerm([current]: { term: number }[]): void {
