@@ -23,5 +23,5 @@ EXPOSE 3000
 HEALTHCHECK --start-period=30s CMD ["node", "-e", \
   "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
 # The flags of `npm start`, without npm between the relay and its signals.
-CMD ["node", "--heap-growing-percent=10", "--max-semi-space-size=8", \
+CMD ["node", "--heap-growing-percent=10", "--max-semi-space-size=4", \
   "--no-allocation-site-pretenuring", "--v8-pool-size=2", "--expose-gc", "dist/server/main.js"]

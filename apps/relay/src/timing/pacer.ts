@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const TASKS_PER_TURN = 25;
+/** Few, as Node accepts only one new connection in a turn. */
+const TASKS_PER_TURN = 3;
 
 /**
  * Spreads a rush of short tasks over turns of the event loop, so that timers stay punctual. Each
