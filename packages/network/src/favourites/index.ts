@@ -1,4 +1,4 @@
-import { groupBy, type Stop } from '@lailo/transit';
+import { groupBy, type Stop, type StopService } from '@lailo/transit';
 import {
   isStillMarked,
   MOVED_METRES,
@@ -10,16 +10,29 @@ import type { Bundle } from '../driver.ts';
 import { servicesAtStops } from '../stop-services.ts';
 import { stopsById, stopsWithin } from '../stops.ts';
 
-async function findStopOf(
+async function servicesByStop(bundle: Bundle, ids: string[]): Promise<Map<string, StopService[]>> {
+  return groupBy(await servicesAtStops(bundle, ids), (service) => service.stop.id);
+}
+
+/** The stops of favourites whose ids no longer lead to them. */
+async function recogniseStops(
   bundle: Bundle,
-  favourite: Favourite,
-  byId: Map<string, Stop>,
-): Promise<Stop | undefined> {
-  const known = byId.get(favourite.stop.id);
-  if (known && isStillMarked(favourite.stop, known)) return known;
-  const around = await stopsWithin(bundle, favourite.stop, MOVED_METRES);
-  const ids = around.flatMap(({ stop }) => (stop.kind === 'bus' ? stop.id : []));
-  return recogniseStop(favourite, await servicesAtStops(bundle, ids));
+  lost: Favourite[],
+): Promise<Map<Favourite, Stop | undefined>> {
+  const idsAround = await Promise.all(
+    lost.map(async (favourite) =>
+      (await stopsWithin(bundle, favourite.stop, MOVED_METRES)).flatMap(({ stop }) =>
+        stop.kind === 'bus' ? stop.id : [],
+      ),
+    ),
+  );
+  const services = await servicesByStop(bundle, idsAround.flat());
+  return new Map(
+    lost.map((favourite, index) => {
+      const around = idsAround[index]!.flatMap((id) => services.get(id) ?? []);
+      return [favourite, recogniseStop(favourite, around)];
+    }),
+  );
 }
 
 /** Favourites in this bundle's ids. One whose stop is gone is left as it was, in case it returns. */
@@ -29,9 +42,15 @@ export async function relinkFavourites(
 ): Promise<Favourite[]> {
   const formerIds = favourites.map(({ stop }) => stop.id);
   const byId = await stopsById(bundle, formerIds);
-  const stops = await Promise.all(favourites.map((each) => findStopOf(bundle, each, byId)));
+  const knownStopOf = ({ stop: mark }: Favourite): Stop | undefined => {
+    const stop = byId.get(mark.id);
+    return stop && isStillMarked(mark, stop) ? stop : undefined;
+  };
+  const lost = favourites.filter((each) => !knownStopOf(each));
+  const recognised = await recogniseStops(bundle, lost);
+  const stops = favourites.map((each) => knownStopOf(each) ?? recognised.get(each));
   const ids = stops.flatMap((stop) => stop?.id ?? []);
-  const services = groupBy(await servicesAtStops(bundle, ids), (service) => service.stop.id);
+  const services = await servicesByStop(bundle, ids);
   return favourites.map((favourite, index) => {
     const stop = stops[index];
     return stop ? relinkFavourite(favourite, stop, services.get(stop.id) ?? []) : favourite;
