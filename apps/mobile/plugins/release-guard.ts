@@ -1,4 +1,4 @@
-import Database from 'better-sqlite3';
+import { openBundleDatabase } from '@lailo/network/node';
 
 export interface Release {
   bundlePath: string;
@@ -6,16 +6,14 @@ export interface Release {
 }
 
 function faultOfBundle(path: string): string | undefined {
-  let database: Database.Database | undefined;
   try {
     // Expo evaluates its config synchronously, which rules out the app's own queries.
-    database = new Database(path, { readonly: true, fileMustExist: true });
+    const database = openBundleDatabase(path);
     const source = database.prepare('SELECT source FROM bundle').pluck().get();
+    database.close();
     return source === 'tdx' ? undefined : `holds the ${source} network and not TDX's`;
   } catch (error) {
     return `can't be read (${(error as Error).message})`;
-  } finally {
-    database?.close();
   }
 }
 

@@ -1,8 +1,12 @@
 /** Stops keep their position in millionths of a degree, which SQLite stores in four bytes. */
 export const DEGREE_SCALE = 1e6;
 
+/** Rises with each change to the tables or their packing, so that an older file is refused. */
+export const BUNDLE_FORMAT = 1;
+
 /** A `key` is valid within one bundle; an `id` is TDX's. Blobs are packed by `packing.ts`. */
 export const BUNDLE_SCHEMA = `
+PRAGMA user_version = ${BUNDLE_FORMAT};
 CREATE TABLE bundle (version TEXT NOT NULL, built_at TEXT NOT NULL, source TEXT NOT NULL);
 CREATE TABLE holidays (date TEXT PRIMARY KEY) WITHOUT ROWID;
 CREATE TABLE cities (

@@ -13,7 +13,8 @@ export class BundleService implements Bundle, OnApplicationShutdown {
     try {
       this.file = openBundleFile(BUNDLE_PATH);
     } catch (cause) {
-      throw new Error(`BUNDLE_PATH: no bundle at ${BUNDLE_PATH}. Run data:build.`, { cause });
+      const fault = `${BUNDLE_PATH} can't be read (${(cause as Error).message})`;
+      throw new Error(`BUNDLE_PATH: ${fault}. Run data:build.`, { cause });
     }
   }
 
