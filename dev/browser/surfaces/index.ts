@@ -1,8 +1,6 @@
+import { COUNTDOWN_FRESH_SECONDS } from '@lailo/contract/reminders';
 import { watchPayloadSchema, widgetTimelineSchema } from '@lailo/contract/surfaces';
-import {
-  ACTIVITY_FRESH_SECONDS,
-  activityAttributes,
-} from '@lailo/mobile/src/features/surfaces/activity-attributes.ts';
+import { activityAttributes } from '@lailo/mobile/src/features/surfaces/activity-attributes.ts';
 import { createFedSurface } from '@lailo/mobile/src/features/surfaces/fed-surface.ts';
 import { epochSeconds } from '@lailo/transit';
 import { widgetTimeline } from '@lailo/mobile/src/features/surfaces/frames/widget-timeline.ts';
@@ -23,7 +21,7 @@ declare global {
 function followLockScreen({ clock }: CoreServices): void {
   useLockScreen.subscribe(({ card }, { card: before }) => {
     if (card?.id === before?.id && shallow(card?.content, before?.content)) return;
-    const staleAt = epochSeconds(clock.now()) + ACTIVITY_FRESH_SECONDS;
+    const staleAt = epochSeconds(clock.now()) + COUNTDOWN_FRESH_SECONDS;
     usePayloads.setState({
       activity: card && { attributes: activityAttributes(card), content: card.content, staleAt },
     });

@@ -1,15 +1,14 @@
 import {
+  COUNTDOWN_FRESH_SECONDS,
   COUNTDOWN_PHASE,
   locArgs,
   type AlertData,
   type CountdownContent,
   type Notice,
 } from '@lailo/contract/reminders';
-import { epochSeconds, MINUTE, type Instant } from '@lailo/transit';
+import { epochSeconds, MINUTE, SECOND, type Instant } from '@lailo/transit';
 import type { Device, Push } from './push.ts';
 
-/** A running card is updated as each minute passes, so by then several updates were missed. */
-const CARD_STALE_AFTER = 3 * MINUTE;
 const CARD_LINGERS = 2 * MINUTE;
 const END_KEEPS = 10 * MINUTE;
 
@@ -50,7 +49,7 @@ export function liveActivityPush(
   { at, urgent }: { at: Instant; urgent: boolean },
 ): Push {
   const running = content.phase === COUNTDOWN_PHASE.running;
-  const expiresAt = at + (running ? CARD_STALE_AFTER : END_KEEPS);
+  const expiresAt = at + (running ? COUNTDOWN_FRESH_SECONDS * SECOND : END_KEEPS);
   const aps = {
     timestamp: epochSeconds(at),
     'content-state': content,

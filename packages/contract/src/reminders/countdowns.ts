@@ -1,6 +1,9 @@
 import type { Basis } from '@lailo/transit/reminders';
 import { z } from 'zod';
 
+/** A countdown is updated as each minute passes, so by then several updates were missed. */
+export const COUNTDOWN_FRESH_SECONDS = 180;
+
 /** `stopped` is any end but arrival: cancelled, an hour gone, or a bus that left its trip. */
 export const COUNTDOWN_PHASE = { running: 0, arrived: 1, stopped: 2 } as const;
 export const COUNTDOWN_BASIS = { live: 0, scheduled: 1, lost: 2 } as const satisfies Record<

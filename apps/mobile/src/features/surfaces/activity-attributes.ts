@@ -3,8 +3,6 @@ import { currentWords } from '../../i18n/useWords.ts';
 import type { CountdownCard } from '../../ports/countdown.ts';
 import { shortenRoute } from './frames/shorten.ts';
 
-/** The content changes as each minute passes, so by then several updates were missed. */
-export const ACTIVITY_FRESH_SECONDS = 180;
 /** What the compact Dynamic Island has room for. */
 const BADGE_DIGITS = 7;
 

@@ -1,9 +1,6 @@
-import type { Channel } from '@lailo/contract/reminders';
+import { COUNTDOWN_FRESH_SECONDS, type Channel } from '@lailo/contract/reminders';
 import { LiveCountdown } from '../../../../modules/surfaces/live-countdown.ts';
-import {
-  ACTIVITY_FRESH_SECONDS,
-  activityAttributes,
-} from '../../../features/surfaces/activity-attributes.ts';
+import { activityAttributes } from '../../../features/surfaces/activity-attributes.ts';
 import type { CountdownService } from '../../../ports/countdown.ts';
 
 export function createLiveActivity(
@@ -14,7 +11,7 @@ export function createLiveActivity(
     async start(card) {
       const content = JSON.stringify(card.content);
       const attributes = JSON.stringify(activityAttributes(card));
-      await LiveCountdown.start(attributes, content, ACTIVITY_FRESH_SECONDS);
+      await LiveCountdown.start(attributes, content, COUNTDOWN_FRESH_SECONDS);
       known.set(card.id, content);
     },
 
@@ -22,7 +19,7 @@ export function createLiveActivity(
       const [before, content] = [known.get(id), JSON.stringify(card.content)];
       // What the app remembers at a restart is older than the last push.
       const isNews = before !== undefined && before !== content;
-      if (isNews) await LiveCountdown.update(id, content, ACTIVITY_FRESH_SECONDS);
+      if (isNews) await LiveCountdown.update(id, content, COUNTDOWN_FRESH_SECONDS);
       known.set(id, content);
     },
 
