@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { test } from '../support/journey.ts';
+import { expect, test } from '../support/journey.ts';
 import { LOCALES, SCENES, stage } from '../support/scenes.ts';
 
 const ROOT = join(import.meta.dirname, '../..');
@@ -27,6 +27,7 @@ for (const locale of LOCALES) {
           for (const colorScheme of ['light', 'dark']) {
             await page.emulateMedia({ colorScheme });
             await app.settled();
+            await expect(page.locator('canvas[aria-busy=true]:visible')).toHaveCount(0);
             const picture = [name, locale, colorScheme, size.width].join('.');
             await page.screenshot({ path: join(ROOT, `.cache/screenshots/${picture}.png`) });
             if (IN_README.includes(picture))

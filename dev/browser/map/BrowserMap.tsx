@@ -42,6 +42,12 @@ export function BrowserMap(props: BrowserMapProps): ReactElement {
     });
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
+    // Screenshots wait for this, since nothing else in the page shows that tiles are still to come.
+    const setBusy = (busy: boolean): void =>
+      created.getCanvas().setAttribute('aria-busy', String(busy));
+    setBusy(true);
+    created.on('dataloading', () => setBusy(true));
+    created.on('idle', () => setBusy(false));
     created.once('style.load', () => setMap(created));
     return () => created.remove();
   }, []);
