@@ -9,11 +9,12 @@ import { IconButton } from './Icon.tsx';
 import { splitRouteNumber } from './route-number.ts';
 import { Stack } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
-import { useTextScale } from './text-size.ts';
+import { useNarrowerThan, useTextScale } from './text-size.ts';
 import { widthInDigits } from './text-width.ts';
 
 /** A header doesn't scroll, so it leaves most of the growth to what is under it. */
 const MAX_FONT_SCALE = 1.4;
+const ROOM_TO_INDENT = 360;
 const DIGIT_EMS = 0.55;
 const LONGEST_WHOLE_NAME = 12;
 
@@ -54,6 +55,7 @@ export function Header({
   const { t } = useWords();
   const navigation = useNavigation();
   const width = Math.min(useWindowDimensions().width, column.maxWidth);
+  const flush = useNarrowerThan(ROOM_TO_INDENT) || tab;
   const buttons = Children.toArray(children).length + 1;
   const room = (width - gap.sm - buttons * TOUCH_SIZE) / useTextScale(MAX_FONT_SCALE);
   return (
@@ -83,7 +85,7 @@ export function Header({
         <Text
           variant="control"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.subtitle, styles.detail]}
+          style={[styles.subtitle, styles.detail, flush && styles.inset]}
         >
           {detail}
         </Text>
@@ -91,7 +93,7 @@ export function Header({
       {!!subtitle && (
         <Caption
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.subtitle, tab && styles.inset]}
+          style={[styles.subtitle, flush && styles.inset]}
         >
           {subtitle}
         </Caption>

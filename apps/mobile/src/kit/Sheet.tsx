@@ -55,7 +55,8 @@ interface SheetProps {
 export function Sheet({ title, hideTitle = false, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, useWindowDimensions().width - WIDEST) / 2;
+  const { width, height } = useWindowDimensions();
+  const marginHorizontal = Math.max(0, width - WIDEST) / 2;
   const sheet = useRef<BottomSheetModal>(null);
   const rendered = useRef(false);
   const dismiss = (): void => sheet.current?.dismiss();
@@ -82,7 +83,9 @@ export function Sheet({ title, hideTitle = false, onClose, children }: SheetProp
       accessibilityLabel={null}
       stackBehavior="push"
       style={{ marginHorizontal }}
-      topInset={top + gap.xl}
+      topInset={top}
+      // A sheet that reaches the very top is left where it was when the window is resized.
+      maxDynamicContentSize={height - top - gap.xl}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}

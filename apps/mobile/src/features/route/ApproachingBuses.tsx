@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useWords } from '../../i18n/useWords.ts';
 import {
   Inline,
   Leader,
   Plate,
   ROUTE_LINE_WIDTH,
+  Tag,
   useEtaPillWidth,
   VehicleMarker,
 } from '../../kit/index.ts';
@@ -14,18 +16,28 @@ const PLATES_THAT_FIT = 2;
 
 interface ApproachingBusesProps {
   plates: string[];
+  lastBus: boolean;
   /** Leaves the plates out, where the row's words need their room. */
   markerOnly: boolean;
 }
 
 /** Lies over the edge between two stops, so that a moving bus never moves a row. */
-export function ApproachingBuses({ plates, markerOnly }: ApproachingBusesProps): ReactElement {
+export function ApproachingBuses({
+  plates,
+  lastBus,
+  markerOnly,
+}: ApproachingBusesProps): ReactElement {
+  const { t } = useWords();
   const left = gap.md + useEtaPillWidth() + gap.sm;
-  const shown = plates.length > PLATES_THAT_FIT ? [plates[0]!, `+${plates.length - 1}`] : plates;
+  const shown =
+    plates.length + Number(lastBus) > PLATES_THAT_FIT
+      ? [plates[0]!, `+${plates.length - 1}`]
+      : plates;
   return (
     <Inline aria-hidden testID="bus" space="xs" style={[styles.overlay, { left }]}>
       <VehicleMarker />
       {!markerOnly && <Leader />}
+      {lastBus && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
       {!markerOnly && shown.map((plate) => <Plate key={plate} plate={plate} />)}
     </Inline>
   );

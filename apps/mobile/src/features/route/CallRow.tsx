@@ -46,7 +46,6 @@ const DrawnRow = memo(function DrawnRow(
   const roomForAge = typeScale.caption.lineHeight * useTextScale(CAPPED.maxFontSizeMultiplier);
   const armed = useArmedAt(callIdOf(row));
 
-  const lastBus = arrival.lastBus && row.tagsLastBus;
   const isMetro = route.mode === 'metro';
   const [first, last] = [call.order === 1, call.order === pattern.calls.length];
   const plates = row.approaching.split(' ').filter(Boolean);
@@ -56,6 +55,10 @@ const DrawnRow = memo(function DrawnRow(
   ];
   const caption = words.dotted(...notes);
   const age = wordStaleness(words, arrival);
+  const tagged = arrival.lastBus && row.tagsLastBus;
+  // On the bus, the tag travels down the line without changing any row's height.
+  const tagOnBus = tagged && !selected && !age && plates.length > 0;
+  const lastBus = tagged && !tagOnBus;
   const label = words.sentence(
     say(call.stop.name),
     isMetro ? stationCode(call.stopId) : speakArrival(words, arrival),
@@ -97,7 +100,9 @@ const DrawnRow = memo(function DrawnRow(
           </Caption>
         )}
       </Stack>
-      {plates.length > 0 && <ApproachingBuses plates={plates} markerOnly={!!age} />}
+      {plates.length > 0 && (
+        <ApproachingBuses plates={plates} lastBus={tagOnBus} markerOnly={!!age} />
+      )}
     </Touchable>
   );
 });

@@ -14,8 +14,8 @@ export const reminders: typeof zhHant = {
   byDeparture: 'Follows the {{time}} departure, by the timetable until it is live.',
   noEstimate: 'No arrival time yet. You’ll be told once a bus is near.',
   nearerThan: 'This bus is under {{minutes}} min away.',
-  waitForFollowing: 'Take the bus after',
-  followingAt: 'Due at {{time}}',
+  waitForFollowing: 'Skip this bus',
+  followingAt: 'The next is due at {{time}}',
   refusals: {
     skipped: 'Buses are skipping this stop. Try one nearby.',
     ended: 'Today’s last bus has gone, so there is none to wait for.',

@@ -15,7 +15,7 @@ export const reminders = {
   waitForFollowing: '改等下一班',
   followingAt: '預計 {{time}} 到站',
   refusals: {
-    skipped: '這一站目前交管不停靠，請改到鄰近站牌候車',
+    skipped: '這一站目前交管不停靠，請改到鄰站候車',
     ended: '今天的末班車已過，無法設定提醒',
     dayOff: '這條路線今日停駛，無法設定提醒',
     noService: '這條路線目前未營運，無法設定提醒',
