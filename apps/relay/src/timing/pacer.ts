@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /** Few, as Node accepts only one new connection in a turn. */
-const TASKS_PER_TURN = 3;
+const TASKS_PER_TURN = 8;
 
 /**
  * Spreads a rush of short tasks over turns of the event loop, so that timers stay punctual. Each
