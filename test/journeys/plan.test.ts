@@ -82,6 +82,23 @@ test('a ride shows its live time, takes a reminder and opens its route', async (
   await expect(app.page.getByRole('heading', { name: '307', exact: true })).toBeVisible();
 });
 
+test('a metro ride tells the rider when to get off', async ({ app, page }) => {
+  await (await withRecent(app, 'here', TAMSUI)).click();
+  await cards(app)
+    .and(page.getByLabel(/，捷運 /))
+    .first()
+    .click();
+  await app.button('設定 淡水信義線 的提醒').click();
+  await app.sheet.getByText('下車提醒', { exact: true }).click();
+  await expect(app.sheet).toContainText('捷運沒有即時動態');
+  await app.button('設定提醒').click();
+  await expect(app.button('變更 淡水信義線 的提醒')).toBeVisible();
+
+  const stored = await page.evaluate(() => JSON.parse(localStorage.getItem('lailo.reminders')));
+  await app.control.setClock(Date.parse(stored.state.reminders[0].progress.fireAt) + 1000);
+  await expect(page.getByTestId('notification')).toContainText(/分鐘後到「淡水」.*依時刻表/);
+});
+
 test('swaps the ends, leaves later and remembers the trip', async ({ app }) => {
   await app.open('plan');
   await choose(app, '目的地', '淡水', /^淡水，捷運/);

@@ -95,6 +95,7 @@ export class ArrivalsService implements OnModuleInit, OnModuleDestroy {
     onlyStopId?: string,
   ): Promise<RouteLive | undefined> {
     const { route } = facts;
+    if (route.mode === 'metro') return undefined;
     const read = (): RouteLive | undefined => this.read(facts, onlyStopId);
     // The rider has seen nothing newer, and the poll under way is about to be announced.
     if (this.feeds.isLoading(route) && this.feeds.greatestAge(route) < STALE_AFTER) return read();

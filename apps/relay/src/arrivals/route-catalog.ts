@@ -20,15 +20,19 @@ export interface RouteFacts extends TimetabledRoute {
   patterns: Pattern[];
 }
 
+const routesById = oncePerBundle(
+  async (bundle) => new Map((await allRoutes(bundle)).map((route) => [route.id, route])),
+);
+
 /** Buses and coaches by id. The metro has no live feed. */
-export const liveRoutes = oncePerBundle(async (bundle): Promise<Map<string, Route>> => {
-  const routes = (await allRoutes(bundle)).filter(({ mode }) => mode !== 'metro');
-  return new Map(routes.map((route) => [route.id, route]));
-});
+export const liveRoutes = oncePerBundle(
+  async (bundle): Promise<Map<string, Route>> =>
+    new Map([...(await routesById(bundle))].filter(([, { mode }]) => mode !== 'metro')),
+);
 
 const everyStop = oncePerBundle((bundle) => stopsWhere(bundle, 'TRUE'));
 
-/** What the bundle says about buses and coaches. */
+/** What the bundle says about routes. */
 @Injectable()
 export class RouteCatalog {
   private readonly recent = new LRUCache<string, RouteFacts>({ max: KEPT_ROUTES });
@@ -42,14 +46,14 @@ export class RouteCatalog {
 
   /** For riders, who ask about the same routes again and again. */
   async get(routeId: string): Promise<RouteFacts | undefined> {
-    const facts = await this.getOnce(routeId);
+    const facts = (await this.find(routeId)) && (await this.getOnce(routeId));
     if (facts) this.recent.set(routeId, facts);
     return facts;
   }
 
-  /** For reminders, which run through every route in the country and would empty the cache. */
+  /** For reminders, which run through every route, metros too, and would empty the cache. */
   async getOnce(routeId: string): Promise<RouteFacts | undefined> {
-    const route = await this.find(routeId);
+    const route = (await routesById(this.bundle)).get(routeId);
     return route && (this.recent.peek(routeId) ?? this.unpack(route));
   }
 

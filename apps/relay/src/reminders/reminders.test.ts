@@ -126,3 +126,24 @@ it('counts a live countdown down and ends it on arrival', async () => {
   scene.pass(260);
   expect((await showing({ phase: 1 })).state).toBe('ended');
 });
+
+describe('on a metro', () => {
+  const RIDE = { routeId: 'TRTC-BL', direction: 0, type: 'alight', stopId: 'TRTC-BL18' };
+
+  it('goes by the departure and the run time, and asks TDX nothing', async () => {
+    const leavesAt = scene.stack.clock.now() + 300_000;
+    const departure = new Date(leavesAt).toISOString();
+    const { id, fireAt } = await arm({ ...RIDE, boardStopId: 'TRTC-BL12', departure });
+    // Four of the six stops, at about two minutes each.
+    const minutes = (Date.parse(fireAt) - leavesAt) / 60_000;
+    expect(minutes).toBeGreaterThan(5);
+    expect(minutes).toBeLessThan(10);
+    scene.stack.clock.set(Date.parse(fireAt) + 1000);
+    await scene.next({ type: 'fired', id, basis: 'scheduled' });
+    expect((await scene.control.usage()).calls).toBe(0);
+  });
+
+  it('needs a departure', async () => {
+    expect(await arm(RIDE)).toMatchObject({ code: 'invalid_request' });
+  });
+});

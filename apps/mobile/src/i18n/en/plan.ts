@@ -66,7 +66,6 @@ export const plan: typeof zhHant = {
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
   every: 'every {{minutes}} min',
-  trainTimes: 'Trains from {{station}}',
   lastFerry: 'Last boat',
   ferryNote: 'Sailings change with the season and the weather.',
   noSchedule: 'We have no timetable for this route. Check live times before you leave.',

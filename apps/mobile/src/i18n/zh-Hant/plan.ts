@@ -63,7 +63,6 @@ export const plan = {
   stopCount_one: '{{count}} 站',
   stopCount_other: '{{count}} 站',
   every: '約 {{minutes}} 分一班',
-  trainTimes: '{{station}} 的列車時刻',
   lastFerry: '末班船',
   ferryNote: '船班會隨季節與天候調整。',
   noSchedule: '這條路線沒有班表資料，出發前請先看即時動態。',

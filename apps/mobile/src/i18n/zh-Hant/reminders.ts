@@ -10,6 +10,7 @@ export const reminders = {
   lastBus: '這是今天的末班車',
   byTimetable: '目前沒有即時動態，會依時刻表提醒你',
   byDeparture: '會跟著 {{time}} 的班次，沒有即時動態時依時刻表提醒你',
+  byPlan: '捷運沒有即時動態，會以 {{time}} 上車來推算',
   noEstimate: '還沒有到站時間，車子一接近就會提醒你',
   nearerThan: '這班車 {{minutes}} 分鐘內就到了',
   waitForFollowing: '改等下一班',

@@ -35,7 +35,7 @@ export class PlanningService {
       throw new RelayError('invalid_request', 'departure: must be under way or within two hours');
     }
     const facts = await this.catalog.getOnce(routeId);
-    if (!facts) throw new RelayError('unknown_id', 'No bus or coach has that routeId.');
+    if (!facts) throw new RelayError('unknown_id', 'No route has that routeId.');
     const wish = {
       ...asked,
       stopId: await this.stopOf(asked.stopId),
@@ -43,6 +43,9 @@ export class PlanningService {
     };
     const plan = planWatch(handle.kind, wish, facts);
     if (!plan) throw new RelayError('not_served', 'The route does not call there, going that way.');
+    if (facts.route.mode === 'metro' && !plan.trip) {
+      throw new RelayError('invalid_request', 'departure: a metro needs it, at a boarding stop');
+    }
     const watch = watchOf(
       { ...handle, routeId, wish, channel, armed: arm(plan, now) },
       plan,

@@ -3,7 +3,6 @@ import type { RideLeg, RideOption } from '@lailo/transit/plan';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
@@ -31,9 +30,9 @@ function RideBell({ ride, option }: OptionProps): ReactElement {
     useArmedAt({ ...alighting, visit: 1 }),
     useArmedAt({ ...alighting, visit: 2 }),
   ].some(Boolean);
-  // Only a published time names one departure. Otherwise the reminder is for the next bus.
-  const isExact = option === ride.options[0] && !ride.estimated;
-  const departure = isExact ? Date.parse(ride.depTime) : undefined;
+  // A bus without a published time is followed live. A metro has only the plan to go by.
+  const byTime = option.mode === 'metro' || (option === ride.options[0] && !ride.estimated);
+  const departure = byTime ? Date.parse(ride.depTime) : undefined;
   return (
     <IconButton
       glyph={armed ? BellRing : Bell}
@@ -43,21 +42,6 @@ function RideBell({ ride, option }: OptionProps): ReactElement {
       onPress={() =>
         openReminderSheet({ ...boarding, patternId, departure, alightStopId: ride.toStop })
       }
-    />
-  );
-}
-
-/** A metro has no live times to remind by, so its place is taken by the station's timetable. */
-function TrainTimes({ ride }: { ride: RideLeg }): ReactElement {
-  const { t, say } = useWords();
-  const { navigate } = useNavigation();
-  return (
-    <IconButton
-      glyph={Clock}
-      size={20}
-      colour="brand"
-      label={t('plan.trainTimes', { station: say(ride.from.name) })}
-      onPress={() => navigate('MetroStation', { stationId: ride.fromStop })}
     />
   );
 }
@@ -93,8 +77,7 @@ export function OptionRow({
           {live && <EtaPill arrival={arrival} loading={live.status === 'loading'} />}
         </Inline>
       </Touchable>
-      {!isMetro && <RideBell ride={ride} option={option} />}
-      {isMetro && option === ride.options[0] && <TrainTimes ride={ride} />}
+      {(!isMetro || option === ride.options[0]) && <RideBell ride={ride} option={option} />}
     </View>
   );
 }

@@ -1,11 +1,19 @@
 import { formatClock, toTaipeiIso, type Instant } from '@lailo/transit';
-import { COACH_ALIGHTING_LEAD, prefersMinutes, type Destination } from '@lailo/transit/reminders';
+import {
+  COACH_ALIGHTING_LEAD,
+  prefersMinutes,
+  REMINDER_LIFE,
+  type Destination,
+} from '@lailo/transit/reminders';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
+import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
 import {
   Banner,
+  Caption,
   Card,
   Icon,
   Row,
@@ -59,7 +67,9 @@ export function AlightingForm({
   const unplated = departure
     ? t('reminders.departureAt', { time: formatClock(departure) })
     : nextBus;
+  const isTooFar = useClock((now) => !!departure && departure - now > REMINDER_LIFE);
 
+  if (isTooFar) return <Banner glyph={BellOff} message={t('reminders.refusals.tooFar')} />;
   return (
     <>
       <Card>
@@ -89,22 +99,26 @@ export function AlightingForm({
           />
         </Stack>
       )}
-      <Stack space="sm">
-        <SectionTitle>{t('reminders.whichBus')}</SectionTitle>
-        {!candidates && <SkeletonRows count={2} />}
-        {candidates &&
-          (candidates.length > 0 || unplated ? (
-            <BusPicker
-              place={place}
-              candidates={candidates}
-              unplated={unplated}
-              value={plate ?? null}
-              onChange={setPlate}
-            />
-          ) : (
-            <Banner glyph={BusFront} message={t('reminders.noBuses')} />
-          ))}
-      </Stack>
+      {place.route.mode === 'metro' && departure ? (
+        <Caption>{t('reminders.byPlan', { time: formatClock(departure) })}</Caption>
+      ) : (
+        <Stack space="sm">
+          <SectionTitle>{t('reminders.whichBus')}</SectionTitle>
+          {!candidates && <SkeletonRows count={2} />}
+          {candidates &&
+            (candidates.length > 0 || unplated ? (
+              <BusPicker
+                place={place}
+                candidates={candidates}
+                unplated={unplated}
+                value={plate ?? null}
+                onChange={setPlate}
+              />
+            ) : (
+              <Banner glyph={BusFront} message={t('reminders.noBuses')} />
+            ))}
+        </Stack>
+      )}
       <Confirmation
         place={place}
         disabled={!plate && !boarding}

@@ -42,11 +42,15 @@ function ruledOut(
 /** Says what the reminder will go by, unless that is the live estimate on show. */
 function wordBasis(
   { t }: Words,
+  { route }: Place,
   arrival: ArrivalDisplay,
   bus: BusChoice,
   departure?: Instant,
 ): string | null {
-  if (departure !== undefined) return t('reminders.byDeparture', { time: formatClock(departure) });
+  if (departure !== undefined) {
+    const time = formatClock(departure);
+    return t(route.mode === 'metro' ? 'reminders.byPlan' : 'reminders.byDeparture', { time });
+  }
   if (arrival.kind === 'minutes' || arrival.kind === 'arriving') return null;
   return t(bus.dueAt ? 'reminders.byTimetable' : 'reminders.noEstimate');
 }
@@ -79,7 +83,7 @@ export function BoardingForm({ place, eta, departure, loading }: BoardingFormPro
   );
   const passedLead = LEADS.find((lead) => !next.leads.includes(lead));
   const arrival = displayArrival(eta, now);
-  const basis = wordBasis(words, arrival, next, departure);
+  const basis = wordBasis(words, place, arrival, next, departure);
   // The ETA speaks of a tapped departure only if that is the one it names.
   const isNext =
     departure === undefined || (arrival.kind === 'scheduled' && arrival.at === departure);

@@ -23,11 +23,14 @@ interface DestinationListProps {
 export function DestinationList({ place, onPick }: DestinationListProps): ReactElement {
   const words = useWords();
   const { t, say } = words;
+  // Without a boarding stop, only a plate can say when the rider gets here.
+  const mayBeOnBoard =
+    place.route.mode !== 'metro' && place.call.order > 1 && place.call.boarding !== 'boardOnly';
   return (
     <Stack space="sm">
       <SectionTitle>{t('reminders.destination')}</SectionTitle>
       <Card>
-        {place.call.order > 1 && place.call.boarding !== 'boardOnly' && (
+        {mayBeOnBoard && (
           <Row
             leading={<Icon glyph={MapPinCheck} colour="brand" />}
             title={t('reminders.thisStop')}

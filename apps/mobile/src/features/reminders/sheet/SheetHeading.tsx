@@ -32,10 +32,11 @@ interface SheetHeadingProps {
 
 export function SheetHeading({ place, eta, departure, loading }: SheetHeadingProps): ReactElement {
   const words = useWords();
+  const estimated = place.route.mode === 'metro';
   const arrival = useClock((now): ArrivalDisplay =>
     departure === undefined
       ? displayArrival(eta, now)
-      : { ...UNKNOWN_ARRIVAL, kind: 'scheduled', at: departure, estimated: false },
+      : { ...UNKNOWN_ARRIVAL, kind: 'scheduled', at: departure, estimated },
   );
   const { towards, note } = wordWay(words, place.route, place.pattern.headsign);
   const way = words.dotted(note, towards);
