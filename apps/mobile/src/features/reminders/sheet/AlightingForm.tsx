@@ -48,6 +48,7 @@ export function AlightingForm({
 }: AlightingFormProps): ReactElement {
   const words = useWords();
   const { t, say } = words;
+  const largeText = useLargeText();
   const { pattern, call, boarding } = destination;
   const departure = boarding && tapped.departure;
   const isCoach = place.route.mode === 'coach';
@@ -75,7 +76,7 @@ export function AlightingForm({
       <Card>
         <Row
           strong
-          stacked={useLargeText()}
+          stacked={largeText}
           leading={<Icon glyph={Flag} colour="brand" />}
           title={say(call.stop.name)}
           caption={[wordRide(words, destination), !isCoach && t('reminders.promiseStops')]
