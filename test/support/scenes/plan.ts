@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { livedIn } from '../lived-in.ts';
-import { first, goOffline, row, tap } from './steps.ts';
+import { first, row, tap } from './steps.ts';
 
 const place = (zh, en, lat, lon) => ({ kind: 'address', name: { zh, en }, lat, lon });
 const ZUOYING = place('高鐵左營站', 'Zuoying HSR Station', 22.6875, 120.3075);
