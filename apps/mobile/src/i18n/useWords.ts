@@ -29,13 +29,14 @@ export interface Words {
 
 function createWords(language: Language): Words {
   const t = i18n.getFixedT(language);
+  const [dot, comma] = [t('common.dot'), t('common.comma')];
   const weekday = (index: number): string => t('common.weekdays').split(' ')[index]!;
   return {
     t,
     language,
     say: (name) => nameIn(name, language),
-    dotted: (...parts) => parts.filter(Boolean).join(t('common.dot')),
-    sentence: (...parts) => parts.filter(Boolean).join(t('common.comma')),
+    dotted: (...parts) => parts.filter(Boolean).join(dot),
+    sentence: (...parts) => parts.filter(Boolean).join(comma),
     listed: (names) => names.join(t('common.listComma')),
     duration(total) {
       const [hours, minutes] = [Math.floor(total / 60), total % 60];

@@ -1,5 +1,5 @@
 import BusFront from 'lucide-react-native/icons/bus-front';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { corner, themed, usePalette } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
@@ -14,7 +14,11 @@ interface RouteLineProps {
 }
 
 /** One stop's piece of the route line. It stretches to the height of its row. */
-export function RouteLine({ above, below, selected = false }: RouteLineProps): ReactElement {
+export const RouteLine = memo(function RouteLine({
+  above,
+  below,
+  selected = false,
+}: RouteLineProps): ReactElement {
   const styles = useStyles();
   const { brand } = usePalette();
   return (
@@ -26,7 +30,7 @@ export function RouteLine({ above, below, selected = false }: RouteLineProps): R
       <View style={[styles.line, { backgroundColor: below }]} />
     </View>
   );
-}
+});
 
 /** A vehicle, on the route line or on a map. */
 export function VehicleMarker({ glyph = BusFront }: { glyph?: Glyph }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { gap, typeScale, usePalette, type Colour } from '../theme/index.ts';
+import { gap, themed, typeScale, type Colour } from '../theme/index.ts';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -17,7 +17,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const color = usePalette()[colour];
+  const ink = useInks()[colour];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -25,7 +25,7 @@ export function Text({
       style={[
         styles.base,
         styles[variant],
-        { color },
+        ink,
         bold && styles.bold,
         centred && styles.centred,
         style,
@@ -45,6 +45,10 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
     </Caption>
   );
 }
+
+const useInks = themed((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([colour, color]) => [colour, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,18 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CountdownBar } from '../features/reminders/CountdownBar.tsx';
 import { useWords } from '../i18n/useWords.ts';
 import { Icon, Text, Touchable, type Glyph } from '../kit/index.ts';
 import type { TabParams } from '../navigation.tsx';
 import { column, corner, gap, themed } from '../theme/index.ts';
-import { useTabBarHeight } from './tab-bar-height.ts';
+import { Foot } from './Foot.tsx';
 
 const GLYPHS: Record<keyof TabParams, Glyph> = {
   Nearby: MapPin,
@@ -25,12 +24,9 @@ const GLYPHS: Record<keyof TabParams, Glyph> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useWords();
-  const inSight = useIsFocused();
-  const [height, setHeight] = useState(0);
-  useEffect(() => useTabBarHeight.setState(inSight ? height : 0), [height, inSight]);
 
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <Foot>
       <CountdownBar />
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
@@ -67,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           })}
         </View>
       </View>
-    </View>
+    </Foot>
   );
 }
 

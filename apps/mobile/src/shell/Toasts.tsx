@@ -7,7 +7,7 @@ import { useWords } from '../i18n/useWords.ts';
 import { Inline, Text, toast, Touchable, type ToastMessage } from '../kit/index.ts';
 import { useStorageStatus } from '../storage/stored.ts';
 import { column, corner, gap, themed } from '../theme/index.ts';
-import { useTabBarHeight } from './tab-bar-height.ts';
+import { useFootHeight } from './Foot.tsx';
 
 function Toast(props: MessageComponentProps): ReactElement {
   const styles = useStyles();
@@ -36,7 +36,7 @@ function Toast(props: MessageComponentProps): ReactElement {
 export function Toasts(): ReactElement {
   const styles = useStyles();
   const { t } = useWords();
-  const bottom = Math.max(useSafeAreaInsets().bottom, useTabBarHeight()) + gap.lg;
+  const bottom = Math.max(useSafeAreaInsets().bottom, useFootHeight()) + gap.lg;
   const failedWrites = useStorageStatus((status) => status.failedWrites);
 
   useEffect(
