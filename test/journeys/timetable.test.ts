@@ -7,6 +7,7 @@ async function openTimetable(app, link) {
 
 async function chooseStop(app, index) {
   await app.button(/^查詢站，/).click();
+  await expect(app.sheet.getByRole('radio', { checked: true })).toBeInViewport();
   await app.sheet.getByRole('radio').nth(index).click();
   await expect(app.sheet).toBeHidden();
 }

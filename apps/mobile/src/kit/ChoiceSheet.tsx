@@ -24,7 +24,7 @@ export function ChoiceSheet<Choice>({
   onClose,
 }: ChoiceSheetProps<Choice>): ReactElement {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} revealAt={choices.indexOf(chosen) / choices.length} onClose={onClose}>
       <Card role="radiogroup" aria-label={title}>
         {choices.map((choice, index) => (
           <Row

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
@@ -46,13 +47,21 @@ interface SheetProps {
   title: string;
   /** For content that draws a heading of its own. */
   hideTitle?: boolean;
+  /** How far down long content, from 0 to 1, is the part to bring into view. */
+  revealAt?: number;
   /** The rider dismissed it. */
   onClose(): void;
   children: ReactNode;
 }
 
 /** A modal sheet as tall as its content. It is open for as long as it is rendered. */
-export function Sheet({ title, hideTitle = false, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  hideTitle = false,
+  revealAt = 0,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -61,6 +70,14 @@ export function Sheet({ title, hideTitle = false, onClose, children }: SheetProp
   const rendered = useRef(false);
   const dismiss = (): void => sheet.current?.dismiss();
   const onBack = useEffectEvent(() => (dismiss(), true));
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const contentHeight = useRef(0);
+
+  // Content can't scroll until the sheet has stopped moving.
+  function reveal(): void {
+    const y = revealAt * contentHeight.current - height / 2;
+    if (y > 0) scroller.current?.scrollTo({ y });
+  }
 
   useEffect(() => {
     rendered.current = true;
@@ -90,10 +107,15 @@ export function Sheet({ title, hideTitle = false, onClose, children }: SheetProp
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={reveal}
       // A sheet that is sliding away must not close the one that replaced it.
       onDismiss={() => rendered.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scroller}
+        onContentSizeChange={(_, tall) => (contentHeight.current = tall)}
+        keyboardShouldPersistTaps="handled"
+      >
         <View
           role="dialog"
           aria-modal

@@ -11,7 +11,7 @@ export interface BusChoice {
   leads: Lead[];
 }
 
-export type BoardingRefusal = NoServiceReason | 'noService' | 'tooFar';
+export type BoardingRefusal = NoServiceReason | 'noService' | 'tooFar' | 'alightOnly' | 'departed';
 
 export type BoardingChoice =
   | { refusal: BoardingRefusal }
@@ -28,16 +28,20 @@ export interface BoardingQuestion {
   eta: Eta | undefined;
   /** The timetabled departure that was tapped, if the rider isn't waiting for the next bus. */
   departure?: Instant | undefined;
+  /** No stop can be reached from here. */
+  alightOnly?: boolean;
   /** The lead that the rider chose last time. */
   usualLead?: Lead | undefined;
 }
 
 /** What the reminder sheet can offer at a stop. */
 export function boardingChoice(
-  { eta, departure, usualLead = USUAL_LEAD }: BoardingQuestion,
+  { eta, departure, alightOnly, usualLead = USUAL_LEAD }: BoardingQuestion,
   now: Instant,
 ): BoardingChoice {
   const tapped = departure !== undefined;
+  if (alightOnly) return { refusal: 'alightOnly' };
+  if (tapped && departure < now) return { refusal: 'departed' };
   if (eta?.status === 'noService' && (!tapped || eta.reason === 'skipped')) {
     return { refusal: eta.reason ?? 'noService' };
   }

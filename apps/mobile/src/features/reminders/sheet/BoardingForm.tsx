@@ -30,15 +30,6 @@ interface BoardingFormProps {
   loading: boolean;
 }
 
-function ruledOut(
-  place: Place,
-  departure: Instant | undefined,
-  now: Instant,
-): { refusal: 'alightOnly' | 'departed' } | undefined {
-  if (place.destinations.length === 0) return { refusal: 'alightOnly' };
-  return departure !== undefined && departure < now ? { refusal: 'departed' } : undefined;
-}
-
 /** Says what the reminder will go by, unless that is the live estimate on show. */
 function wordBasis(
   { t }: Words,
@@ -64,8 +55,8 @@ export function BoardingForm({ place, eta, departure, loading }: BoardingFormPro
   const [usualLead, setUsualLead] = useState<Lead | undefined>(armed?.leadMin ?? habit);
   const [waits, setWaits] = useState<boolean>();
 
-  const choice =
-    ruledOut(place, departure, now) ?? boardingChoice({ eta, departure, usualLead }, now);
+  const alightOnly = place.destinations.length === 0;
+  const choice = boardingChoice({ eta, departure, alightOnly, usualLead }, now);
   if (choice.refusal) {
     return (
       <>
