@@ -2,9 +2,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords.ts';
-import { Inline, Text, toast, Touchable, type ToastMessage } from '../kit/index.ts';
+import { Text, toast, Touchable, type ToastMessage } from '../kit/index.ts';
 import { useStorageStatus } from '../storage/stored.ts';
 import { column, corner, gap, themed } from '../theme/index.ts';
 import { useFootHeight } from './Foot.tsx';
@@ -13,7 +14,7 @@ function Toast(props: MessageComponentProps): ReactElement {
   const styles = useStyles();
   const { message, action } = props.message as ToastMessage;
   return (
-    <Inline role="alert" style={styles.toast}>
+    <Animated.View role="alert" entering={FadeInDown.duration(180)} style={styles.toast}>
       <Text colour="background" style={styles.message}>
         {message}
       </Text>
@@ -29,7 +30,7 @@ function Toast(props: MessageComponentProps): ReactElement {
           </Text>
         </Touchable>
       )}
-    </Inline>
+    </Animated.View>
   );
 }
 
@@ -52,7 +53,8 @@ export function Toasts(): ReactElement {
 
   return (
     <View style={[styles.anchor, { bottom }]}>
-      <FlashMessage position="bottom" MessageComponent={Toast} />
+      {/* Its own animation drops a toast that comes while the last one is leaving. */}
+      <FlashMessage position="bottom" animated={false} MessageComponent={Toast} />
     </View>
   );
 }
@@ -62,6 +64,9 @@ const useStyles = themed((palette) => ({
   toast: {
     ...column,
     maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
     paddingHorizontal: gap.lg,
     borderRadius: corner.control,
     backgroundColor: palette.text,
