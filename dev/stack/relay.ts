@@ -14,19 +14,22 @@ const UNCOMPILED_WORKER: WorkerScript = {
   execArgv: ['--import', 'tsx'],
 };
 
-/** The real relay on loopback, with the CORS that a browser needs and a phone does not. */
+/** What a browser needs and a phone does not. */
+const CORS = {
+  methods: ['GET', 'HEAD', 'PUT', 'POST', 'PATCH', 'DELETE'],
+  exposedHeaders: ['Date', 'Age', 'ETag', 'Retry-After'],
+  maxAge: 600,
+};
+
+/** The real relay on loopback. */
 export async function startRelay(
   environment: Environment,
   clock: Clock,
-  planWorker = UNCOMPILED_WORKER,
+  { planWorker = UNCOMPILED_WORKER, forBrowsers = true } = {},
 ): Promise<Relay> {
   const settings = readSettings(environment);
   const relay = await createRelay({ settings, clock, planWorker });
-  relay.enableCors({
-    methods: ['GET', 'HEAD', 'PUT', 'POST', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Date', 'Age', 'ETag', 'Retry-After'],
-    maxAge: 600,
-  });
+  if (forBrowsers) relay.enableCors(CORS);
   try {
     await relay.listen(settings.PORT, LOOPBACK);
   } catch (error) {

@@ -17,7 +17,7 @@ await followSimulator();
 setInterval(() => followSimulator().catch(() => undefined), FOLLOW_EVERY_MS).unref();
 
 const planWorker = { filename: import.meta.resolve('./plan.worker.js') };
-const relay = await startRelay(process.env, clock, planWorker);
+const relay = await startRelay(process.env, clock, { planWorker, forBrowsers: false });
 relay.enableShutdownHooks();
 await relay.get(PlannerPool).warm();
 process.send?.(await relay.getUrl());
