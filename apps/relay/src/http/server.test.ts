@@ -32,6 +32,12 @@ it.each([ETA, '/eta', '/nowhere'])("dates %s by the relay's clock", async (path)
   expect((await stack.get(path)).headers.get('date')).toMatch(/^Thu, 07 Jan 2027 00:/);
 });
 
+it.each([ETA, '/nowhere'])('tells browsers to keep to TLS and not to sniff %s', async (path) => {
+  const { headers } = await stack.get(path);
+  expect(headers.get('strict-transport-security')).toContain('max-age=');
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+});
+
 it.each([
   ['/nowhere', 'not_found'],
   ['/%zz', 'invalid_request'],

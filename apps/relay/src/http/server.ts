@@ -2,7 +2,6 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE, SECOND, type Clock } from '@lailo/transit';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyReply } from 'fastify';
-import helmet from 'helmet';
 import type { RelayOptions } from '../config/config.module.ts';
 import type { Settings } from '../config/settings.ts';
 import { Metrics } from '../operations/metrics.ts';
@@ -15,7 +14,10 @@ const COUNTED_CALLERS = 100_000;
 const GRACE_ON_STOPPING = 5 * SECOND;
 
 /** Those that mean something for JSON. The rest would double the size of a typical answer. */
-const SECURITY_HEADERS = [helmet.strictTransportSecurity(), helmet.xContentTypeOptions()];
+const SECURITY_HEADERS = {
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
 export function createServer({ TRUST_PROXY }: Settings): FastifyAdapter {
   return new FastifyAdapter({
@@ -23,6 +25,7 @@ export function createServer({ TRUST_PROXY }: Settings): FastifyAdapter {
     requestTimeout: 15 * SECOND,
     trustProxy: TRUST_PROXY ?? false,
     return503OnClosing: false,
+    skipMiddie: true,
     frameworkErrors: (_error: Error, _request: unknown, reply: FastifyReply) =>
       refuse(reply, new RelayError('invalid_request', 'The URL is malformed.')),
   });
@@ -47,10 +50,9 @@ export async function addHooks(
   const { requests } = relay.get(Metrics);
   const date = httpDateOf(clock);
 
-  server.addHook('onRequest', (request, reply, done) => {
+  server.addHook('onRequest', (_request, reply, done) => {
     // The app sets its clock by this.
-    reply.raw.setHeader('date', date());
-    for (const setHeader of SECURITY_HEADERS) setHeader(request.raw, reply.raw, () => undefined);
+    reply.header('date', date()).headers(SECURITY_HEADERS);
     done();
   });
   server.addHook('onResponse', (request, reply, done) => {
