@@ -1,19 +1,13 @@
 import { boundsAround, type LatLon } from '@lailo/transit';
 import { GRID_WIDTH, LONGEST_WALK_METRES, cellAt, type Barriers } from '@lailo/transit/plan';
-import { oncePerBundle, type Bundle } from '../driver.ts';
+import type { Bundle } from '../driver.ts';
 import { unpackDeltas } from '../packing.ts';
-
-/** A relay may be given a bundle from before the table. */
-const hasBarriers = oncePerBundle(async (bundle) => {
-  return (await bundle.all("SELECT 1 FROM sqlite_master WHERE name = 'barriers'")).length > 0;
-});
 
 export async function barriersWhere(
   bundle: Bundle,
   condition: string,
   params: number[] = [],
 ): Promise<Barriers> {
-  if (!(await hasBarriers(bundle))) return new Set();
   const rows = await bundle.all<{ cells: Uint8Array }>(
     `SELECT cells FROM barriers WHERE ${condition}`,
     params,
