@@ -15,8 +15,8 @@ import type { DiagramRow, DiagramViewProps } from './useRouteDiagram.ts';
 
 /** The stops before the rider's own show which bus is coming. */
 const STOPS_BEFORE = 4;
-/** A bus lies on its row's top edge. */
-const ROOM_FOR_A_BUS = { viewOffset: -gap.md };
+/** A bus lies on its row's top edge. Any more room would show a sliver of the ETA above. */
+const ROOM_FOR_A_BUS = { viewOffset: -10 };
 /** The list would otherwise fill its first screen two rows to a layout pass. */
 const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
 const DRAW_AHEAD = 250;
