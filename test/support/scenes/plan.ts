@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
+import { national } from '../journey.ts';
 import { livedIn } from '../lived-in.ts';
-import { first, row, tap } from './steps.ts';
+import { first, goOffline, row, tap } from './steps.ts';
 
 const place = (zh, en, lat, lon) => ({ kind: 'address', name: { zh, en }, lat, lon });
 const ZUOYING = place('高鐵左營站', 'Zuoying HSR Station', 22.6875, 120.3075);
 const CIJIN = place('旗津老街', 'Cijin Old Street', 22.6125, 120.2685);
+const MAGONG = place('馬公', 'Magong', 23.5676, 119.5665);
 
 function withTrip(from, to, steps) {
   return { link: 'plan', stores: { ...livedIn, 'recent-trips': { trips: [{ from, to }] } }, steps };
@@ -14,13 +16,13 @@ function askRecentTrip(app, { plan }) {
   return first(app.text(new RegExp(`^${plan.fromPlace.replace('{{place}}', '.+')}$`))).click();
 }
 
-async function planRecentTrip(app, words) {
+async function planRecentTrip(app, words, answer = row(app, 'itinerary')) {
   const retry = app.button(words.common.retry);
   await askRecentTrip(app, words);
   // On a busy machine, the first request can time out while the planner loads the country.
   await expect(async () => {
     if (await retry.isVisible()) await retry.click();
-    await row(app, 'itinerary').waitFor({ timeout: 2000 });
+    await answer.waitFor({ timeout: 2000 });
   }).toPass({ timeout: 60_000 });
 }
 
@@ -44,5 +46,17 @@ export const PLAN_SCENES = {
   'plan-departure': { link: 'plan', steps: (app, { plan }) => tap(app, plan.leaveNow) },
   'plan-results': { link: 'plan', steps: planRecentTrip },
   'plan-itinerary': { link: 'plan', steps: openItinerary },
-  'plan-ferry': withTrip(CIJIN, ZUOYING, openItinerary),
+  'plan-no-way': withTrip(ZUOYING, MAGONG, (app, words) =>
+    planRecentTrip(app, words, app.text(words.plan.problems.noWay)),
+  ),
+  'plan-offline': {
+    link: 'plan',
+    async steps(app, words) {
+      await goOffline(app);
+      await askRecentTrip(app, words);
+      await app.button(words.common.retry).waitFor();
+    },
+  },
+  // The sample has no bus on Cijin, and so knows nothing of the harbour.
+  ...(national && { 'plan-ferry': withTrip(CIJIN, ZUOYING, openItinerary) }),
 };

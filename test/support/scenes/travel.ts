@@ -3,6 +3,7 @@ import { first, goOffline, liveTimes, row, tap } from './steps.ts';
 
 const LATE = '2027-01-07T23:50:00+08:00';
 const JADE_MOUNTAIN = { lat: 23.47, lon: 120.957 };
+const TOKYO = { lat: 35.68, lon: 139.77 };
 
 const search = (app, text) => app.page.getByRole('searchbox').fill(text);
 const pickDestination = (app, { pairs }) => tap(app, new RegExp(`^${pairs.to}[，,]`));
@@ -45,6 +46,10 @@ export const TRAVEL_SCENES = {
   'nearby-nothing': {
     phone: { position: JADE_MOUNTAIN },
     steps: (app, { nearby }) => app.button(nearby.widen).waitFor(),
+  },
+  'nearby-abroad': {
+    phone: { position: TOKYO },
+    steps: (app, { nearby }) => app.text(nearby.prompts.abroad).waitFor(),
   },
   search: { link: 'search' },
   'search-routes': {
