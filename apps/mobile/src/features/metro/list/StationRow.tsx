@@ -19,11 +19,11 @@ interface StationRowProps {
 
 export function StationRow(props: StationRowProps): ReactElement {
   const { platform, platforms, first, last, nearest } = props;
-  const { t, say, sentence, language } = useWords();
+  const { t, say, sentence, listed, language } = useWords();
   const { navigate } = useNavigation();
   const { stop, line } = platform;
   const others = platforms.filter(({ id }) => id !== platform.id);
-  const lines = others.map((other) => say(other.line.name)).join(t('common.listComma'));
+  const lines = listed(others.map((other) => say(other.line.name)));
   return (
     <Touchable
       aria-label={sentence(
@@ -47,7 +47,7 @@ export function StationRow(props: StationRowProps): ReactElement {
           <Caption>{otherName(stop.name, language)}</Caption>
           {platform.express && <Tag tone="brand" label={t('metro.express')} />}
           {nearest && <Tag tone="sign" label={t('metro.nearest')} />}
-        </Inline>{' '}
+        </Inline>
       </Stack>
       <PlatformCodes platforms={[...others, platform]} />
     </Touchable>
