@@ -18,6 +18,7 @@ export class Seats {
 
   leave(caller: CallerId): void {
     this.count(caller, -1);
+    if (this.of(caller) === 0) this.byCaller.delete(caller);
   }
 
   private of(caller: CallerId): number {
