@@ -1,5 +1,5 @@
 import { boundsAround, type LatLon } from '@lailo/transit';
-import { GRID_WIDTH, LONGEST_WALK_METRES, cellAt, type Barriers } from '@lailo/transit/plan';
+import { LONGEST_WALK_METRES, cellAt, rowOf, type Barriers } from '@lailo/transit/plan';
 import type { Bundle } from '../driver.ts';
 import { unpackDeltas } from '../packing.ts';
 
@@ -19,7 +19,7 @@ export async function barriersWhere(
 export function barriersNear(bundle: Bundle, places: readonly LatLon[]): Promise<Barriers> {
   const gridRows = places.flatMap((place) => {
     const { south, north } = boundsAround(place, LONGEST_WALK_METRES);
-    return [south, north].map((lat) => Math.floor(cellAt({ lat, lon: place.lon }) / GRID_WIDTH));
+    return [south, north].map((lat) => rowOf(cellAt({ lat, lon: place.lon })));
   });
   const condition = places.map(() => 'grid_row BETWEEN ? AND ?').join(' OR ');
   return barriersWhere(bundle, condition, gridRows);

@@ -72,16 +72,28 @@ function crossingsOf({ name, city, piers, minutes, every, hours }: Ferry): Timed
     return { id: ID_PREFIX + id, kind: 'bus', name: { zh, en }, lat, lon, city, ...unknown };
   }) as [Stop, Stop];
   const route: Route = {
-    ...{ id: far.id, name, region: city, origin: near.name, destination: far.name },
-    ...{ mode: 'bus', road: null, operators: [], line: null },
+    id: far.id,
+    name,
+    region: city,
+    origin: near.name,
+    destination: far.name,
+    mode: 'bus',
+    road: null,
+    operators: [],
+    line: null,
   };
   const [start, end] = hours.map((clock) => parseClock(clock)!) as [number, number];
   const band = { service: DAILY, start, end, minMinutes: every, maxMinutes: every };
   return ([0, 1] as const).map((direction) => {
     const stops = direction === 0 ? [near, far] : [far, near];
     const calls = stops.map((stop, index) => ({
-      ...{ stop, stopId: stop.id, order: index + 1, sequence: index + 1, visit: 1 },
-      ...{ boarding: 'both' as const, runSeconds: index * minutes * 60 },
+      stop,
+      stopId: stop.id,
+      order: index + 1,
+      sequence: index + 1,
+      visit: 1,
+      boarding: 'both' as const,
+      runSeconds: index * minutes * 60,
     }));
     return {
       route,

@@ -16,9 +16,13 @@ export function cellAt(place: LatLon): Cell {
   return Math.floor(northOf(place)) * GRID_WIDTH + Math.floor(eastOf(place));
 }
 
+export function rowOf(cell: Cell): number {
+  return Math.floor(cell / GRID_WIDTH);
+}
+
 export function centreOf(cell: Cell): LatLon {
   return {
-    lat: CORNER.lat + (Math.floor(cell / GRID_WIDTH) + 0.5) / CELLS_PER_DEGREE,
+    lat: CORNER.lat + (rowOf(cell) + 0.5) / CELLS_PER_DEGREE,
     lon: CORNER.lon + ((cell % GRID_WIDTH) + 0.5) / CELLS_PER_DEGREE,
   };
 }

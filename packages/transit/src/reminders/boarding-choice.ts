@@ -34,6 +34,11 @@ export interface BoardingQuestion {
   usualLead?: Lead | undefined;
 }
 
+/** A reminder set now would expire before then. */
+export function isTooFarOff(due: Instant, now: Instant): boolean {
+  return due - now > REMINDER_LIFE;
+}
+
 /** What the reminder sheet can offer at a stop. */
 export function boardingChoice(
   { eta, departure, alightOnly, usualLead = USUAL_LEAD }: BoardingQuestion,
@@ -51,7 +56,7 @@ export function boardingChoice(
   });
   const timetabled = eta?.scheduled && Date.parse(eta.scheduled.at);
   const next = choiceAt(departure ?? (eta && dueAt(eta)) ?? timetabled);
-  if (next.dueAt !== null && next.dueAt - now > REMINDER_LIFE) return { refusal: 'tooFar' };
+  if (next.dueAt !== null && isTooFarOff(next.dueAt, now)) return { refusal: 'tooFar' };
 
   const isLast = eta?.status === 'lastBus' || eta?.scheduled?.last;
   const following =

@@ -1,5 +1,5 @@
 import { groupBy, type LatLon } from '@lailo/transit';
-import { GRID_WIDTH, type Cell } from '@lailo/transit/plan';
+import { GRID_WIDTH, rowOf, type Cell } from '@lailo/transit/plan';
 import type { RouteWithPatterns } from '../drafts.ts';
 import { sum } from '../numbers.ts';
 import { AROUND, cellsOfLine, roadCells, stepsAlong, type StepsByRoad } from './roads.ts';
@@ -18,7 +18,7 @@ const TO_THE_BRIDGE = 14;
 const NEARBY = [0, ...AROUND];
 
 function blockOf(cell: Cell): number {
-  const [row, column] = [cell / GRID_WIDTH, cell % GRID_WIDTH];
+  const [row, column] = [rowOf(cell), cell % GRID_WIDTH];
   return Math.floor(row / CITY.block) * GRID_WIDTH + Math.floor(column / CITY.block);
 }
 

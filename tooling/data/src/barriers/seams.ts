@@ -1,4 +1,4 @@
-import { GRID_WIDTH, SIDES, type Cell } from '@lailo/transit/plan';
+import { GRID_WIDTH, SIDES, rowOf, type Cell } from '@lailo/transit/plan';
 import { movesOfStep } from './roads.ts';
 
 /** In steps from a road: half of the longest walk. */
@@ -60,6 +60,6 @@ export function seamsBetween(roads: ReadonlySet<Cell>, borders: readonly Cell[])
 }
 
 export function stepsApart(a: Cell, b: Cell): number {
-  const rows = Math.floor(a / GRID_WIDTH) - Math.floor(b / GRID_WIDTH);
+  const rows = rowOf(a) - rowOf(b);
   return Math.sqrt(rows ** 2 + ((a % GRID_WIDTH) - (b % GRID_WIDTH)) ** 2);
 }

@@ -15,7 +15,7 @@ export function wordDay(words: Words, date: LocalDate, now: Instant): string {
 }
 
 export function wordOperators(words: Words, { operators }: Leg): string {
-  return operators.map((operator) => words.say(operator.name)).join(words.t('common.listComma'));
+  return words.listed(operators.map((operator) => words.say(operator.name)));
 }
 
 export function wordPair({ say }: Words, { from, to }: CoachPair): { from: string; to: string } {

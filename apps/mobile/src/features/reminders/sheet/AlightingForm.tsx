@@ -1,8 +1,8 @@
 import { formatClock, toTaipeiIso, type Instant } from '@lailo/transit';
 import {
   COACH_ALIGHTING_LEAD,
+  isTooFarOff,
   prefersMinutes,
-  REMINDER_LIFE,
   type Destination,
 } from '@lailo/transit/reminders';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -68,7 +68,7 @@ export function AlightingForm({
   const unplated = departure
     ? t('reminders.departureAt', { time: formatClock(departure) })
     : nextBus;
-  const isTooFar = useClock((now) => !!departure && departure - now > REMINDER_LIFE);
+  const isTooFar = useClock((now) => !!departure && isTooFarOff(departure, now));
 
   if (isTooFar) return <Banner glyph={BellOff} message={t('reminders.refusals.tooFar')} />;
   return (
