@@ -87,6 +87,7 @@ CREATE TABLE stations (
   lat REAL NOT NULL, lon REAL NOT NULL, city TEXT NOT NULL, town_id INTEGER,
   grade INTEGER NOT NULL, UNIQUE (kind, id)
 );
+CREATE TABLE train_numbers (kind TEXT, number TEXT, PRIMARY KEY (kind, number)) WITHOUT ROWID;
 
 -- From one platform to one destination on one kind of day. The pattern gives their headways.
 CREATE TABLE metro_trains (

@@ -1,5 +1,5 @@
 import type { StationQuery, TrainQuery } from '@lailo/contract/rail';
-import { railStations } from '@lailo/network/rail';
+import { listsTrain, railStations } from '@lailo/network/rail';
 import { toTraStationId } from '@lailo/tdx/rail';
 import type { Clock, RailKind } from '@lailo/transit';
 import {
@@ -12,6 +12,7 @@ import {
   type Railway,
   type StationBoard,
   type Tariff,
+  type Train,
   type TrainDetail,
 } from '@lailo/transit/rail';
 import { Inject, Injectable } from '@nestjs/common';
@@ -51,15 +52,14 @@ export class RailService {
     return stationBoard(await this.railway(kind, payer), id);
   }
 
-  async train({ kind, trainNo, date, from, to }: TrainQuery, payer: Payer): Promise<TrainDetail> {
-    const { value: timetable } = await this.timetables.get(kind, this.clock.now(), payer);
-    const train = timetable.find(trainNo, date);
+  async train(query: TrainQuery, payer: Payer): Promise<TrainDetail> {
+    const { kind, from, to } = query;
+    const pair = from && to ? await this.knownPair({ kind, from, to }) : undefined;
+    const train = await this.findTrain(query, payer);
     if (!train) throw new RelayError('unknown_id', 'That train is not in today’s timetable.');
     const railway = await this.railway(kind, payer);
-    if (!from || !to) return trainDetail(railway, train, undefined, []);
-
-    const ride = rideBetween(train, from, to);
-    const tariffs = ride ? await this.tariffs.between({ kind, from, to }, payer) : [];
+    const ride = pair && rideBetween(train, pair.from, pair.to);
+    const tariffs = pair && ride ? await this.tariffs.between(pair, payer) : [];
     return trainDetail(railway, train, ride, tariffs);
   }
 
@@ -71,6 +71,18 @@ export class RailService {
       this.feeds.notices(kind, payer),
     ]);
     return { now, timetable, fetchedAt, live, notices };
+  }
+
+  /** A number that neither the bundle nor any list of trains has shown costs no call to TDX. */
+  private async findTrain(
+    { kind, trainNo, date }: TrainQuery,
+    payer: Payer,
+  ): Promise<Train | undefined> {
+    const isHeardOf =
+      this.timetables.latest(kind)?.has(trainNo) || (await listsTrain(this.bundle, kind, trainNo));
+    if (!isHeardOf) return undefined;
+    const { value: timetable } = await this.timetables.get(kind, this.clock.now(), payer);
+    return timetable.find(trainNo, date);
   }
 
   private async knownPair({ kind, ...ends }: RailPair): Promise<RailPair> {

@@ -61,6 +61,17 @@ describe.skipIf(!process.env.SNAPSHOT_DIR)('the recorded days', { timeout: 600_0
     await expectReference('tra', date, TrainTimetables, [...pairs, ['7000', '1000']]);
   });
 
+  test('a Saturday train that the bundle lacks opens once it has been listed', async () => {
+    stack.clock.set(Date.parse('2027-01-09T08:00:00+08:00'));
+    const bundled = snapshot.read('/v2/Rail/THSR/DailyTimetable/Today');
+    const { trains } = await stack.json('/rail?kind=thsr&from=1000&to=1070');
+    const { trainNo, date } = trains.find(
+      (train) => !bundled.some(({ DailyTrainInfo }) => DailyTrainInfo.TrainNo === train.trainNo),
+    );
+    const { train } = await stack.json(`/rail/train?kind=thsr&trainNo=${trainNo}&date=${date}`);
+    expect(train).toMatchObject({ trainNo, date });
+  });
+
   test('臺北 to 高雄 on 自強 costs 994 by the west coast and 1,286 by the east', async () => {
     stack.clock.set(Date.parse(`${DAYS[0]}T09:00:00+08:00`));
     const { TrainTimetables } = snapshot.read(

@@ -49,6 +49,11 @@ export class Timetables {
     this.days = { tra: daysOf('tra'), thsr: daysOf('thsr') };
   }
 
+  /** Whatever was fetched last, at no cost. */
+  latest(kind: RailKind): Timetable | undefined {
+    return this.indexed[kind]?.timetable;
+  }
+
   async get(kind: RailKind, now: Instant, payer: Payer): Promise<Fetched<Timetable>> {
     const date = dateOf(now);
     const atNight = minutesIntoDay(now) < NIGHT_ENDS_MINUTE;

@@ -12,4 +12,4 @@ export {
   type MetroHop,
   type StationOrder,
 } from './metro.ts';
-export { RAIL_STATION_DATASETS } from './rail.ts';
+export { RAIL_STATION_DATASETS, TRAIN_NUMBER_DATASETS } from './rail.ts';

@@ -34,3 +34,17 @@ export const RAIL_STATION_DATASETS = {
     row: station.transform((each) => ({ ...each, grade: 0 })),
   },
 };
+
+const trainNumber = z.object({ TrainNo: text }).transform((info) => info.TrainNo);
+
+/** The bundle keeps only the numbers. The simulator serves the whole timetables. */
+export const TRAIN_NUMBER_DATASETS = {
+  tra: {
+    path: '/v3/Rail/TRA/DailyTrainTimetable/Today',
+    row: z.object({ TrainInfo: trainNumber }).transform((row) => row.TrainInfo),
+  },
+  thsr: {
+    path: '/v2/Rail/THSR/DailyTimetable/Today',
+    row: z.object({ DailyTrainInfo: trainNumber }).transform((row) => row.DailyTrainInfo),
+  },
+};

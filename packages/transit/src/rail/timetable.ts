@@ -58,6 +58,10 @@ export class Timetable {
     this.visits = groupBy(visits, ({ call }) => call.stationId);
   }
 
+  has(trainNo: string): boolean {
+    return this.trains.some(({ summary }) => summary.trainNo === trainNo);
+  }
+
   find(trainNo: string, date: LocalDate): Train | undefined {
     return this.trains.find(({ summary }) => summary.trainNo === trainNo && summary.date === date);
   }

@@ -8,6 +8,7 @@ import { writeSearchTerms } from './search.ts';
 import { writeStations } from './stations.ts';
 import type { Step } from './step.ts';
 import { writeStops } from './stops.ts';
+import { writeTrainNumbers } from './train-numbers.ts';
 
 /** In order: a step may read what those before it wrote. */
 export const STEPS: readonly Step[] = [
@@ -17,6 +18,7 @@ export const STEPS: readonly Step[] = [
   writeOperators,
   writeStops,
   writeStations,
+  writeTrainNumbers,
   writeRoutes,
   writeSchedules,
   writeMetroTrains,
