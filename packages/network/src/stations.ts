@@ -21,7 +21,7 @@ export function stationsByKey(bundle: Bundle, keys: number[]): Promise<Map<numbe
   return stationsWhere(bundle, `key IN ${JSON_LIST}`, [JSON.stringify(keys)]);
 }
 
-/** Every rail and metro station: a few hundred. */
+/** Every rail station, metro station and pier: a few hundred. */
 export const allStations = oncePerBundle(async (bundle): Promise<Station[]> => [
   ...(await stationsWhere(bundle, 'TRUE')).values(),
 ]);

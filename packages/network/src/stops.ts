@@ -66,7 +66,7 @@ export interface StopAtDistance {
   metres: number;
 }
 
-/** Bus stops and metro stations within `radius` metres, nearest first. */
+/** Bus stops, metro stations and piers within `radius` metres, nearest first. */
 export async function stopsWithin(
   bundle: Bundle,
   centre: LatLon,

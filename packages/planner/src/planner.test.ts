@@ -89,10 +89,20 @@ describe('the itineraries offered', () => {
     const cijin = { ...B, lat: 22.613, lon: 120.2695 };
     const barriers = cellsBetween({ lat: 22.617, lon: 120.24 }, { lat: 22.617, lon: 120.3 });
     const tunnel = line('tunnel', [gushan, cijin], { every: [20, '06:00', '27:00'], hop: 50 });
-    const byDay = plan([tunnel], gushan, cijin, '08:00', { barriers });
-    expect(outlines(byDay)).toEqual(['walk FERRY-CIJIN walk']);
-    expect(rideOf(byDay)).toMatchObject({ mode: 'bus', ferry: true, estimated: true });
-    expect(outlines(plan([tunnel], gushan, cijin, '02:15', { barriers }))).toEqual(['tunnel']);
+    const piers = [
+      { ...C, kind: 'ferry', lat: 22.6197, lon: 120.2701 },
+      { ...D, kind: 'ferry', lat: 22.6139, lon: 120.2697 },
+    ];
+    const ferry = line('ferry', piers, { mode: 'ferry', every: [10, '05:00', '26:00'], hop: 7 });
+    const lines = [tunnel, ferry];
+    const byDay = plan(lines, gushan, cijin, '08:00', { barriers });
+    expect(outlines(byDay)).toEqual(['walk ferry walk']);
+    expect(rideOf(byDay)).toMatchObject({
+      mode: 'bus',
+      options: [{ mode: 'ferry' }],
+      estimated: true,
+    });
+    expect(outlines(plan(lines, gushan, cijin, '02:15', { barriers }))).toEqual(['tunnel']);
   });
 
   test('take six rides if need be, and are none where seven are', () => {

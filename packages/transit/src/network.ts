@@ -4,7 +4,14 @@ import type { Name } from './text.ts';
 
 /** Loops, which TDX gives directions of their own, are direction 0. */
 export type Direction = 0 | 1;
-export type Mode = 'bus' | 'coach' | 'metro';
+
+export const MODES = ['bus', 'coach', 'metro', 'ferry'] as const;
+export type Mode = (typeof MODES)[number];
+
+/** TDX tracks buses and coaches. A metro or a ferry has only its schedule to go by. */
+export function hasLiveFeed({ mode }: { mode: Mode }): boolean {
+  return mode === 'bus' || mode === 'coach';
+}
 
 /** The position is the city's fixed centre. */
 export interface City extends LatLon {
@@ -26,7 +33,7 @@ export interface Operator {
 }
 
 export interface Route {
-  /** TDX's RouteUID, or `{system}-{line}` for a metro line. */
+  /** TDX's RouteUID, `{system}-{line}` for a metro line, or `FERRY-{place}`. */
   id: string;
   region: Region;
   mode: Mode;
@@ -40,11 +47,11 @@ export interface Route {
   line: { code: string; colour: string } | null;
 }
 
-/** What a rider calls a stop: the poles of one name on one side of a road, or a metro station. */
+/** The poles of one name on one side of a road, a metro station or a ferry's pier. */
 export interface Stop extends LatLon {
   /** The StopUID of one of its poles. Any pole's id finds the whole stop. */
   id: string;
-  kind: 'bus' | 'metro';
+  kind: 'bus' | 'metro' | 'ferry';
   name: Name;
   /** The way that buses leave it. */
   heading: Heading | null;
@@ -118,8 +125,8 @@ export function setsDownOnly({ terminates, boarding }: StopService): boolean {
 export type RailKind = 'tra' | 'thsr';
 
 export interface Station extends LatLon {
-  kind: RailKind | 'metro';
-  /** The operator's StationID for rail, which the two operators reuse; a stop id for metro. */
+  kind: RailKind | 'metro' | 'ferry';
+  /** The operator's StationID for rail, which the two operators reuse; otherwise a stop id. */
   id: string;
   name: Name;
   city: CityCode;

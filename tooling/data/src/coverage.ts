@@ -10,7 +10,11 @@ export interface Coverage {
   routesWithSchedule: number;
 }
 
-export type Area = Region | 'Metro';
+export type Area = Region | 'Metro' | 'Ferry';
+
+function areaOf({ mode, region }: RouteWithPatterns): Area {
+  return ({ bus: region, coach: region, metro: 'Metro', ferry: 'Ferry' } as const)[mode];
+}
 
 function coverageOf(routes: readonly RouteWithPatterns[]): Coverage {
   const patterns = routes.flatMap((route) => route.patterns);
@@ -27,8 +31,8 @@ function coverageOf(routes: readonly RouteWithPatterns[]): Coverage {
 
 /** Lists every area, so that one which the snapshot lacks shows as a row of zeros. */
 export function coverageByArea(routes: readonly RouteWithPatterns[]): Record<Area, Coverage> {
-  const byArea = groupBy(routes, ({ mode, region }): Area => (mode === 'metro' ? 'Metro' : region));
-  const areas: Area[] = [...REGIONS, 'Metro'];
+  const byArea = groupBy(routes, areaOf);
+  const areas: Area[] = [...REGIONS, 'Metro', 'Ferry'];
   const rows = areas.map((area) => [area, coverageOf(byArea.get(area) ?? [])]);
   return Object.fromEntries(rows) as Record<Area, Coverage>;
 }

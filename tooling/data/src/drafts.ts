@@ -8,6 +8,7 @@ import type {
   Pattern,
   Route,
   ServiceHours,
+  Stop,
   Trip,
 } from '@lailo/transit';
 
@@ -61,7 +62,7 @@ export interface StopDraft extends LatLon {
 }
 
 export interface SiteDraft {
-  kind: 'bus' | 'metro';
+  kind: Stop['kind'];
   name: Name;
   /** The busiest comes first. */
   stops: StopDraft[];

@@ -3,6 +3,7 @@ import { REGIONS, type LocalDate } from '@lailo/transit';
 import { readBusFeed } from './bus/feed.ts';
 import { draftBusRoutes } from './bus/routes.ts';
 import type { RouteWithPatterns, SiteDraft } from './drafts.ts';
+import { draftFerries } from './ferries/ferries.ts';
 import { draftMetroLines } from './metro/lines.ts';
 import { readAtlas, type Atlas } from './places/atlas.ts';
 import type { Snapshot } from './snapshot/snapshot.ts';
@@ -25,9 +26,11 @@ export function draftNetwork(snapshot: Snapshot): NetworkDraft {
     return draftBusRoutes(feed, snapshot.notes);
   });
   const lines = METRO_FEEDS.flatMap((feed) => draftMetroLines(snapshot, feed));
+  const sites = [...groupBusSites(buses), ...groupMetroSites(lines)];
+  const { ferries, piers } = draftFerries(sites);
   return {
-    routes: [...buses, ...lines],
-    sites: [...groupBusSites(buses), ...groupMetroSites(lines)],
+    routes: [...buses, ...lines, ...ferries],
+    sites: [...sites, ...piers],
     atlas: readAtlas(snapshot),
     updatedOn: dates.sort().at(-1),
   };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
 import { colourOfRoute, corner, inkOn, usePalette } from '../theme/index.ts';
+import { FerryBadge } from './FerryBadge.tsx';
 import { fitsBadge, splitRouteName, splitRouteNumber } from './route-number.ts';
 import { Text } from './Text.tsx';
 import { useTextScale } from './text-size.ts';
@@ -50,6 +51,7 @@ interface RouteBadgeProps {
 export function RouteBadge({ route, brief = false }: RouteBadgeProps): ReactElement {
   const { say } = useWords();
   const palette = usePalette();
+  if (route.mode === 'ferry') return <FerryBadge />;
   const fill = route.mode === 'coach' ? palette.text : colourOfRoute(route);
   const name = route.line?.code ?? say(route.name);
   return <Badge label={brief ? splitRouteName(name).label : name} fill={fill} />;

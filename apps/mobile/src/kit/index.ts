@@ -10,6 +10,7 @@ export * from './Header.tsx';
 export * from './Icon.tsx';
 export * from './Leader.tsx';
 export * from './LiveBanner.tsx';
+export * from './MapFrame.tsx';
 export * from './PullToRefresh.tsx';
 export * from './RouteBadge.tsx';
 export * from './RouteLine.tsx';

@@ -1,10 +1,12 @@
 import type { Channel, CountdownContent } from '@lailo/contract/reminders';
+import type { Mode } from '@lailo/transit';
 import type { ReminderType } from '@lailo/transit/reminders';
 import type { LocalNotification } from './notifications.ts';
 
 /** A countdown both in words and in parts, with names in the rider's language. */
 export interface CountdownCard extends LocalNotification {
   type: ReminderType;
+  mode: Mode;
   route: string;
   stop: string;
   headsign: string;

@@ -1,5 +1,6 @@
 import {
   STALE_AFTER,
+  hasLiveFeed,
   minBy,
   type Eta,
   type Instant,
@@ -95,7 +96,7 @@ export class ArrivalsService implements OnModuleInit, OnModuleDestroy {
     onlyStopId?: string,
   ): Promise<RouteLive | undefined> {
     const { route } = facts;
-    if (route.mode === 'metro') return undefined;
+    if (!hasLiveFeed(route)) return undefined;
     const read = (): RouteLive | undefined => this.read(facts, onlyStopId);
     // The rider has seen nothing newer, and the poll under way is about to be announced.
     if (this.feeds.isLoading(route) && this.feeds.greatestAge(route) < STALE_AFTER) return read();

@@ -102,11 +102,11 @@ describe('/alerts', () => {
   });
 });
 
-it('answers made-up ids and metro lines without asking TDX', async () => {
-  const metro = (await allRoutes(bundle)).find(({ mode }) => mode === 'metro');
-  const [{ calls: stations }] = await patternsOfRoute(bundle, metro.id);
+it.each(['metro', 'ferry'])('answers made-up ids and a %s without asking TDX', async (mode) => {
+  const { id } = (await allRoutes(bundle)).find((route) => route.mode === mode);
+  const [{ calls: stations }] = await patternsOfRoute(bundle, id);
   const paths = ['eta', 'vehicles', 'alerts']
-    .flatMap((name) => [`/${name}?route=TPE0`, `/${name}?route=${metro.id}`])
+    .flatMap((name) => [`/${name}?route=TPE0`, `/${name}?route=${id}`])
     .concat(`/eta?stop=TPE0,${stations[0].stopId}`);
   for (const path of paths) expect(await stack.json(path)).toEqual([]);
   expect((await stack.control.usage()).calls).toBe(0);

@@ -4,6 +4,7 @@ import {
   MINUTE,
   REGIONS,
   groupBy,
+  hasLiveFeed,
   type Clock,
   type Direction,
   type Eta,
@@ -70,7 +71,7 @@ export class LookupsService {
   async etasAtStops(stopIds: string[], payer: Payer): Promise<Fetched<Eta[]>> {
     const services = await servicesAtStops(this.bundle, stopIds);
     const byRoute = groupBy(
-      services.filter(({ route }) => route.mode !== 'metro'),
+      services.filter(({ route }) => hasLiveFeed(route)),
       ({ route }) => route.id,
     );
     if (byRoute.size === 0) return this.nothing();

@@ -6,7 +6,7 @@ import {
   scheduleOfRoute,
   stopsWhere,
 } from '@lailo/network';
-import type { Pattern, Route } from '@lailo/transit';
+import { hasLiveFeed, type Pattern, type Route } from '@lailo/transit';
 import { RouteLayout, type TimetabledRoute } from '@lailo/transit/arrivals';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
@@ -24,10 +24,10 @@ const routesById = oncePerBundle(
   async (bundle) => new Map((await allRoutes(bundle)).map((route) => [route.id, route])),
 );
 
-/** Buses and coaches by id. The metro has no live feed. */
+/** Buses and coaches by id. */
 export const liveRoutes = oncePerBundle(
   async (bundle): Promise<Map<string, Route>> =>
-    new Map([...(await routesById(bundle))].filter(([, { mode }]) => mode !== 'metro')),
+    new Map([...(await routesById(bundle))].filter(([, route]) => hasLiveFeed(route))),
 );
 
 const everyStop = oncePerBundle((bundle) => stopsWhere(bundle, 'TRUE'));
@@ -39,7 +39,7 @@ export class RouteCatalog {
 
   constructor(private readonly bundle: BundleService) {}
 
-  /** Undefined for an unknown id or a metro line. */
+  /** Undefined for an unknown id or a route without a live feed. */
   async find(routeId: string): Promise<Route | undefined> {
     return (await liveRoutes(this.bundle)).get(routeId);
   }
@@ -51,7 +51,7 @@ export class RouteCatalog {
     return facts;
   }
 
-  /** For reminders, which run through every route, metros too, and would empty the cache. */
+  /** For reminders, which run through every route, live or not, and would empty the cache. */
   async getOnce(routeId: string): Promise<RouteFacts | undefined> {
     const route = (await routesById(this.bundle)).get(routeId);
     return route && (this.recent.peek(routeId) ?? this.unpack(route));

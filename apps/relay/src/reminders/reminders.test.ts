@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { AT_STATION, BOARD, useScene } from './testing/scene.ts';
+import { AT_STATION, BOARD, BOARD_FERRY, useScene } from './testing/scene.ts';
 
 const scene = useScene();
 const arm = async (wish = BOARD) => (await scene.phone.put('reminders', wish)).body;
@@ -145,5 +145,30 @@ describe('on a metro', () => {
 
   it('needs a departure', async () => {
     expect(await arm(RIDE)).toMatchObject({ code: 'invalid_request' });
+  });
+});
+
+describe('on a ferry', () => {
+  const inMinutes = (minutes) => new Date(scene.stack.clock.now() + minutes * 60_000).toISOString();
+
+  it('fires ahead of the departure, and asks TDX nothing', async () => {
+    const departure = inMinutes(20);
+    const { id, fireAt } = await arm({ ...BOARD_FERRY, departure });
+    expect((Date.parse(departure) - Date.parse(fireAt)) / 60_000).toBeCloseTo(5, 1);
+    scene.stack.clock.set(Date.parse(fireAt) + 1000);
+    await scene.next({ type: 'fired', id, basis: 'scheduled' });
+    expect((await scene.control.usage()).calls).toBe(0);
+  });
+
+  it('needs a departure', async () => {
+    expect(await arm(BOARD_FERRY)).toMatchObject({ code: 'invalid_request' });
+  });
+
+  it('takes none for getting off', async () => {
+    const crossing = { type: 'alight', boardStopId: 'FERRY-GUSHAN', stopId: 'FERRY-CIJIN' };
+    expect(await arm({ ...BOARD_FERRY, ...crossing, departure: inMinutes(20) })).toMatchObject({
+      code: 'invalid_request',
+      message: expect.stringContaining('only boarding'),
+    });
   });
 });

@@ -23,7 +23,8 @@ export function gistOf({ fireAt, plate, basis }: Armed): Gist {
 export type Outline = NoticeSubject & Pick<Plan, 'kind'> & { visit: number };
 
 function outlineOf({ kind, type, leadMin, route, target }: Plan): Outline {
-  return { kind, type, leadMin, route: route.name, stop: target.stop.name, visit: target.visit };
+  const { stop, visit } = target;
+  return { kind, type, leadMin, mode: route.mode, route: route.name, stop: stop.name, visit };
 }
 
 /** A reminder or a countdown, as the active relay holds it. */

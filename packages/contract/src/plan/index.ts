@@ -1,3 +1,4 @@
+import { MODES } from '@lailo/transit';
 import { RIDE_BASES, type Itinerary } from '@lailo/transit/plan';
 import { z } from 'zod';
 import {
@@ -34,7 +35,7 @@ const rideOptionSchema = z.object({
   routeId: z.string(),
   direction: directionSchema,
   patternId: z.string(),
-  mode: z.enum(['bus', 'coach', 'metro']),
+  mode: z.enum(MODES),
   name: nameSchema,
   line: z.object({ code: z.string(), colour: z.string() }).nullable(),
   headsign: nameSchema,
@@ -51,7 +52,6 @@ const legSchema = z.discriminatedUnion('mode', [
   }),
   legSpanSchema.extend({
     mode: z.enum(['bus', 'metro']),
-    ferry: z.literal(true).optional(),
     routeId: z.string(),
     options: z.tuple([rideOptionSchema], rideOptionSchema),
     basis: z.enum(RIDE_BASES),

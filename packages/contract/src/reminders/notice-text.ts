@@ -22,6 +22,13 @@ export const NOTICE_TEXT = {
     en: 'Be ready to board at {stop}. Live data was lost, so this is the last estimate.',
   },
 
+  FERRY_MINUTES: { zh: '{route} 約 {count} 分鐘後開船', en: '{route} sails in about {count} min' },
+  FERRY_NOW: { zh: '{route} 即將開船', en: '{route} is about to sail' },
+  FERRY_ESTIMATED: {
+    zh: '請到「{stop}」準備上船。時間為預估，船班會隨季節與天候調整。',
+    en: 'Be ready to board at {stop}. This is an estimate: sailings change with the season and the weather.',
+  },
+
   ALIGHT_STOPS: { zh: '再 {count} 站到「{stop}」', en: '{count} stops to {stop}' },
   ALIGHT_NEXT: { zh: '下一站就是「{stop}」', en: '{stop} is the next stop' },
   ALIGHT_MINUTES: { zh: '約 {count} 分鐘後到「{stop}」', en: 'About {count} min to {stop}' },

@@ -18,6 +18,8 @@ describe('noticeOf', () => {
     [{ type: 'board' }, {}, 'R5 arrives in 4 min'],
     [{ type: 'board' }, { minutes: 0 }, 'R5 is arriving'],
     [{ type: 'board' }, { lastBus: true }, 'Last bus: R5 arrives in 4 min'],
+    [{ type: 'board', mode: 'ferry' }, {}, 'R5 sails in about 4 min'],
+    [{ type: 'board', mode: 'ferry' }, { minutes: 0 }, 'R5 is about to sail'],
     [{ type: 'alight' }, {}, '2 stops to Yangmingshan'],
     [{ type: 'alight' }, { stops: 1 }, 'Yangmingshan is the next stop'],
     [{ type: 'alight' }, { stops: -1, minutes: 0 }, 'The bus has passed Yangmingshan'],
@@ -30,6 +32,11 @@ describe('noticeOf', () => {
   it.each(['board', 'alight'])('says when a time to %s is not live', (type) => {
     expect(english({ type }, { ...FIRED, basis: 'lost' }).body).toContain('Live data was lost');
     expect(english({ type }, { ...FIRED, basis: 'scheduled' }).body).toContain('timetable');
+  });
+
+  it("calls a ferry's time an estimate, since it has no timetable", () => {
+    const { body } = english({ type: 'board', mode: 'ferry' }, { ...FIRED, basis: 'scheduled' });
+    expect(body).toContain('This is an estimate');
   });
 
   it('is silent when the bus has passed or time has run out, and speaks when it leaves its trip', () => {

@@ -1,4 +1,4 @@
-import type { Name } from '@lailo/transit';
+import type { Mode, Name } from '@lailo/transit';
 import type { Basis, EndReason, Fired, Outcome } from '@lailo/transit/reminders';
 import type { NoticeKey } from './notice-text.ts';
 import type { ReminderRequest } from './requests.ts';
@@ -10,6 +10,7 @@ export interface Notice {
 }
 
 export interface NoticeSubject extends Pick<ReminderRequest, 'type' | 'leadMin'> {
+  mode: Mode;
   route: Name;
   stop: Name;
 }
@@ -26,9 +27,10 @@ const ENDINGS: Partial<Record<EndReason, NoticeKey>> = {
 };
 
 function headline(
-  { type, leadMin }: NoticeSubject,
+  { type, mode, leadMin }: NoticeSubject,
   { minutes, stops, lastBus }: Fired,
 ): [NoticeKey, count?: number] {
+  if (mode === 'ferry') return minutes ? ['FERRY_MINUTES', minutes] : ['FERRY_NOW'];
   if (type === 'board') {
     if (!minutes) return [lastBus ? 'LAST_BUS_NOW' : 'BOARD_NOW'];
     return [lastBus ? 'LAST_BUS_MINUTES' : 'BOARD_MINUTES', minutes];
@@ -41,7 +43,7 @@ function headline(
 
 /** What the rider is told when a reminder ends, or null where it ends silently. */
 export function noticeOf(subject: NoticeSubject, outcome: Outcome): Notice | null {
-  const { type, route, stop } = subject;
+  const { type, mode, route, stop } = subject;
   const values = (count: number): Notice['values'] => ({
     route,
     stop,
@@ -49,7 +51,8 @@ export function noticeOf(subject: NoticeSubject, outcome: Outcome): Notice | nul
   });
   if (outcome.state === 'fired') {
     const [title, count = 0] = headline(subject, outcome);
-    return { title, body: BODIES[type][outcome.basis], values: values(count) };
+    const body = mode === 'ferry' ? 'FERRY_ESTIMATED' : BODIES[type][outcome.basis];
+    return { title, body, values: values(count) };
   }
   const body = outcome.state === 'expired' && ENDINGS[outcome.reason];
   return body ? { title: 'ENDED', body, values: values(0) } : null;

@@ -15,19 +15,19 @@ export interface SiteOutside {
   routes: Route[];
 }
 
-/** The other stations around a station, and then the nearest bus stops. */
+/** The other stations and piers around one, and then the nearest bus stops. */
 export async function sitesOutside(bundle: Bundle, from: Stop | Station): Promise<SiteOutside[]> {
   const [stations, near] = await Promise.all([
     stationsWithin(bundle, from, RADIUS_METRES),
     stopsWithin(bundle, from, RADIUS_METRES),
   ]);
   const railways = stations
-    .filter(({ station }) => station.kind !== 'metro')
+    .filter(({ station }) => station.kind === 'tra' || station.kind === 'thsr')
     .map(({ station, metres }) => ({ stop: station, metres, routes: [] }));
 
   const sites = uniqueBy(near, ({ stop }) => stop.siteId);
   const shown = [
-    ...sites.filter(({ stop }) => stop.kind === 'metro'),
+    ...sites.filter(({ stop }) => stop.kind !== 'bus'),
     ...sites.filter(({ stop }) => stop.kind === 'bus').slice(0, MAX_BUS_SITES),
   ];
   const sides = near.filter((side) => shown.some(({ stop }) => stop.siteId === side.stop.siteId));

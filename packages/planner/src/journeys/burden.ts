@@ -6,7 +6,7 @@ import { minutesAboard } from './ride.ts';
 /** Time before setting out is partly the rider's own. */
 const FREE_SHARE_OF_DELAY = 0.3;
 /** For each minute aboard, since traffic can hold it up. */
-const TRAFFIC = { bus: 0.3, coach: 0.05, metro: 0 };
+const TRAFFIC = { bus: 0.3, coach: 0.05, metro: 0, ferry: 0 };
 /** A change of lines within a station is half the bother of any other. */
 const INDOOR_RELIEF = 3;
 /** Down to a platform and up again. */

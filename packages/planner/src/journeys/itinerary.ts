@@ -10,7 +10,6 @@ import {
   type RideOption,
   type Walk,
 } from '@lailo/transit/plan';
-import { isFerry } from '../service/ferries.ts';
 import type { Minute } from '../timetable/lane.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { Enquiry, Journey } from './journey.ts';
@@ -53,7 +52,6 @@ function toRideLeg(timetable: Timetable, journey: Journey, index: number): RideL
   const isPublished = lane.isPublished(run, hop.from) && lane.isPublished(run, hop.to);
   return {
     mode: course.route.mode === 'metro' ? 'metro' : 'bus',
-    ...(isFerry(course.route) && { ferry: true }),
     routeId: course.route.id,
     ...legSpan(from, to, instantOf(timetable, ride.departure), minutesAboard(ride)),
     options: [toOption(ride), ...others.map(toOption)],

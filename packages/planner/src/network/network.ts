@@ -8,9 +8,8 @@ import {
   type Stop,
 } from '@lailo/transit';
 import type { Barriers } from '@lailo/transit/plan';
-import { ferryCrossings } from '../service/ferries.ts';
 import { openingTrips, type FirstTrains } from '../service/opening.ts';
-import type { TimedPattern, Timing } from '../service/timing.ts';
+import type { Timing } from '../service/timing.ts';
 import { completeTimings } from '../service/timings.ts';
 import { fairRidesOf } from './coach-hops.ts';
 import { packLinks, type Link, type Links } from './links.ts';
@@ -74,7 +73,7 @@ export function buildNetwork(source: NetworkSource): Network {
     return numbers.get(key)!;
   }
 
-  function courseOf({ route, pattern, timing }: TimedPattern): Course {
+  function courseOf(route: Route, pattern: Pattern, timing: Timing): Course {
     const { id, direction, headsign, calls } = pattern;
     return {
       route,
@@ -96,9 +95,8 @@ export function buildNetwork(source: NetworkSource): Network {
     const timing = timingOf(route, pattern);
     if (!timing) return [];
     timing.trips.push(...openingTrips(pattern, firstTrains.get(pattern.id) ?? []));
-    return courseOf({ route, pattern, timing });
+    return courseOf(route, pattern, timing);
   });
-  courses.push(...ferryCrossings(stops).map(courseOf));
 
   const visits = stops.map((): Link[] => []);
   courses.forEach((course, number) => {

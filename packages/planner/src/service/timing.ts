@@ -1,11 +1,4 @@
-import {
-  groupBy,
-  type HeadwayBand,
-  type Pattern,
-  type Route,
-  type Schedule,
-  type Trip,
-} from '@lailo/transit';
+import { groupBy, type HeadwayBand, type Schedule, type Trip } from '@lailo/transit';
 
 export interface PlannedTrip extends Pick<Trip, 'service' | 'departure' | 'offsets'> {
   /** The call, from 0, where it enters service. `departure` is as if it had come all the way. */
@@ -15,15 +8,9 @@ export type PlannedBand = Omit<HeadwayBand, 'patternId' | 'operatorId'>;
 
 /** When a pattern runs, and how that is known. */
 export interface Timing {
-  source: 'published' | 'returning' | 'customary' | 'assumed';
+  source: 'published' | 'returning' | 'assumed';
   trips: PlannedTrip[];
   bands: PlannedBand[];
-}
-
-export interface TimedPattern {
-  route: Route;
-  pattern: Pick<Pattern, 'id' | 'direction' | 'headsign' | 'calls'>;
-  timing: Timing;
 }
 
 /** By pattern id, for the patterns that have trips or headways. */

@@ -13,3 +13,4 @@ export {
   type StationOrder,
 } from './metro.ts';
 export { RAIL_STATION_DATASETS, TRAIN_NUMBER_DATASETS } from './rail.ts';
+export { EVERY_DAY } from './service.ts';

@@ -10,7 +10,7 @@ function weekly(weekdays: number, holidays: boolean | null): Service {
   return { weekdays, holidays, added: [], cancelled: [], doubtful: [] };
 }
 
-const EVERY_DAY = weekly(0b1111111, null);
+export const EVERY_DAY = weekly(0b1111111, null);
 export const WORKING_DAYS = weekly(0b0111110, false);
 export const DAYS_OFF = weekly(0b1000001, true);
 

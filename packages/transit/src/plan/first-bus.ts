@@ -1,5 +1,6 @@
 import { displayArrival } from '../arrival-display.ts';
 import { dueAt, type Eta } from '../live.ts';
+import { hasLiveFeed } from '../network.ts';
 import { MINUTE, type Instant } from '../time.ts';
 import { isRide, reachedAt, type Itinerary, type RideLeg } from './itinerary.ts';
 
@@ -8,7 +9,7 @@ const LIVE_HORIZON = 30 * MINUTE;
 
 /** The bus ride whose live times matter to someone who leaves at `departAt`. */
 export function firstBus({ legs }: Itinerary, departAt: Instant): RideLeg | undefined {
-  const bus = legs.filter(isRide).find(({ mode, ferry }) => mode === 'bus' && !ferry);
+  const bus = legs.filter(isRide).find(({ options }) => hasLiveFeed(options[0]));
   return bus && reachedAt(bus) - departAt <= LIVE_HORIZON ? bus : undefined;
 }
 

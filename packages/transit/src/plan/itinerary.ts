@@ -49,10 +49,8 @@ export const RIDE_BASES = ['timetable', 'headway', 'assumed'] as const;
 export type RideBasis = (typeof RIDE_BASES)[number];
 
 export interface RideLeg extends LegSpan {
-  /** A coach is a bus here, and so is a ferry. */
+  /** A coach is a bus here, and so is a ferry. Each option has its own mode. */
   mode: 'bus' | 'metro';
-  /** A boat. No bundle has its route or its piers, and it has no live times. */
-  ferry?: true | undefined;
   routeId: string;
   /** The times are those of the first. The rest do as well between the same two stops. */
   options: [RideOption, ...RideOption[]];

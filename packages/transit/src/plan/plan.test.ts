@@ -19,7 +19,7 @@ const EIGHT = Date.parse(UPDATED_AT);
 const at = (minutes) => EIGHT + minutes * MINUTE;
 const [A, B, D, X, Z] = [...'ABDXZ'].map(stopNamed);
 const door = ({ id: _id, ...place }) => place;
-const ride = { mode: 'bus', ...legSpan(D, X, at(10), 20), waitMin: 2 };
+const ride = { mode: 'bus', options: [{ mode: 'bus' }], ...legSpan(D, X, at(10), 20), waitMin: 2 };
 const planned = itineraryOf([walkLeg(A, D, at(2)), ride]);
 
 describe('doorToDoor', () => {
@@ -103,6 +103,11 @@ describe('the first bus', () => {
 
   test('is followed only when it is boarded soon', () => {
     expect([firstBus(planned, EIGHT), firstBus(planned, at(-60))]).toEqual([ride, undefined]);
+  });
+
+  test('is not a ferry, which has no live times', () => {
+    const ferry = { ...ride, options: [{ mode: 'ferry' }] };
+    expect(firstBus({ legs: [ferry, ride] }, EIGHT)).toBe(ride);
   });
 
   test.each([

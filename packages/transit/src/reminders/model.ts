@@ -1,7 +1,13 @@
+import type { Route } from '../network.ts';
 import { HOUR, type Instant } from '../time.ts';
 
 export const REMINDER_TYPES = ['board', 'alight'] as const;
 export type ReminderType = (typeof REMINDER_TYPES)[number];
+
+/** Everyone leaves a ferry at its one other pier, so nobody needs telling when to get off. */
+export function offersAlighting({ mode }: Pick<Route, 'mode'>): boolean {
+  return mode !== 'ferry';
+}
 
 /** Minutes before the bus is due. */
 export const LEADS = [3, 5, 10] as const;

@@ -6,7 +6,7 @@ import type { SearchEntry } from './entry.ts';
 import { stationNames, stopNames } from './place-terms.ts';
 import { routeTerms } from './route-terms.ts';
 
-const MODE_ORDER = ['metro', 'bus', 'coach'];
+const MODE_ORDER = ['metro', 'ferry', 'bus', 'coach'];
 const SAME_BUILDING_METRES = 400;
 
 const numeric = new Intl.Collator('en', { numeric: true });

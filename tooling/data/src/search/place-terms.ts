@@ -12,6 +12,16 @@ const REWORDINGS: readonly [pattern: RegExp, ...replacements: string[]][] = [
   [/^T?HSR (.+) Station$/, 'HSR $1 Station', 'THSR $1 Station', '$1 HSR Station'],
 ];
 
+const PIER_WORDS = ['輪渡站', '渡輪站', '渡船頭', '碼頭'];
+
+/** 鼓山, of 鼓山輪渡站. */
+export function placeOfPier({ zh, en }: Name): Name {
+  return {
+    zh: zh.replace(new RegExp(PIER_WORDS.join('|')), ''),
+    en: en.replace(' Ferry Pier', ''),
+  };
+}
+
 function withRewordings(text: string): string[] {
   const reworded = REWORDINGS.flatMap(([pattern, ...replacements]) =>
     pattern.test(text) ? replacements.map((each) => text.replace(pattern, each)) : [],
@@ -43,6 +53,7 @@ export function stationNames({
     ],
     thsr: [`高鐵${zh}站`, `HSR ${en} Station`],
     metro: [`捷運${zh}站`, `MRT ${en} Station`],
+    ferry: PIER_WORDS.map((word) => placeOfPier(name).zh + word),
   }[kind];
   const isMain = kind === 'tra' && grade === 0;
   return [

@@ -2,7 +2,7 @@ import { RAIL_STATION_DATASETS } from '@lailo/tdx/static';
 import { uniqueBy, type CityCode, type Station } from '@lailo/transit';
 import { inserter, nameColumns, type Step } from './step.ts';
 
-const METRO_GRADES = { interchange: 1, other: 2 };
+const GRADES = { interchange: 1, other: 2 };
 
 type StationDraft = Omit<Station, 'city' | 'townId'> & { city: CityCode | null };
 
@@ -22,9 +22,9 @@ export const writeStations: Step = ({ snapshot, network, database }) => {
     }
   }
   for (const { kind, name, stops } of network.sites) {
-    if (kind !== 'metro') continue;
+    if (kind === 'bus') continue;
     for (const stop of stops) {
-      const grade = METRO_GRADES[stop.poleIds.length > 1 ? 'interchange' : 'other'];
+      const grade = GRADES[stop.poleIds.length > 1 ? 'interchange' : 'other'];
       add({ ...stop, kind, name, grade });
     }
   }

@@ -33,7 +33,7 @@ export function Outside({ station }: { station: Stop | Station }): ReactElement 
   if (!sites?.length) return null;
   return (
     <Stack space="sm">
-      <SectionTitle>{t('rail.outside.title')}</SectionTitle>
+      <SectionTitle>{t('rail.outside.title', { context: station.kind })}</SectionTitle>
       <Card>
         {sites.map((site) => (
           <SiteRow key={`${site.stop.kind} ${site.stop.id}`} {...site} />

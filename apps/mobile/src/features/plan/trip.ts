@@ -4,7 +4,7 @@ import { PLACE_ROLES, nameOfLabel, roleOfLabel, type SavedPlace } from '@lailo/t
 import { z } from 'zod';
 
 const tripPlaceSchema = positionSchema.extend({
-  kind: z.enum([...PLACE_ROLES, 'saved', 'address', 'bus', 'metro', 'tra', 'thsr']),
+  kind: z.enum([...PLACE_ROLES, 'saved', 'address', 'bus', 'metro', 'ferry', 'tra', 'thsr']),
   name: nameSchema,
 });
 const tripEndSchema = z.union([z.literal('here'), tripPlaceSchema]);

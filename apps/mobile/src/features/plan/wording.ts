@@ -34,8 +34,8 @@ export function wordTransfers({ t }: Words, { legs, transfers }: Itinerary): str
 export function speakLeg({ t, say, duration }: Words, leg: Leg): string {
   if (!isRide(leg)) return t('plan.walk', { duration: duration(leg.durationMin) });
   const routes = leg.options.map(({ name }) => say(name)).join(` ${t('plan.or')} `);
-  if (leg.ferry) return routes;
-  return `${t(`common.modes.${leg.options[0].mode}`)} ${routes}`;
+  const [{ mode }] = leg.options;
+  return mode === 'ferry' ? routes : `${t(`common.modes.${mode}`)} ${routes}`;
 }
 
 /** Where and when a ride is boarded, and how well that is known. */
@@ -43,7 +43,7 @@ export function wordBoarding({ t, say }: Words, ride: RideLeg): string {
   const stop = say(ride.from.name);
   if (ride.basis === 'assumed') return t('plan.boarding.assumed', { stop });
   const minutes = ride.headwayMin;
-  if (minutes) return t(`plan.boarding.${ride.ferry ? 'ferry' : 'every'}`, { stop, minutes });
+  if (minutes) return t('plan.boarding.every', { stop, minutes, context: ride.options[0].mode });
   const time = clockOf(ride.depTime);
   return t(`plan.boarding.${ride.estimated ? 'estimated' : 'scheduled'}`, { stop, time });
 }

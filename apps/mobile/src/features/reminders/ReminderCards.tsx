@@ -6,7 +6,18 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Card, EtaPill, Icon, IconButton, Inline, Row, Stack, Tag } from '../../kit/index.ts';
+import {
+  Caption,
+  Card,
+  EtaPill,
+  Icon,
+  IconButton,
+  Inline,
+  Leader,
+  Row,
+  Stack,
+  Tag,
+} from '../../kit/index.ts';
 import { gap, themed } from '../../theme/index.ts';
 import { wordStaleness } from '../arrivals/wording.ts';
 import { isArmed, type Reminder } from './agent/state.ts';
@@ -16,7 +27,7 @@ import { useReminders } from './store.ts';
 import { useAgent } from './useAgent.ts';
 import { useCancelReminder } from './useCancelReminder.ts';
 import { useOpenRoute } from './useOpenRoute.ts';
-import { wordApproach, wordPromise, wordSubject } from './wording.ts';
+import { forMode, wordApproach, wordPromise, wordSubject } from './wording.ts';
 
 /** An ended reminder stays this long, so that the rider can see what became of it. */
 const ENDED_STAYS = 10 * MINUTE;
@@ -52,7 +63,14 @@ function ArmedCard({ reminder }: { reminder: Reminder }): ReactElement {
           }
         />
         <Inline space="md" style={styles.progress}>
-          <ApproachLine stops={approach.stops} />
+          {reminder.mode === 'ferry' ? (
+            <>
+              <Caption>{t('common.towards', { place: words.say(reminder.headsign) })}</Caption>
+              <Leader />
+            </>
+          ) : (
+            <ApproachLine stops={approach.stops} />
+          )}
           <EtaPill arrival={arrival} />
         </Inline>
       </Stack>
@@ -65,7 +83,7 @@ function EndedCard({ reminder }: { reminder: Reminder }): ReactElement {
   const { t } = words;
   const { reminders } = useAgent();
   const openRoute = useOpenRoute();
-  const { id, reason, endedAt = 0 } = reminder;
+  const { id, mode, reason, endedAt = 0 } = reminder;
   return (
     <Card testID="reminder">
       <Row
@@ -73,7 +91,7 @@ function EndedCard({ reminder }: { reminder: Reminder }): ReactElement {
         title={wordSubject(words, reminder)}
         caption={
           reason
-            ? words.dotted(t('reminders.expired'), t(`reminders.endings.${reason}`))
+            ? words.dotted(t('reminders.expired'), t(`reminders.endings.${reason}`, forMode(mode)))
             : t('reminders.firedAt', { time: formatClock(endedAt) })
         }
         onPress={() => openRoute(reminder)}

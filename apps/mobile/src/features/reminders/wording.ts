@@ -1,5 +1,5 @@
 import { formatLink, linkToCall } from '@lailo/contract';
-import type { Instant } from '@lailo/transit';
+import type { Instant, Mode } from '@lailo/transit';
 import type { Words } from '../../i18n/useWords.ts';
 import { splitRouteName } from '../../kit/route-number.ts';
 import type { CountdownCard } from '../../ports/countdown.ts';
@@ -16,6 +16,11 @@ export function wordFailure({ t }: Words, error: unknown): string {
   return t(`reminders.failures.${EXPLAINED.find((code) => code === error.code) ?? 'refused'}`);
 }
 
+/** i18next's context for a family of keys of which only some have a variant, as `passed_ferry`. */
+export function forMode(mode: Mode): { context?: Mode } {
+  return { context: mode };
+}
+
 /** 307 at Taipei Main Station */
 export function wordSubject({ t, say }: Words, { type, route, stop }: Wish): string {
   return t(`reminders.subject.${type}`, {
@@ -24,35 +29,37 @@ export function wordSubject({ t, say }: Words, { type, route, stop }: Wish): str
   });
 }
 
-export function wordPromise({ t }: Words, { leadMin }: Wish): string {
+export function wordPromise({ t }: Words, { leadMin, mode }: Wish): string {
   return leadMin
-    ? t('reminders.promiseMinutes', { minutes: leadMin })
+    ? t('reminders.promiseMinutes', { minutes: leadMin, context: mode })
     : t('reminders.promiseStops');
 }
 
 /** 4 stops away · live data lost */
-export function wordApproach({ t, dotted }: Words, { stops, basis }: Approach): string {
+export function wordApproach({ t, dotted }: Words, { stops, basis, mode }: Approach): string {
   return dotted(
     !!stops && t('reminders.busAway', { count: stops }),
-    basis !== 'live' && t(`reminders.bases.${basis}`),
+    basis !== 'live' && t(`reminders.bases.${basis}`, forMode(mode)),
   );
 }
 
 export function wordWatching(words: Words, armed: readonly Wish[]): Wording {
+  const onlyFerries = armed.every(({ mode }) => mode === 'ferry');
   return {
-    title: words.t('reminders.watching'),
+    title: words.t(onlyFerries ? 'reminders.watching_ferry' : 'reminders.watching'),
     body: words.sentence(...armed.map((reminder) => wordSubject(words, reminder))),
     url: formatLink({ to: 'favourites' }),
   };
 }
 
 export function wordCard(words: Words, countdown: Countdown, now: Instant): CountdownCard {
-  const { id, type, route, stop, headsign, content } = countdown;
+  const { id, type, mode, route, stop, headsign, content } = countdown;
   const approach = approachOfCountdown(countdown);
   const arrival = speakArrival(words, displayApproach(approach, now));
   return {
     id,
     type,
+    mode,
     content,
     route: words.say(route),
     stop: words.say(stop),

@@ -1,5 +1,5 @@
 import { findRoute, findStop, patternsOfRoute, type Bundle } from '@lailo/network';
-import type { Pattern, Route, Stop } from '@lailo/transit';
+import type { Direction, Pattern, Route, Stop } from '@lailo/transit';
 import { openingVariant } from '@lailo/transit/route-diagram';
 import { useMemo, type ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
@@ -7,6 +7,7 @@ import { useWords } from '../../i18n/useWords.ts';
 import { Screen } from '../../kit/index.ts';
 import type { ScreenProps } from '../../navigation.tsx';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
+import { FerryDetail } from '../ferry/FerryDetail.tsx';
 import { RouteDetail } from './RouteDetail.tsx';
 
 function readRoute(
@@ -30,6 +31,14 @@ export function RouteScreen({ route: { params }, navigation }: ScreenProps<'Rout
   if (!patterns) return <Screen />;
   if (!route) return <GoneScreen title={t('route.title')} message={t('route.gone')} />;
   if (!variant) return <GoneScreen title={say(route.name)} message={t('route.noStops')} />;
+
+  const choose = (direction: Direction, patternId?: string): void =>
+    navigation.setParams({ direction, patternId });
+  if (route.mode === 'ferry') {
+    return (
+      <FerryDetail route={route} patterns={patterns} shown={variant.pattern} onChoose={choose} />
+    );
+  }
   return (
     <RouteDetail
       key={`${route.id} ${params.stopId}`}
@@ -37,7 +46,7 @@ export function RouteScreen({ route: { params }, navigation }: ScreenProps<'Rout
       patterns={patterns}
       variant={variant}
       wanted={wanted}
-      onChoose={(direction, patternId) => navigation.setParams({ direction, patternId })}
+      onChoose={choose}
     />
   );
 }

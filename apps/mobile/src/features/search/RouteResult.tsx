@@ -25,14 +25,16 @@ export function RouteResult({ route, onOpen }: { route: Route; onOpen(): void })
     bus: places.city(route.region),
     coach: dotted(route.road && t(`common.roads.${route.road}`), ...operators),
     metro: dotted(...operators, ends),
+    ferry: dotted(places.city(route.region), ends),
   }[route.mode];
+  const isNamedInBadge = route.mode === 'bus' || route.mode === 'coach';
 
   return (
     <Row
       leading={<RouteBadge brief route={route} />}
-      title={route.line ? name : ends}
+      title={isNamedInBadge ? ends : name}
       caption={dotted(rest, caption)}
-      aria-label={sentence(name, !route.line && ends, caption)}
+      aria-label={sentence(name, isNamedInBadge && ends, caption)}
       onPress={() => {
         onOpen();
         navigate('Route', { routeId: route.id });

@@ -8,7 +8,7 @@ import { keyOf, routeHit, stationHit, stopHit, type Hit } from './hit.ts';
 const MOST_RECENTS = 12;
 
 const recentSchema = z.union([
-  z.object({ kind: z.enum(['route', 'stop', 'metro', 'tra', 'thsr']), id: z.string() }),
+  z.object({ kind: z.enum(['route', 'stop', 'metro', 'ferry', 'tra', 'thsr']), id: z.string() }),
   // The bundle can't find a place again, so it is kept whole.
   z.object({ kind: z.literal('place'), id: z.string(), match: addressMatchSchema }),
 ]);

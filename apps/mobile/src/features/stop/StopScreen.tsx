@@ -5,6 +5,7 @@ import { useWords } from '../../i18n/useWords.ts';
 import { Screen } from '../../kit/index.ts';
 import type { ScreenProps } from '../../navigation.tsx';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
+import { PierDetail } from '../ferry/PierDetail.tsx';
 import { StopDetail } from './StopDetail.tsx';
 
 export function StopScreen({ route: { params }, navigation }: ScreenProps<'Stop'>): ReactElement {
@@ -18,5 +19,6 @@ export function StopScreen({ route: { params }, navigation }: ScreenProps<'Stop'
 
   if (!sides || stationId) return <Screen />;
   if (!sides[0]) return <GoneScreen title={t('stop.title')} message={t('stop.gone')} />;
+  if (sides[0].stop.kind === 'ferry') return <PierDetail key={params.stopId} {...sides[0]} />;
   return <StopDetail key={params.stopId} tapped={sides[0]} sides={sides} />;
 }

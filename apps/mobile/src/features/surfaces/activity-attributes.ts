@@ -8,7 +8,7 @@ const BADGE_DIGITS = 7;
 
 export function activityAttributes(card: CountdownCard): CountdownAttributes {
   const { t, dotted } = currentWords();
-  const { id, url, route, stop, type, headsign } = card;
+  const { id, url, route, stop, type, headsign, mode: context } = card;
   const badge = shortenRoute(route, BADGE_DIGITS);
   const purpose =
     type === 'board' ? t('common.towards', { place: headsign }) : t('surfaces.countdown.getOff');
@@ -19,11 +19,11 @@ export function activityAttributes(card: CountdownCard): CountdownAttributes {
     stop,
     caption: dotted(badge !== route && route, purpose),
     words: {
-      arriving: t('arrivals.arriving'),
-      arrived: t('surfaces.countdown.arrived'),
+      arriving: t('arrivals.arriving', { context }),
+      arrived: t('surfaces.countdown.arrived', { context }),
       stopped: t('surfaces.countdown.stopped'),
       lastBus: t('arrivals.lastBus'),
-      scheduled: t('reminders.bases.scheduled'),
+      scheduled: t('reminders.bases.scheduled', { context }),
       lost: t('reminders.bases.lost'),
       stale: t('surfaces.countdown.stale'),
       oneStop: t('reminders.busAway', { count: 1 }),

@@ -2,6 +2,7 @@ import type { arrivals as zhHant } from '../zh-Hant/arrivals.ts';
 
 export const arrivals: typeof zhHant = {
   arriving: 'Arriving',
+  arriving_ferry: 'Sailing',
   departed: 'Departed',
   notDeparted: 'Not yet departed',
   skipped: 'Stop skipped',

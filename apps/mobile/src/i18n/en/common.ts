@@ -28,7 +28,7 @@ export const common: typeof zhHant = {
     Metro: 'Metro',
     Favourites: 'Favourites',
   },
-  modes: { bus: 'Bus', coach: 'Coach', metro: 'Metro', tra: 'TRA', thsr: 'HSR' },
+  modes: { bus: 'Bus', coach: 'Coach', metro: 'Metro', ferry: 'Ferry', tra: 'TRA', thsr: 'HSR' },
   roads: { freeway: 'Freeway coach', highway: 'Highway bus' },
   headings: {
     N: 'Northbound',

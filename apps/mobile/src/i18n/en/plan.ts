@@ -45,6 +45,7 @@ export const plan: typeof zhHant = {
     leastWalking: 'Least walking',
   },
   lastService: 'Last service',
+  lastService_ferry: 'Last boat',
   or: 'or',
   onFoot: 'All on foot',
   direct: 'no\u00a0transfers',
@@ -52,7 +53,7 @@ export const plan: typeof zhHant = {
   transfers_other: '{{count}}\u00a0transfers',
   boarding: {
     every: 'From {{stop}}, every {{minutes}} min',
-    ferry: 'From {{stop}}, about every {{minutes}} min',
+    every_ferry: 'From {{stop}}, about every {{minutes}} min',
     scheduled: 'From {{stop}}, scheduled {{time}}',
     estimated: 'From {{stop}}, estimated {{time}}',
     assumed: 'From {{stop}}, wait estimated',
@@ -66,7 +67,5 @@ export const plan: typeof zhHant = {
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
   every: 'every {{minutes}} min',
-  lastFerry: 'Last boat',
-  ferryNote: 'Sailings change with the season and the weather.',
   noSchedule: 'We have no timetable for this route. Check live times before you leave.',
 };

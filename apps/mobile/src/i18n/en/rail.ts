@@ -120,5 +120,6 @@ export const rail: typeof zhHant = {
 
   outside: {
     title: 'Outside the station',
+    title_ferry: 'Near the pier',
   },
 };

@@ -9,12 +9,15 @@ export const reminders: typeof zhHant = {
   allRoutes: 'All routes',
 
   leadTitle: 'Alert me before it arrives',
+  leadTitle_ferry: 'Alert me before it sails',
   lastBus: 'This is today’s last bus',
   byTimetable: 'Nothing is live yet, so the reminder follows the timetable.',
   byDeparture: 'Follows the {{time}} departure, by the timetable until it is live.',
   byPlan: 'The metro has no live times, so this assumes that you leave at {{time}}.',
+  byPlan_ferry: 'The ferry has no live times, so this assumes that it sails at {{time}}.',
   noEstimate: 'No arrival time yet. You’ll be told once a bus is near.',
   nearerThan: 'This bus is under {{minutes}} min away.',
+  nearerThan_ferry: 'This boat should sail within {{minutes}} min.',
   waitForFollowing: 'Skip this bus',
   followingAt: 'The next is due at {{time}}',
   refusals: {
@@ -23,7 +26,9 @@ export const reminders: typeof zhHant = {
     dayOff: 'This route doesn’t run today.',
     noService: 'This route isn’t in service right now.',
     tooFar: 'This departure is over 2 hours away. Set the reminder nearer the time.',
+    tooFar_ferry: 'This sailing is over 2 hours away. Set the reminder nearer the time.',
     departed: 'This departure has left. You can still be told when to get off.',
+    departed_ferry: 'This boat should have sailed. Plan the trip again for the next one.',
     alightOnly: 'You can only get off at this stop.',
   },
 
@@ -54,6 +59,7 @@ export const reminders: typeof zhHant = {
   armed: 'Reminder set. You can put your phone away.',
   cancelled: 'Reminder cancelled',
   noPermission: 'Lailo needs to send notifications to tell you when your bus is near.',
+  noPermission_ferry: 'Lailo needs to send notifications to tell you when your boat is due.',
   failures: {
     unreachable: 'Not set: the server can’t be reached.',
     limit_reached: 'Not set: you have too many reminders. Cancel one in Favourites.',
@@ -64,17 +70,19 @@ export const reminders: typeof zhHant = {
 
   subject: { board: '{{route}} at {{stop}}', alight: '{{route}} to {{stop}}' },
   promiseMinutes: 'Alerts you {{minutes}} min before',
+  promiseMinutes_ferry: 'Alerts you {{minutes}} min before it sails',
   promiseStops: 'Alerts you 2 stops before',
   firedAt: 'Alerted you at {{time}}',
   expired: 'Reminder expired',
   endings: {
     passed: 'the bus has passed',
+    passed_ferry: 'the boat should have sailed',
     timeout: 'no bus came in time',
     skipped: 'the stop is being skipped',
     turned: 'the bus turned round',
     offDuty: 'the bus went off duty',
   },
-  bases: { scheduled: 'by the timetable', lost: 'live data lost' },
+  bases: { scheduled: 'by the timetable', scheduled_ferry: 'by your plan', lost: 'live data lost' },
 
   countdown: {
     title: 'Lock-screen countdown',
@@ -82,9 +90,11 @@ export const reminders: typeof zhHant = {
     replaces: 'Replaces the one for {{route}}',
     started: 'Countdown started',
     arrived: 'The bus has already arrived.',
+    arrived_ferry: 'The boat is already due.',
     failed: 'The reminder is set, but the countdown didn’t start.',
     stop: 'Stop countdown',
   },
   watching: 'Watching your bus',
+  watching_ferry: 'Watching the time for your boat',
   channels: { alerts: 'Reminders', ongoing: 'Running reminders and countdowns' },
 };

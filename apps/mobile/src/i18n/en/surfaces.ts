@@ -18,6 +18,7 @@ export const surfaces: typeof zhHant = {
   countdown: {
     getOff: 'Get off here',
     arrived: 'Arrived',
+    arrived_ferry: 'Due to sail',
     stopped: 'Ended',
     stale: 'no recent update',
   },

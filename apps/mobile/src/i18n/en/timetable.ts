@@ -11,6 +11,8 @@ export const timetable: typeof zhHant = {
   dayRange: '{{from}}–{{to}}',
   first: 'First',
   last: 'Last',
+  first_ferry: 'First boat',
+  last_ferry: 'Last boat',
   resumes: {
     today: 'today',
     tomorrow: 'tomorrow',

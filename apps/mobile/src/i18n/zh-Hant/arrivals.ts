@@ -1,5 +1,6 @@
 export const arrivals = {
   arriving: '進站中',
+  arriving_ferry: '即將開船',
   departed: '已離站',
   notDeparted: '尚未發車',
   skipped: '交管不停靠',

@@ -20,7 +20,7 @@ export const common = {
   crashed: '畫面出了點問題，你的最愛與提醒都還在。',
   restart: '重新載入',
   tabs: { Nearby: '附近', Search: '搜尋', Plan: '規劃', Metro: '捷運', Favourites: '最愛' },
-  modes: { bus: '公車', coach: '客運', metro: '捷運', tra: '台鐵', thsr: '高鐵' },
+  modes: { bus: '公車', coach: '客運', metro: '捷運', ferry: '渡輪', tra: '台鐵', thsr: '高鐵' },
   roads: { freeway: '國道客運', highway: '公路客運' },
   headings: {
     N: '往北',

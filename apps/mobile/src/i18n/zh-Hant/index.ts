@@ -2,6 +2,7 @@ export { arrivals } from './arrivals.ts';
 export { coach } from './coach.ts';
 export { common } from './common.ts';
 export { favourites } from './favourites.ts';
+export { ferry } from './ferry.ts';
 export { metro } from './metro.ts';
 export { nearby } from './nearby.ts';
 export { onboarding } from './onboarding.ts';

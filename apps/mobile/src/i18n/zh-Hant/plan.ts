@@ -42,6 +42,7 @@ export const plan = {
     leastWalking: '走路最少',
   },
   lastService: '末班車',
+  lastService_ferry: '末班船',
   or: '或',
   onFoot: '全程步行',
   direct: '不用轉乘',
@@ -49,7 +50,7 @@ export const plan = {
   transfers_other: '轉乘 {{count}} 次',
   boarding: {
     every: '{{stop}} 上車，約 {{minutes}} 分一班',
-    ferry: '{{stop}} 上船，約 {{minutes}} 分一班',
+    every_ferry: '{{stop}} 上船，約 {{minutes}} 分一班',
     scheduled: '{{stop}} 上車，表定 {{time}}',
     estimated: '{{stop}} 上車，預估 {{time}}',
     assumed: '{{stop}} 上車，候車時間為推估',
@@ -63,7 +64,5 @@ export const plan = {
   stopCount_one: '{{count}} 站',
   stopCount_other: '{{count}} 站',
   every: '約 {{minutes}} 分一班',
-  lastFerry: '末班船',
-  ferryNote: '船班會隨季節與天候調整。',
   noSchedule: '這條路線沒有班表資料，出發前請先看即時動態。',
 };

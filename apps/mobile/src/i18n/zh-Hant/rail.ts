@@ -106,5 +106,6 @@ export const rail = {
 
   outside: {
     title: '站外轉乘',
+    title_ferry: '碼頭周邊轉乘',
   },
 };

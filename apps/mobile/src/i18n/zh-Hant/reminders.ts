@@ -7,12 +7,15 @@ export const reminders = {
   allRoutes: '此站所有路線',
 
   leadTitle: '到站前多久通知',
+  leadTitle_ferry: '開船前多久通知',
   lastBus: '這是今天的末班車',
   byTimetable: '目前沒有即時動態，會依時刻表提醒你',
   byDeparture: '會跟著 {{time}} 的班次，沒有即時動態時依時刻表提醒你',
   byPlan: '捷運沒有即時動態，會以 {{time}} 上車來推算',
+  byPlan_ferry: '渡輪沒有即時動態，會以 {{time}} 開船來推算',
   noEstimate: '還沒有到站時間，車子一接近就會提醒你',
   nearerThan: '這班車 {{minutes}} 分鐘內就到了',
+  nearerThan_ferry: '這班船預計 {{minutes}} 分鐘內開船',
   waitForFollowing: '改等下一班',
   followingAt: '預計 {{time}} 到站',
   refusals: {
@@ -21,7 +24,9 @@ export const reminders = {
     dayOff: '這條路線今日停駛，無法設定提醒',
     noService: '這條路線目前未營運，無法設定提醒',
     tooFar: '距離這班車還有 2 小時以上，請晚一點再設定',
+    tooFar_ferry: '距離這班船還有 2 小時以上，請晚一點再設定',
     departed: '這個班次已經開出，可以改設下車提醒',
+    departed_ferry: '已經過了預估的開船時間，請重新規劃行程',
     alightOnly: '這一站只能下車，可以改設下車提醒',
   },
 
@@ -52,6 +57,7 @@ export const reminders = {
   armed: '提醒設好了，可以放心收起手機',
   cancelled: '已取消提醒',
   noPermission: '來囉需要通知權限，才能在車快到時提醒你。',
+  noPermission_ferry: '來囉需要通知權限，才能在快開船時提醒你。',
   failures: {
     unreachable: '連不上伺服器，還沒有設定成功',
     limit_reached: '提醒已達上限，請先到「最愛」取消一個',
@@ -62,17 +68,19 @@ export const reminders = {
 
   subject: { board: '{{route}}・{{stop}}', alight: '{{route}} 到 {{stop}}' },
   promiseMinutes: '到站前 {{minutes}} 分鐘通知你',
+  promiseMinutes_ferry: '開船前 {{minutes}} 分鐘通知你',
   promiseStops: '到站前 2 站通知你',
   firedAt: '已在 {{time}} 通知你',
   expired: '提醒已失效',
   endings: {
     passed: '車子已過站',
+    passed_ferry: '已過開船時間',
     timeout: '等候時間太久',
     skipped: '交管不停靠',
     turned: '車子已折返',
     offDuty: '車子已結束勤務',
   },
-  bases: { scheduled: '依時刻表', lost: '即時動態中斷' },
+  bases: { scheduled: '依時刻表', scheduled_ferry: '依行程預估', lost: '即時動態中斷' },
 
   countdown: {
     title: '鎖定畫面倒數',
@@ -80,9 +88,11 @@ export const reminders = {
     replaces: '會取代 {{route}} 的倒數',
     started: '已開始倒數',
     arrived: '車子已經到站了',
+    arrived_ferry: '已經到開船時間了',
     failed: '提醒設好了，但倒數沒有開始',
     stop: '結束倒數',
   },
   watching: '正在幫你看車',
+  watching_ferry: '正在幫你留意開船時間',
   channels: { alerts: '上下車提醒', ongoing: '進行中的提醒與倒數' },
 };

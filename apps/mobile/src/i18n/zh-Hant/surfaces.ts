@@ -17,6 +17,7 @@ export const surfaces = {
   countdown: {
     getOff: '在這站下車',
     arrived: '已到站',
+    arrived_ferry: '已到開船時間',
     stopped: '已結束',
     stale: '暫時收不到更新',
   },

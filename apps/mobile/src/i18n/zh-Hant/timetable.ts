@@ -9,6 +9,8 @@ export const timetable = {
   dayRange: '{{from}}至{{to}}',
   first: '首班車',
   last: '末班車',
+  first_ferry: '首班船',
+  last_ferry: '末班船',
   resumes: {
     today: '今天',
     tomorrow: '明天',

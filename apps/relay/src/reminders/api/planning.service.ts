@@ -1,7 +1,13 @@
 import type { ReminderRequest } from '@lailo/contract/reminders';
 import { findStop } from '@lailo/network';
-import { DAY, type Instant } from '@lailo/transit';
-import { REMINDER_LIFE, arm, planWatch, type Plan } from '@lailo/transit/reminders';
+import { DAY, hasLiveFeed, type Instant } from '@lailo/transit';
+import {
+  REMINDER_LIFE,
+  arm,
+  offersAlighting,
+  planWatch,
+  type Plan,
+} from '@lailo/transit/reminders';
 import { Injectable } from '@nestjs/common';
 import { RouteCatalog, type RouteFacts } from '../../arrivals/route-catalog.ts';
 import { BundleService } from '../../bundle/bundle.service.ts';
@@ -36,6 +42,9 @@ export class PlanningService {
     }
     const facts = await this.catalog.getOnce(routeId);
     if (!facts) throw new RelayError('unknown_id', 'No route has that routeId.');
+    if (asked.type === 'alight' && !offersAlighting(facts.route)) {
+      throw new RelayError('invalid_request', 'type: a ferry has only boarding reminders');
+    }
     const wish = {
       ...asked,
       stopId: await this.stopOf(asked.stopId),
@@ -43,8 +52,11 @@ export class PlanningService {
     };
     const plan = planWatch(handle.kind, wish, facts);
     if (!plan) throw new RelayError('not_served', 'The route does not call there, going that way.');
-    if (facts.route.mode === 'metro' && !plan.trip) {
-      throw new RelayError('invalid_request', 'departure: a metro needs it, at a boarding stop');
+    if (!hasLiveFeed(facts.route) && !plan.trip) {
+      throw new RelayError(
+        'invalid_request',
+        'departure: a metro or ferry needs it, at a boarding stop',
+      );
     }
     const watch = watchOf(
       { ...handle, routeId, wish, channel, armed: arm(plan, now) },

@@ -1,7 +1,7 @@
 import { parseLink } from '@lailo/contract';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { startApnsServer } from '../../push/testing/apns-server.ts';
-import { AT_STATION, BOARD, eventually, useScene } from '../testing/scene.ts';
+import { AT_STATION, BOARD, BOARD_FERRY, eventually, useScene } from '../testing/scene.ts';
 
 let apple;
 const scene = useScene(async () => {
@@ -47,6 +47,16 @@ it('sends one time-sensitive alert to the latest token, then forgets the token',
   await scene.emptied('reminders');
   await scene.emptied('outgoing_messages');
   expect(apple.pushes).toHaveLength(1);
+});
+
+it("words a ferry's alert as a sailing", async () => {
+  const departure = new Date(scene.stack.clock.now() + 290_000).toISOString();
+  await scene.phone.put('reminders', { ...BOARD_FERRY, departure, ...over('aa') });
+  expect((await pushed(1)).payload.aps.alert).toMatchObject({
+    'title-loc-key': 'FERRY_MINUTES',
+    'loc-key': 'FERRY_ESTIMATED',
+    'loc-args': ['鼓山輪渡站', 'Gushan Ferry Pier'],
+  });
 });
 
 it('sends again after APNs fails, but not after it refuses', async () => {

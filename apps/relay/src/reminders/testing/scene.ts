@@ -7,6 +7,7 @@ import { DatabaseService } from '../../database/database.service.ts';
 /** Taipei Main Station on 307. */
 export const AT_STATION = { routeId: 'TPE16111', direction: 0, stopId: 'TPE15250' };
 export const BOARD = { ...AT_STATION, type: 'board', leadMin: 5 };
+export const BOARD_FERRY = { ...BOARD, routeId: 'FERRY-CIJIN', stopId: 'FERRY-GUSHAN' };
 
 export const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interval: 25 });
 

@@ -1,13 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import BusFront from 'lucide-react-native/icons/bus-front';
 import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import TrainFront from 'lucide-react-native/icons/train-front';
-import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
-import TramFront from 'lucide-react-native/icons/tram-front';
 import type { Glyph } from '../../../kit/index.ts';
+import { MODE_GLYPHS } from '../../places/mode-glyphs.ts';
 import type { TripEnd } from '../trip.ts';
 
 const GLYPHS = {
@@ -15,10 +12,7 @@ const GLYPHS = {
   work: Briefcase,
   saved: Bookmark,
   address: MapPin,
-  bus: BusFront,
-  metro: TrainFrontTunnel,
-  tra: TramFront,
-  thsr: TrainFront,
+  ...MODE_GLYPHS,
 };
 
 export function glyphOfEnd(end: TripEnd | undefined): Glyph {

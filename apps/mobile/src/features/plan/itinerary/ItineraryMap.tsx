@@ -3,20 +3,18 @@ import { boundsOf } from '@lailo/transit';
 import { isRide, type Leg } from '@lailo/transit/plan';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { useDevice } from '../../../hooks/useDevice.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Icon } from '../../../kit/index.ts';
+import { Icon, MapFrame } from '../../../kit/index.ts';
 import type { MapProps } from '../../../ports/map.ts';
-import { corner, gap, themed, usePalette } from '../../../theme/index.ts';
+import { gap, usePalette } from '../../../theme/index.ts';
 import { colourOfLeg } from './colours.ts';
 
 const STREET_ZOOM = 13.5;
 const ROOM_FOR_PIN = { top: gap.sm };
 
 export function ItineraryMap({ legs }: { legs: Leg[] }): ReactElement {
-  const styles = useStyles();
   const { t, say } = useWords();
   const { map } = useDevice();
   const palette = usePalette();
@@ -47,21 +45,8 @@ export function ItineraryMap({ legs }: { legs: Leg[] }): ReactElement {
   }, [legs, palette, paths, say]);
 
   return (
-    <View style={styles.frame}>
+    <MapFrame>
       {drawing && <map.View label={t('plan.map')} inset={ROOM_FOR_PIN} {...drawing} />}
-    </View>
+    </MapFrame>
   );
 }
-
-const useStyles = themed((palette) => ({
-  frame: {
-    height: '28%',
-    marginHorizontal: gap.lg,
-    marginBottom: gap.md,
-    borderRadius: corner.card,
-    borderWidth: 1,
-    borderColor: palette.rule,
-    backgroundColor: palette.well,
-    overflow: 'hidden',
-  },
-}));

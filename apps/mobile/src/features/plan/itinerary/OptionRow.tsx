@@ -1,4 +1,4 @@
-import { displayArrival } from '@lailo/transit';
+import { displayArrival, hasLiveFeed } from '@lailo/transit';
 import type { RideLeg, RideOption } from '@lailo/transit/plan';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -30,8 +30,8 @@ function RideBell({ ride, option }: OptionProps): ReactElement {
     useArmedAt({ ...alighting, visit: 1 }),
     useArmedAt({ ...alighting, visit: 2 }),
   ].some(Boolean);
-  // A bus without a published time is followed live. A metro has only the plan to go by.
-  const byTime = option.mode === 'metro' || (option === ride.options[0] && !ride.estimated);
+  // A bus without a published time is followed live. A metro or ferry has only the plan to go by.
+  const byTime = !hasLiveFeed(option) || (option === ride.options[0] && !ride.estimated);
   const departure = byTime ? Date.parse(ride.depTime) : undefined;
   return (
     <IconButton
@@ -58,7 +58,7 @@ export function OptionRow({
   const arrival = useClock((now) => displayArrival(live?.etaOf(ride, option), now));
   const { routeId, direction, patternId, visit } = option;
   const towards = t('common.towards', { place: say(option.headsign) });
-  const isMetro = option.mode === 'metro';
+  const isBus = hasLiveFeed(option);
 
   return (
     <View style={styles.row}>
@@ -72,12 +72,12 @@ export function OptionRow({
         <Inline>
           <Inline grow wrap={!!live}>
             <RouteBadge route={option} />
-            <Text>{words.dotted(isMetro && say(option.name), towards)}</Text>
+            <Text>{words.dotted(!isBus && say(option.name), towards)}</Text>
           </Inline>
           {live && <EtaPill arrival={arrival} loading={live.status === 'loading'} />}
         </Inline>
       </Touchable>
-      {(!isMetro || option === ride.options[0]) && <RideBell ride={ride} option={option} />}
+      {(isBus || option === ride.options[0]) && <RideBell ride={ride} option={option} />}
     </View>
   );
 }

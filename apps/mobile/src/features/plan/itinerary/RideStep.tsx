@@ -22,19 +22,21 @@ export function RideStep({
   const { t, say, dotted, duration } = useWords();
   const [open, setOpen] = useState(false);
   const passed = useBundled(stopsPassed, [ride]) ?? [];
-  const [{ fromOrder, toOrder }] = ride.options;
+  const [{ mode, fromOrder, toOrder }] = ride.options;
+  const isFerry = mode === 'ferry';
+  const caveat = isFerry ? t('ferry.weather') : ride.basis === 'assumed' && t('plan.noSchedule');
 
   const summary = (
     <Inline wrap style={styles.note}>
       <Caption>
         {dotted(
-          t('plan.stopCount', { count: toOrder - fromOrder }),
+          !isFerry && t('plan.stopCount', { count: toOrder - fromOrder }),
           duration(ride.durationMin),
           !!ride.headwayMin && t('plan.every', { minutes: ride.headwayMin }),
         )}
       </Caption>
       <Tag label={t(ride.estimated ? 'arrivals.estimated' : 'arrivals.scheduled')} />
-      {ride.last && <Tag tone="lastBus" label={t('plan.lastService')} />}
+      {ride.last && <Tag tone="lastBus" label={t('plan.lastService', { context: mode })} />}
       {passed.length > 0 && (
         <Icon glyph={open ? ChevronUp : ChevronDown} size={16} colour="muted" />
       )}
@@ -46,9 +48,9 @@ export function RideStep({
       {ride.options.map((option) => (
         <OptionRow key={option.patternId} ride={ride} option={option} live={live} />
       ))}
-      {ride.basis === 'assumed' && (
+      {!!caveat && (
         <Caption colour="soon" style={styles.note}>
-          {t('plan.noSchedule')}
+          {caveat}
         </Caption>
       )}
       {passed.length > 0 ? (

@@ -7,7 +7,6 @@ import { Caption, Card, Icon, Inline, LiveBanner } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import type { ItineraryParams } from '../ItineraryScreen.tsx';
 import { useRideEtas, type RideEtas } from '../useRideEtas.ts';
-import { FerryStep } from './FerryStep.tsx';
 import { Junction } from './Junction.tsx';
 import { RideStep } from './RideStep.tsx';
 import { Track } from './Track.tsx';
@@ -24,8 +23,7 @@ function WalkStep({ walk }: { walk: WalkLeg }): ReactElement {
 }
 
 function Step({ leg, live }: { leg: Leg; live: RideEtas | undefined }): ReactElement {
-  if (!isRide(leg)) return <WalkStep walk={leg} />;
-  return leg.ferry ? <FerryStep ride={leg} /> : <RideStep ride={leg} live={live} />;
+  return isRide(leg) ? <RideStep ride={leg} live={live} /> : <WalkStep walk={leg} />;
 }
 
 export function Timeline({ itinerary: { legs }, liveLeg }: ItineraryParams): ReactElement {

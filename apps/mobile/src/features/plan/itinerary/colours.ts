@@ -3,5 +3,6 @@ import type { Palette } from '../../../theme/index.ts';
 
 export function colourOfLeg(leg: Leg, { brand, muted, rail }: Palette): string {
   if (!isRide(leg)) return muted;
-  return leg.ferry ? rail : (leg.options[0].line?.colour ?? brand);
+  const [{ mode, line }] = leg.options;
+  return mode === 'ferry' ? rail : (line?.colour ?? brand);
 }

@@ -44,7 +44,8 @@ export function ItineraryCard({
 
   const [total, span] = [words.duration(totalMin), wordSpan(itinerary)];
   const [merit] = merits;
-  const last = rides.some((ride) => ride.last) && t('plan.lastService');
+  const lastRide = rides.find((ride) => ride.last);
+  const last = lastRide && t('plan.lastService', { context: lastRide.options[0].mode });
   const live = first && bus && wordLiveBus(words, first, bus);
   const boarding = live ?? (first && wordBoarding(words, first));
   const transfers = wordTransfers(words, itinerary);

@@ -4,17 +4,16 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Icon, Inline } from '../../../kit/index.ts';
-import { RideBadge } from '../RideBadge.tsx';
+import { Caption, Icon, Inline, RouteBadge } from '../../../kit/index.ts';
 
 function Routes({ ride }: { ride: RideLeg }): ReactElement {
   const { t } = useWords();
   const [first, second, ...rest] = ride.options;
   return (
     <>
-      <RideBadge ride={ride} option={first} />
+      <RouteBadge route={first} />
       {second && <Caption>{t('plan.or')}</Caption>}
-      {second && <RideBadge ride={ride} option={second} />}
+      {second && <RouteBadge route={second} />}
       {rest.length > 0 && <Caption>+{rest.length}</Caption>}
     </>
   );

@@ -18,7 +18,7 @@ beforeEach(() => {
 describe('arming', () => {
   it('tells the relay ids and no names', async () => {
     await arm();
-    const { route, stop, headsign, ...target } = WISH;
+    const { mode, route, stop, headsign, ...target } = WISH;
     expect(phone.push.armed).toEqual([{ ...target, id: 'id1', channel: { kind: 'stream' } }]);
   });
 
@@ -54,6 +54,17 @@ describe('arming', () => {
 });
 
 describe('firing', () => {
+  it.each([
+    ['ferry', /sails in about/],
+    [undefined, /arrives in/],
+  ])('words one that was stored with the mode %s', async (mode, title) => {
+    await phone.agent.reminders.arm({ ...WISH, mode });
+    await phone.launch();
+    phone.push.fire('id1');
+    await settled();
+    expect(titles()).toEqual([expect.stringMatching(title)]);
+  });
+
   it('shows it once, acknowledges it and lets the phone sleep', async () => {
     await arm();
     expect(phone.held.body).toContain('307');

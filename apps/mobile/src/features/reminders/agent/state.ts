@@ -1,5 +1,6 @@
 import { directionSchema, nameSchema, timestampSchema } from '@lailo/contract';
 import { armedSchema, countdownContentSchema } from '@lailo/contract/reminders';
+import { MODES } from '@lailo/transit';
 import { END_REASONS, LEADS, REMINDER_TYPES } from '@lailo/transit/reminders';
 import { z } from 'zod';
 
@@ -23,6 +24,8 @@ export type Target = z.output<typeof targetSchema>;
 
 /** Names are kept beside the ids, so that a notification can be worded without the bundle. */
 export const wishSchema = targetSchema.extend({
+  /** Chooses the wording. The default is for what was stored without it. */
+  mode: z.enum(MODES).default('bus'),
   route: nameSchema,
   stop: nameSchema,
   headsign: nameSchema,

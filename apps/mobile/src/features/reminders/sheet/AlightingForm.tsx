@@ -1,4 +1,4 @@
-import { formatClock, toTaipeiIso, type Instant } from '@lailo/transit';
+import { formatClock, hasLiveFeed, toTaipeiIso, type Instant } from '@lailo/transit';
 import {
   COACH_ALIGHTING_LEAD,
   isTooFarOff,
@@ -100,7 +100,7 @@ export function AlightingForm({
           />
         </Stack>
       )}
-      {place.route.mode === 'metro' && departure ? (
+      {!hasLiveFeed(place.route) && departure ? (
         <Caption>{t('reminders.byPlan', { time: formatClock(departure) })}</Caption>
       ) : (
         <Stack space="sm">

@@ -1,6 +1,7 @@
 import {
   displayArrival,
   formatClock,
+  hasLiveFeed,
   isOverForToday,
   toTaipeiIso,
   type ArrivalDisplay,
@@ -17,6 +18,7 @@ import { useWords, type Words } from '../../../i18n/useWords.ts';
 import { Banner, Caption, Icon, SectionTitle, Stack, SwitchRow } from '../../../kit/index.ts';
 import { FirstBusBanner } from '../../timetable/FirstBusBanner.tsx';
 import { useArmedAt, useHabits } from '../store.ts';
+import { forMode } from '../wording.ts';
 import { Confirmation } from './Confirmation.tsx';
 import { LeadPicker } from './LeadPicker.tsx';
 import { callIdOf, wishAt, type Place } from './place.ts';
@@ -40,7 +42,9 @@ function wordBasis(
 ): string | null {
   if (departure !== undefined) {
     const time = formatClock(departure);
-    return t(route.mode === 'metro' ? 'reminders.byPlan' : 'reminders.byDeparture', { time });
+    return hasLiveFeed(route)
+      ? t('reminders.byDeparture', { time })
+      : t('reminders.byPlan', { time, context: route.mode });
   }
   if (arrival.kind === 'minutes' || arrival.kind === 'arriving') return null;
   return t(bus.dueAt ? 'reminders.byTimetable' : 'reminders.noEstimate');
@@ -49,6 +53,7 @@ function wordBasis(
 export function BoardingForm({ place, eta, departure, loading }: BoardingFormProps): ReactElement {
   const words = useWords();
   const { t } = words;
+  const context = place.route.mode;
   const now = useClock((instant) => instant);
   const armed = useArmedAt(callIdOf(place), 'board');
   const habit = useHabits((habits) => habits.leadMin);
@@ -60,9 +65,12 @@ export function BoardingForm({ place, eta, departure, loading }: BoardingFormPro
   if (choice.refusal) {
     return (
       <>
-        <Banner glyph={BellOff} message={t(`reminders.refusals.${choice.refusal}`)} />
+        <Banner
+          glyph={BellOff}
+          message={t(`reminders.refusals.${choice.refusal}`, forMode(context))}
+        />
         {isOverForToday(eta) && <FirstBusBanner pattern={place.pattern} call={place.call} />}
-        <StopLink stopId={place.call.stop.id} />
+        <StopLink stop={place.call.stop} />
       </>
     );
   }
@@ -72,6 +80,7 @@ export function BoardingForm({ place, eta, departure, loading }: BoardingFormPro
   const leadMin = [usualLead, preselected?.leadMin, bus.leads.at(-1)].find(
     (lead) => lead && bus.leads.includes(lead),
   );
+  const leadTitle = t('reminders.leadTitle', { context });
   const passedLead = LEADS.find((lead) => !next.leads.includes(lead));
   const arrival = displayArrival(eta, now);
   const basis = wordBasis(words, place, arrival, next, departure);
@@ -82,9 +91,11 @@ export function BoardingForm({ place, eta, departure, loading }: BoardingFormPro
   return (
     <>
       <Stack space="sm">
-        <SectionTitle>{t('reminders.leadTitle')}</SectionTitle>
-        <LeadPicker leads={bus.leads} value={leadMin} onChange={setUsualLead} />
-        {!!passedLead && <Caption>{t('reminders.nearerThan', { minutes: passedLead })}</Caption>}
+        <SectionTitle>{leadTitle}</SectionTitle>
+        <LeadPicker label={leadTitle} leads={bus.leads} value={leadMin} onChange={setUsualLead} />
+        {!!passedLead && (
+          <Caption>{t('reminders.nearerThan', { minutes: passedLead, context })}</Caption>
+        )}
         {!!basis && <Caption>{basis}</Caption>}
       </Stack>
       {arrival.lastBus && isNext && (

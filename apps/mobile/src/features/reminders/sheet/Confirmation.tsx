@@ -52,7 +52,9 @@ export function Confirmation({ place, wish, disabled, children }: ConfirmationPr
           onChange={(value) => useHabits.setState({ withCountdown: value })}
         />
       </Card>
-      {permission === 'denied' && <Banner glyph={BellOff} message={t('reminders.noPermission')} />}
+      {permission === 'denied' && (
+        <Banner glyph={BellOff} message={t('reminders.noPermission', { context: wish.mode })} />
+      )}
       {failed && (
         <Banner
           glyph={CloudAlert}
@@ -92,7 +94,7 @@ export function Confirmation({ place, wish, disabled, children }: ConfirmationPr
               onPress={() => submit('countdown')}
             />
           )}
-          <StopLink stopId={place.call.stop.id} />
+          <StopLink stop={place.call.stop} />
         </Inline>
       </Stack>
     </>

@@ -1,3 +1,4 @@
+import { hasLiveFeed } from '@lailo/transit';
 import type { Destination } from '@lailo/transit/reminders';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactElement } from 'react';
@@ -25,7 +26,7 @@ export function DestinationList({ place, onPick }: DestinationListProps): ReactE
   const { t, say } = words;
   // Without a boarding stop, only a plate can say when the rider gets here.
   const mayBeOnBoard =
-    place.route.mode !== 'metro' && place.call.order > 1 && place.call.boarding !== 'boardOnly';
+    hasLiveFeed(place.route) && place.call.order > 1 && place.call.boarding !== 'boardOnly';
   return (
     <Stack space="sm">
       <SectionTitle>{t('reminders.destination')}</SectionTitle>

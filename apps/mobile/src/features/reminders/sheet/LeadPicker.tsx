@@ -5,17 +5,18 @@ import { Inline, Text, Touchable } from '../../../kit/index.ts';
 import { corner, themed } from '../../../theme/index.ts';
 
 interface LeadPickerProps {
+  label: string;
   /** Those that still lie ahead. */
   leads: readonly Lead[];
   value: Lead | undefined;
   onChange(lead: Lead): void;
 }
 
-export function LeadPicker({ leads, value, onChange }: LeadPickerProps): ReactElement {
+export function LeadPicker({ label, leads, value, onChange }: LeadPickerProps): ReactElement {
   const styles = useStyles();
   const { t } = useWords();
   return (
-    <Inline role="radiogroup" aria-label={t('reminders.leadTitle')}>
+    <Inline role="radiogroup" aria-label={label}>
       {LEADS.map((lead) => {
         const [chosen, passed] = [lead === value, !leads.includes(lead)];
         const text = { colour: chosen ? 'brand' : 'text', maxFontSizeMultiplier: 1.4 } as const;

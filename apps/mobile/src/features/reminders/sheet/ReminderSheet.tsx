@@ -1,5 +1,5 @@
-import { callKey } from '@lailo/transit';
-import { REMINDER_TYPES, type Destination } from '@lailo/transit/reminders';
+import { callKey, hasLiveFeed } from '@lailo/transit';
+import { offersAlighting, REMINDER_TYPES, type Destination } from '@lailo/transit/reminders';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { useWords } from '../../../i18n/useWords.ts';
@@ -24,7 +24,8 @@ function usualDestination({ destinations }: Place): Destination | undefined {
 function Forms({ place, request }: { place: Place; request: SheetRequest }): ReactElement {
   const { t } = useWords();
   const { departure } = request;
-  const etas = useRouteEtas(request.routeId, request.direction);
+  const isLive = hasLiveFeed(place.route);
+  const etas = useRouteEtas(request.routeId, request.direction, isLive);
   const eta = etaOfPlace(place, etas.data);
   const loading = etas.status === 'loading';
 
@@ -37,12 +38,14 @@ function Forms({ place, request }: { place: Place; request: SheetRequest }): Rea
   return (
     <>
       <SheetHeading place={place} eta={eta} departure={departure} loading={loading} />
-      <SegmentBar
-        options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.types.${value}`) }))}
-        value={type}
-        onChange={(chosen) => setType(chosen)}
-      />
-      {etas.status === 'offline' && <LiveBanner live={etas} />}
+      {offersAlighting(place.route) && (
+        <SegmentBar
+          options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.types.${value}`) }))}
+          value={type}
+          onChange={(chosen) => setType(chosen)}
+        />
+      )}
+      {isLive && etas.status === 'offline' && <LiveBanner live={etas} />}
       {type === 'board' && (
         <BoardingForm place={place} eta={eta} departure={departure} loading={loading} />
       )}

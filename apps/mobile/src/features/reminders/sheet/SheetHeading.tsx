@@ -1,5 +1,6 @@
 import {
   displayArrival,
+  hasLiveFeed,
   UNKNOWN_ARRIVAL,
   type ArrivalDisplay,
   type Eta,
@@ -32,7 +33,7 @@ interface SheetHeadingProps {
 
 export function SheetHeading({ place, eta, departure, loading }: SheetHeadingProps): ReactElement {
   const words = useWords();
-  const estimated = place.route.mode === 'metro';
+  const estimated = !hasLiveFeed(place.route);
   const arrival = useClock((now): ArrivalDisplay =>
     departure === undefined
       ? displayArrival(eta, now)

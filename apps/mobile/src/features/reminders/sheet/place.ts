@@ -45,7 +45,7 @@ export function callIdOf({ pattern, call }: PatternCall): CallId {
   return { routeId, direction, stopId: call.stop.id, visit: call.visit };
 }
 
-export function wishAt(route: Route, at: PatternCall): Omit<Wish, 'type'> {
+export function wishAt({ mode, name }: Route, at: PatternCall): Omit<Wish, 'type'> {
   const { id: patternId, headsign } = at.pattern;
-  return { ...callIdOf(at), patternId, headsign, route: route.name, stop: at.call.stop.name };
+  return { ...callIdOf(at), patternId, headsign, mode, route: name, stop: at.call.stop.name };
 }

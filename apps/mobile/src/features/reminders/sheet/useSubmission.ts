@@ -27,7 +27,9 @@ export function useSubmission(wish: Wish): Submission {
     const permission = await ask();
     if (intent === 'countdown') {
       await countdown.start(wish);
-      return t(countdown.running ? 'reminders.countdown.started' : 'reminders.countdown.arrived');
+      return countdown.running
+        ? t('reminders.countdown.started')
+        : t('reminders.countdown.arrived', { context: wish.mode });
     }
     if (permission !== 'granted') return null;
     await reminders.arm(wish);

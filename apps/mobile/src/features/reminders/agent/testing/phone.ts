@@ -11,6 +11,7 @@ export const WISH = {
   stopId: 'TPE15250',
   visit: 1,
   leadMin: 5,
+  mode: 'bus',
   route: { zh: '307', en: '307' },
   stop: { zh: '臺北車站', en: 'Taipei Main Station' },
   headsign: { zh: '撫遠街', en: 'Fuyuan St.' },

@@ -1,22 +1,20 @@
-import type { RideLeg, RideOption } from '@lailo/transit/plan';
 import Ship from 'lucide-react-native/icons/ship';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, RouteBadge } from '../../kit/index.ts';
-import { corner, themed } from '../../theme/index.ts';
+import { corner, themed } from '../theme/index.ts';
+import { Icon } from './Icon.tsx';
 
-export function RideBadge({ ride, option }: { ride: RideLeg; option: RideOption }): ReactElement {
-  const styles = useStyles();
-  if (!ride.ferry) return <RouteBadge route={option} />;
+/** A ferry has no number, so its name goes in the words beside it. */
+export function FerryBadge(): ReactElement {
   return (
-    <View style={styles.ferry}>
+    <View style={useStyles().badge}>
       <Icon glyph={Ship} size={20} colour="card" />
     </View>
   );
 }
 
 const useStyles = themed((palette) => ({
-  ferry: {
+  badge: {
     width: 54,
     height: 30,
     alignItems: 'center',
