@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
 import { livedIn } from './lived-in.ts';
 import { AT_MAIN_STATION, BUS_SCENES, ROUTE } from './scenes/buses.ts';
+import { FERRY_SCENES } from './scenes/ferries.ts';
 import { PLAN_SCENES } from './scenes/plan.ts';
 import { REMINDER_SCENES } from './scenes/reminders.ts';
 import { SETTINGS_SCENES } from './scenes/settings.ts';
@@ -20,6 +21,7 @@ export const SCENES = {
   ...REMINDER_SCENES,
   ...TRAVEL_SCENES,
   ...PLAN_SCENES,
+  ...FERRY_SCENES,
   ...SETTINGS_SCENES,
 };
 

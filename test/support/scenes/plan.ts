@@ -1,14 +1,12 @@
 import { expect } from '@playwright/test';
-import { national } from '../journey.ts';
 import { livedIn } from '../lived-in.ts';
 import { first, goOffline, row, tap } from './steps.ts';
 
-const place = (zh, en, lat, lon) => ({ kind: 'address', name: { zh, en }, lat, lon });
+export const place = (zh, en, lat, lon) => ({ kind: 'address', name: { zh, en }, lat, lon });
 const ZUOYING = place('高鐵左營站', 'Zuoying HSR Station', 22.6875, 120.3075);
-const CIJIN = place('旗津老街', 'Cijin Old Street', 22.6125, 120.2685);
 const MAGONG = place('馬公', 'Magong', 23.5676, 119.5665);
 
-function withTrip(from, to, steps) {
+export function withTrip(from, to, steps) {
   return { link: 'plan', stores: { ...livedIn, 'recent-trips': { trips: [{ from, to }] } }, steps };
 }
 
@@ -26,7 +24,7 @@ async function planRecentTrip(app, words, answer = row(app, 'itinerary')) {
   }).toPass({ timeout: 60_000 });
 }
 
-async function openItinerary(app, words) {
+export async function openItinerary(app, words) {
   await planRecentTrip(app, words);
   await row(app, 'itinerary').click();
 }
@@ -57,6 +55,4 @@ export const PLAN_SCENES = {
       await app.button(words.common.retry).waitFor();
     },
   },
-  // The sample has no bus on Cijin, and so knows nothing of the harbour.
-  ...(national && { 'plan-ferry': withTrip(CIJIN, ZUOYING, openItinerary) }),
 };
