@@ -9,8 +9,10 @@ test("a planned crossing's reminder fires by the plan, and opens the ferry", asy
   control,
 }) => {
   await stage(app, SCENES['plan-ferry'], 'zh-TW');
-  await app.button('八里渡船，往 淡水渡船頭').click();
+  await app.button('八里渡船，往 淡水').click();
   await expect(app.button('八里渡船頭，上船')).toBeVisible();
+  await app.tab('往 八里').click();
+  await expect(app.button('淡水渡船頭，上船')).toBeVisible();
   await app.button('返回').click();
 
   await app.button('設定 八里渡船 的提醒').click();
@@ -33,7 +35,7 @@ test("a planned crossing's reminder fires by the plan, and opens the ferry", asy
 
   await notification.getByText(/開船/).click();
   await expect(heading(app, '八里渡船')).toBeVisible();
-  await expect(app.tab('往 淡水渡船頭')).toHaveAttribute('aria-selected', 'true');
+  await expect(app.tab('往 淡水')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('Search opens a ferry offline, with both ways, its hours and nothing live', async ({
@@ -50,10 +52,10 @@ test('Search opens a ferry offline, with both ways, its hours and nothing live',
   await expect(page.getByTestId('eta').filter({ visible: true })).toHaveCount(0);
   await expect(page.getByRole('status').filter({ visible: true })).toHaveText([/季節與天候/]);
 
-  await app.tab('往 鼓山輪渡站').click();
+  await app.tab('往 鼓山').click();
   await app.button('旗津輪渡站，上船').click();
   await expect(heading(app, '旗津輪渡站')).toBeVisible();
-  await expect(app.button(/^旗津渡輪\s*往 鼓山輪渡站/)).toBeVisible();
+  await expect(app.button(/^旗津渡輪\s*往 鼓山/)).toBeVisible();
 });
 
 test('a pier in Nearby says when the last boat has left, and plans a trip to it', async ({

@@ -16,12 +16,12 @@ export const FERRY_SCENES = {
   ferry: { link: 'route/FERRY-CIJIN' },
   'ferry-ended': { link: 'route/FERRY-BALI?dir=1', now: '2027-01-07T21:00:00+08:00' },
   'ferry-pier': { link: 'stop/FERRY-GUSHAN' },
-  'ferry-nearby': { link: 'nearby', phone: { position: { lat: 22.6199, lon: 120.2701 } } },
+  'ferry-nearby': { link: 'nearby', phone: { position: { lat: 22.6207, lon: 120.2718 } } },
   'ferry-search': {
     link: 'search',
     async steps(app, { search }) {
       await app.page.getByRole('searchbox').fill('Cijin Ferry');
-      await app.page.getByRole('heading', { name: search.groups.stations }).waitFor();
+      await app.page.getByRole('heading', { name: search.stationsAndPiers }).waitFor();
     },
   },
   'plan-ferry': withTrip(BALI, TAMSUI, openItinerary),

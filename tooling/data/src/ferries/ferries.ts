@@ -4,6 +4,7 @@ import type { PatternDraft, Pole, RouteWithPatterns, SiteDraft } from '../drafts
 import { traceCourse } from '../geometry/course.ts';
 import { patternIds } from '../pattern-ids.ts';
 import { FERRIES, type Ferry, type Pier } from './crossings.ts';
+import { placeOfPier } from './pier-names.ts';
 
 const PIER_TO_STOP_METRES = 1000;
 
@@ -24,7 +25,7 @@ function routeOf({ name, city, piers, minutes, every, hours }: Ferry): RouteWith
     subRouteId: far.id,
     direction,
     name,
-    headsign: to.name,
+    headsign: placeOfPier(to.name),
     description: null,
     operatorIds: [],
     calls: [from, to].map((pole, index) => ({ pole, sequence: index + 1, boarding: 'both' })),
@@ -42,8 +43,8 @@ function routeOf({ name, city, piers, minutes, every, hours }: Ferry): RouteWith
     mode: 'ferry',
     road: null,
     name,
-    origin: near.name,
-    destination: far.name,
+    origin: placeOfPier(near.name),
+    destination: placeOfPier(far.name),
     operators: [],
     line: null,
     patterns: [crossing(0, near, far), crossing(1, far, near)],

@@ -1,4 +1,5 @@
 import type { Name, Station } from '@lailo/transit';
+import { PIER_WORDS, placeOfPier } from '../ferries/pier-names.ts';
 import { shortName } from '../names.ts';
 
 /** How riders reword the names of stations. */
@@ -11,16 +12,6 @@ const REWORDINGS: readonly [pattern: RegExp, ...replacements: string[]][] = [
   [/^MRT (.+) Sta(\.|tion)$/, '$1', '$1 MRT Station'],
   [/^T?HSR (.+) Station$/, 'HSR $1 Station', 'THSR $1 Station', '$1 HSR Station'],
 ];
-
-const PIER_WORDS = ['輪渡站', '渡輪站', '渡船頭', '碼頭'];
-
-/** 鼓山, of 鼓山輪渡站. */
-export function placeOfPier({ zh, en }: Name): Name {
-  return {
-    zh: zh.replace(new RegExp(PIER_WORDS.join('|')), ''),
-    en: en.replace(' Ferry Pier', ''),
-  };
-}
 
 function withRewordings(text: string): string[] {
   const reworded = REWORDINGS.flatMap(([pattern, ...replacements]) =>

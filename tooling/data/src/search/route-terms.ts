@@ -4,7 +4,6 @@ import type { Pole, RouteWithPatterns } from '../drafts.ts';
 import { shortName } from '../names.ts';
 import { CITIES } from '../places/cities.ts';
 import type { Terms } from './entry.ts';
-import { placeOfPier } from './place-terms.ts';
 
 const LINE_COLOURS: Record<string, string> = {
   R: '紅',
@@ -41,9 +40,7 @@ function coachKeywords(route: RouteWithPatterns, cityOf: (pole: Pole) => CityCod
 
 /** Riders call a ferry after either bank. */
 function ferryNames({ origin, destination }: RouteWithPatterns): string[] {
-  return [origin, destination]
-    .map(placeOfPier)
-    .flatMap(({ zh, en }) => [`${zh}渡輪`, `${zh}渡船`, `${en} Ferry`]);
+  return [origin, destination].flatMap(({ zh, en }) => [`${zh}渡輪`, `${zh}渡船`, `${en} Ferry`]);
 }
 
 export function routeTerms(route: RouteWithPatterns, cityOf: (pole: Pole) => CityCode): Terms {

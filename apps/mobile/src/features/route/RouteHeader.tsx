@@ -1,4 +1,4 @@
-import type { Call, Pattern, Route, Stop } from '@lailo/transit';
+import { hasLiveFeed, type Call, type Pattern, type Route, type Stop } from '@lailo/transit';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import List from 'lucide-react-native/icons/list';
@@ -48,7 +48,7 @@ export const RouteHeader = memo(function RouteHeader({
           navigate('Timetable', { routeId: route.id, patternId, order: riderCall?.order })
         }
       />
-      {route.mode !== 'metro' && (
+      {hasLiveFeed(route) && (
         <FavouriteRouteButton route={route} direction={direction} stop={stop} />
       )}
     </Header>

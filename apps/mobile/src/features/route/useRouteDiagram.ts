@@ -1,4 +1,5 @@
 import {
+  hasLiveFeed,
   isLastBus,
   type Call,
   type Eta,
@@ -77,7 +78,7 @@ export function useRouteDiagram(
   wanted: Wanted,
 ): RouteDiagram {
   const { pattern } = variant;
-  const isLive = route.mode !== 'metro';
+  const isLive = hasLiveFeed(route);
   const etas = useRouteEtas(route.id, pattern.direction, isLive);
   const fleet = useVehicles(route.id, pattern.direction, isLive);
   const opening = useOpening(pattern, wanted);

@@ -33,6 +33,8 @@ export function NetworkResults({ text, whenEmpty }: NetworkResultsProps): ReactN
   return results?.groups.map((group, index) => {
     const hits = hitsIn(results, group);
     const rows = expanded[group] ?? (index === 0 ? ROWS.best : ROWS.other);
+    const shown = hits.slice(0, rows);
+    const hasPier = shown.some(({ kind }) => kind === 'ferry');
     const showMore = {
       label: t(`search.more.${group}`),
       onPress: () => setExpansion({ text, rows: { ...expanded, [group]: rows + ROWS.more } }),
@@ -40,8 +42,8 @@ export function NetworkResults({ text, whenEmpty }: NetworkResultsProps): ReactN
     return (
       <HitList
         key={group}
-        title={t(`search.groups.${group}`)}
-        hits={hits.slice(0, rows)}
+        title={t(hasPier ? 'search.stationsAndPiers' : `search.groups.${group}`)}
+        hits={shown}
         action={hits.length > rows ? showMore : undefined}
       />
     );

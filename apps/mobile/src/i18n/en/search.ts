@@ -3,6 +3,7 @@ import type { search as zhHant } from '../zh-Hant/search.ts';
 export const search: typeof zhHant = {
   field: 'Route, stop or address',
   groups: { routes: 'Routes', stops: 'Stops', stations: 'Stations', places: 'Places' },
+  stationsAndPiers: 'Stations and piers',
   more: {
     routes: 'More routes',
     stops: 'More stops',

@@ -1,6 +1,7 @@
 export const search = {
   field: '搜尋路線、站牌、車站或地址',
   groups: { routes: '路線', stops: '站牌', stations: '車站', places: '地點' },
+  stationsAndPiers: '車站與碼頭',
   more: { routes: '更多路線', stops: '更多站牌', stations: '更多車站', places: '更多地點' },
   nearestNumber: '最接近的門牌',
   circular: '{{place}} 循環',
