@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OnboardingGate } from './features/onboarding/OnboardingGate.tsx';
 import { DeviceContext } from './hooks/useDevice.ts';
 import { useChosenWords, WordsContext } from './i18n/useWords.ts';
+import { TextWindow } from './kit/index.ts';
 import type { Device } from './ports/index.ts';
 import { RelayRefusal } from './relay/client.ts';
 import { CrashGuard } from './shell/CrashGuard.tsx';
@@ -37,15 +38,17 @@ export function App({ device }: { device: Device }): ReactElement {
             <WordsContext value={words}>
               <QueryClientProvider client={queries}>
                 <StatusBar style={palette === darkPalette ? 'light' : 'dark'} />
-                <CrashGuard onRestart={() => queries.clear()}>
-                  {loaded && (
-                    <OnboardingGate>
-                      <NavigationRoot />
-                      <Upkeep />
-                    </OnboardingGate>
-                  )}
-                </CrashGuard>
-                <Toasts />
+                <TextWindow>
+                  <CrashGuard onRestart={() => queries.clear()}>
+                    {loaded && (
+                      <OnboardingGate>
+                        <NavigationRoot />
+                        <Upkeep />
+                      </OnboardingGate>
+                    )}
+                  </CrashGuard>
+                  <Toasts />
+                </TextWindow>
               </QueryClientProvider>
             </WordsContext>
           </PaletteContext>

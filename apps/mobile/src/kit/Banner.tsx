@@ -4,10 +4,8 @@ import { corner, gap, tones, TOUCH_SIZE, usePalette, type Tone } from '../theme/
 import { Icon, type Glyph } from './Icon.tsx';
 import { Inline } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
+import { useLargeText } from './TextWindow.tsx';
 import { Touchable } from './Touchable.tsx';
-
-/** A banner often stays put over a list, which needs the room more. */
-const MAX_FONT_SCALE = 1.5;
 
 export interface Action {
   label: string;
@@ -31,26 +29,25 @@ export function Banner({
   lines,
 }: BannerProps): ReactElement {
   const { ink, fill } = tones[tone];
+  const wraps = useLargeText() && !!action;
   return (
-    <Inline role="status" style={[styles.banner, { backgroundColor: usePalette()[fill] }]}>
+    <Inline
+      role="status"
+      wrap={wraps}
+      style={[styles.banner, { backgroundColor: usePalette()[fill] }]}
+    >
       <Icon glyph={glyph} size={18} colour={ink} />
       <Caption
         bold
         colour={ink}
         numberOfLines={lines}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.message}
+        style={[styles.message, wraps ? styles.fitted : styles.filling]}
       >
         {message}
       </Caption>
       {action && (
-        <Touchable onPress={action.onPress}>
-          <Text
-            variant="control"
-            colour={ink}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.action}
-          >
+        <Touchable onPress={action.onPress} style={styles.atEnd}>
+          <Text variant="control" colour={ink} style={styles.action}>
             {action.label}
           </Text>
         </Touchable>
@@ -60,7 +57,15 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: TOUCH_SIZE, paddingHorizontal: gap.md, borderRadius: corner.control },
-  message: { flex: 1, marginVertical: gap.sm },
+  banner: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: gap.md,
+    borderRadius: corner.control,
+  },
+  message: { marginVertical: gap.sm },
+  filling: { flex: 1 },
+  // It stays beside the glyph, and the action goes under it unless both fit.
+  fitted: { flexGrow: 1, maxWidth: '88%' },
+  atEnd: { marginLeft: 'auto' },
   action: { textAlign: 'right', textDecorationLine: 'underline' },
 });

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { corner, gap, usePalette, type Colour } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
 import { Text } from './Text.tsx';
+import { useLargeText } from './TextWindow.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
 const LOOKS = {
@@ -30,12 +31,17 @@ export function Button({
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const { ink, fill } = LOOKS[look];
+  const paddingHorizontal = useLargeText() ? gap.lg : gap.xl;
   return (
     <Touchable
       {...props}
       aria-busy={busy}
       disabled={busy || !!disabled}
-      style={[styles.button, fill && [styles.filled, { backgroundColor: palette[fill] }], style]}
+      style={[
+        styles.button,
+        fill && [styles.filled, { paddingHorizontal, backgroundColor: palette[fill] }],
+        style,
+      ]}
     >
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
       {!busy && glyph && <Icon glyph={glyph} size={18} colour={ink} />}
@@ -48,10 +54,5 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: gap.sm },
-  filled: {
-    minHeight: 50,
-    paddingHorizontal: gap.xl,
-    paddingVertical: gap.sm,
-    borderRadius: corner.control,
-  },
+  filled: { minHeight: 50, paddingVertical: gap.sm, borderRadius: corner.control },
 });

@@ -5,7 +5,7 @@ import { Icon, type Glyph } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
-interface ChipProps extends TouchableProps {
+export interface ChipProps extends TouchableProps {
   label: string;
   glyph?: Glyph | undefined;
   trailingGlyph?: Glyph;
@@ -13,17 +13,25 @@ interface ChipProps extends TouchableProps {
   selected?: boolean;
 }
 
-export function Chip({ label, glyph, trailingGlyph, selected, ...props }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  glyph,
+  trailingGlyph,
+  selected,
+  style,
+  ...props
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'onBrand' : 'text';
   return (
     <Touchable
       {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
       {...props}
+      style={[styles.target, style]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {glyph && <Icon glyph={glyph} size={16} colour={ink} />}
-        <Text variant="control" colour={ink} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="control" colour={ink}>
           {label}
         </Text>
         {trailingGlyph && <Icon glyph={trailingGlyph} size={16} colour={ink} />}
@@ -49,6 +57,7 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themed((palette) => ({
+  target: { flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { gap, usePalette } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
 import { Stack } from './Stack.tsx';
 import { Text } from './Text.tsx';
-import { useShortWindow } from './text-size.ts';
+import { useShortWindow } from './TextWindow.tsx';
 
 /** A quiet roadside stop, with `glyph` on its sign. */
 function Roadside({ glyph, scale }: { glyph: Glyph; scale: number }): ReactElement {
@@ -43,7 +43,11 @@ export function EmptyState({ glyph, message, children }: EmptyStateProps): React
       <Text colour="muted" centred style={styles.message}>
         {message}
       </Text>
-      {!!children && <Stack space="sm">{children}</Stack>}
+      {!!children && (
+        <Stack space="sm" style={styles.actions}>
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }
@@ -52,5 +56,6 @@ const styles = StyleSheet.create({
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: gap.xl },
   tight: { padding: gap.md },
   onSign: { position: 'absolute' },
-  message: { maxWidth: 320 },
+  message: { width: '100%', maxWidth: 320 },
+  actions: { maxWidth: '100%' },
 });

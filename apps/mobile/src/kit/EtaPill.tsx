@@ -2,16 +2,17 @@ import { formatClock, type ArrivalDisplay } from '@lailo/transit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
-import { corner, tones, usePalette, type Colour, type Tone } from '../theme/index.ts';
+import { corner, gap, tones, usePalette, type Colour, type Tone } from '../theme/index.ts';
 import { Text } from './Text.tsx';
-import { useTextScale } from './text-size.ts';
+import { useTextScale } from './TextWindow.tsx';
 
-const WIDTH = 76;
-const MAX_FONT_SCALE = 1.5;
+const READING_WIDTH = 56;
+const READING_HEIGHT = 30;
+const ENDS_WIDTH = 20;
 const SOON_MINUTES = 3;
 
 export function useEtaPillWidth(): number {
-  return WIDTH * useTextScale(MAX_FONT_SCALE);
+  return READING_WIDTH * useTextScale() + ENDS_WIDTH;
 }
 
 export function toneOfArrival(arrival: ArrivalDisplay): Tone {
@@ -23,7 +24,7 @@ export function toneOfArrival(arrival: ArrivalDisplay): Tone {
 
 function Reading({ arrival, colour }: { arrival: ArrivalDisplay; colour: Colour }): ReactElement {
   const { t } = useWords();
-  const text = { colour, centred: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const text = { colour, centred: true };
   switch (arrival.kind) {
     case 'minutes':
       return (
@@ -73,6 +74,7 @@ export function EtaPill({ arrival, loading = false }: EtaPillProps): ReactElemen
   // The edge shows only on a highlighted row, whose tint is close to an idle pill's.
   const look = {
     width: useEtaPillWidth(),
+    minHeight: READING_HEIGHT * useTextScale() + gap.sm,
     backgroundColor: palette[fill],
     borderColor: palette.card,
   };
@@ -85,11 +87,10 @@ export function EtaPill({ arrival, loading = false }: EtaPillProps): ReactElemen
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: 4,
     borderWidth: 1,
-    borderRadius: corner.round,
+    borderRadius: corner.pill,
   },
   clock: { lineHeight: 17 },
   basis: { fontSize: 11, lineHeight: 13 },

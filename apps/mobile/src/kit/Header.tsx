@@ -5,15 +5,14 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
 import { column, gap, TOUCH_SIZE, typeScale } from '../theme/index.ts';
-import { IconButton } from './Icon.tsx';
+import { Chip, type ChipProps } from './Chip.tsx';
+import { IconButton, type Glyph } from './Icon.tsx';
 import { splitRouteNumber } from './route-number.ts';
 import { Stack } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
-import { useNarrowerThan, useTextScale } from './text-size.ts';
+import { useLargeText, useNarrowerThan, useTextScale } from './TextWindow.tsx';
 import { widthInDigits } from './text-width.ts';
 
-/** A header doesn't scroll, so it leaves most of the growth to what is under it. */
-const MAX_FONT_SCALE = 1.4;
 const ROOM_TO_INDENT = 360;
 const DIGIT_EMS = 0.55;
 const LONGEST_WHOLE_NAME = 12;
@@ -36,13 +35,15 @@ export function routeTitle(name: string): Pick<HeaderProps, 'title' | 'detail'> 
   return { title, detail };
 }
 
+function linesOf(title: string, variant: keyof typeof typeScale, room: number): number {
+  return (widthInDigits(title) * DIGIT_EMS * typeScale[variant].fontSize) / room;
+}
+
 /** The largest type in which a title fits `room` points, on one line if it can. */
 function variantToFit(title: string, room: number): keyof typeof typeScale {
-  const lines = (variant: keyof typeof typeScale): number =>
-    (widthInDigits(title) * DIGIT_EMS * typeScale[variant].fontSize) / room;
-  if (lines('title') <= 1) return 'title';
-  if (lines('time') <= 1) return 'time';
-  return lines('heading') <= 2 ? 'heading' : 'control';
+  if (linesOf(title, 'title', room) <= 1) return 'title';
+  if (linesOf(title, 'time', room) <= 1) return 'time';
+  return linesOf(title, 'heading', room) <= 2 ? 'heading' : 'control';
 }
 
 export function Header({
@@ -57,7 +58,17 @@ export function Header({
   const width = Math.min(useWindowDimensions().width, column.maxWidth);
   const flush = useNarrowerThan(ROOM_TO_INDENT) || tab;
   const buttons = Children.toArray(children).length + 1;
-  const room = (width - gap.sm - buttons * TOUCH_SIZE) / useTextScale(MAX_FONT_SCALE);
+  const room = (width - gap.sm - buttons * TOUCH_SIZE) / useTextScale();
+  const underButtons = useLargeText() && linesOf(title, 'heading', room) > 1;
+  const heading = (
+    <Text
+      role="heading"
+      variant={underButtons ? 'heading' : variantToFit(title, room)}
+      style={styles.title}
+    >
+      {title}
+    </Text>
+  );
   return (
     <View style={styles.header}>
       <View style={[styles.line, tab && styles.inset]}>
@@ -69,37 +80,23 @@ export function Header({
             onPress={() => navigation.goBack()}
           />
         )}
-        <Stack grow>
-          <Text
-            role="heading"
-            variant={variantToFit(title, room)}
-            style={styles.title}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        </Stack>
+        <Stack grow>{!underButtons && heading}</Stack>
         {children}
       </View>
+      {underButtons && <View style={styles.ownLine}>{heading}</View>}
       {!!detail && (
-        <Text
-          variant="control"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.subtitle, styles.detail, flush && styles.inset]}
-        >
+        <Text variant="control" style={[styles.subtitle, styles.detail, flush && styles.inset]}>
           {detail}
         </Text>
       )}
-      {!!subtitle && (
-        <Caption
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.subtitle, flush && styles.inset]}
-        >
-          {subtitle}
-        </Caption>
-      )}
+      {!!subtitle && <Caption style={[styles.subtitle, flush && styles.inset]}>{subtitle}</Caption>}
     </View>
   );
+}
+
+/** A chip beside a title. With large text it leaves the title the room, and is only its glyph. */
+export function HeaderChip({ style, ...chip }: ChipProps & { glyph: Glyph }): ReactElement {
+  return useLargeText() ? <IconButton {...chip} /> : <Chip {...chip} style={style} />;
 }
 
 export function SettingsButton(): ReactElement {
@@ -118,6 +115,7 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: gap.xs, paddingTop: gap.xs, paddingBottom: gap.sm },
   line: { flexDirection: 'row', alignItems: 'center', minHeight: 48 },
   title: { marginVertical: gap.xs },
+  ownLine: { paddingHorizontal: gap.md },
   detail: { marginBottom: gap.xs },
   // It runs under the buttons, and lets their touches through.
   subtitle: {

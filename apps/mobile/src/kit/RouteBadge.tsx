@@ -6,21 +6,20 @@ import { colourOfRoute, corner, inkOn, usePalette } from '../theme/index.ts';
 import { FerryBadge } from './FerryBadge.tsx';
 import { fitsBadge, splitRouteName, splitRouteNumber } from './route-number.ts';
 import { Text } from './Text.tsx';
-import { useTextScale } from './text-size.ts';
+import { useTextScale } from './TextWindow.tsx';
 
 const MAX_WIDTH = 84;
-const MAX_FONT_SCALE = 1.4;
 
 /** A short name on a colour, or outlined without one. */
 export function Badge({ label, fill }: { label: string; fill?: string | undefined }): ReactElement {
   const palette = usePalette();
   const look = {
-    maxWidth: MAX_WIDTH * useTextScale(MAX_FONT_SCALE),
+    maxWidth: MAX_WIDTH * useTextScale(),
     backgroundColor: fill,
     borderColor: fill ?? palette.text,
   };
   const [lead, rest] = splitRouteNumber(label);
-  const text = { centred: true, numberOfLines: 3, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const text = { centred: true, numberOfLines: 3 };
   const ink = { color: fill ? inkOn(fill) : palette.text };
   return (
     <View style={[styles.badge, look]}>

@@ -32,6 +32,12 @@ export const RouteLine = memo(function RouteLine({
   );
 });
 
+/** The rider's stop on a map, as the route line draws it. */
+export function SelectedDot({ colour }: { colour: string }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.dot, styles.selected, { borderColor: colour }]} />;
+}
+
 /** A vehicle, on the route line or on a map. */
 export function VehicleMarker({ glyph = BusFront }: { glyph?: Glyph }): ReactElement {
   return (

@@ -3,10 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gap } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
-import { Leader } from './Leader.tsx';
+import { LeaderLine } from './Leader.tsx';
 import { Inline, Stack } from './Stack.tsx';
 import { Caption, Text } from './Text.tsx';
+import { useLargeText, useTextScale } from './TextWindow.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
+
+/** Holds a long word. With less than this, the words go under what leads the row. */
+const WORD_WIDTH = 100;
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -34,31 +38,39 @@ export function Row({
   stacked = false,
   ...press
 }: RowProps): ReactElement {
+  const largeText = useLargeText();
+  const scale = useTextScale();
+  const besideFirstLine = [styles.atTop, { marginTop: gap.lg * scale - gap.md }];
   const leadsOn = trailing === undefined && !action && !!press.onPress;
   const style = [styles.row, !!action && styles.beforeAction, press.style];
   const words = (
-    <Stack grow={!stacked}>
+    <>
       <Inline wrap>
         <Text bold={strong}>{title}</Text>
         {tags}
       </Inline>
       {!!caption && <Caption>{caption}</Caption>}
-    </Stack>
+    </>
   );
   const end = leadsOn ? <Icon glyph={ChevronRight} size={18} colour="muted" /> : trailing;
   const content = stacked ? (
     <Stack grow space="xs">
-      <Inline>
-        {leading}
-        <Leader />
-        {end}
-      </Inline>
-      {words}
+      <LeaderLine value={end}>{leading}</LeaderLine>
+      <Stack>{words}</Stack>
     </Stack>
   ) : (
     <>
-      {leading}
-      {words}
+      {largeText ? (
+        <Inline grow wrap>
+          {leading}
+          <Stack style={[styles.words, { flexBasis: WORD_WIDTH * scale }]}>{words}</Stack>
+        </Inline>
+      ) : (
+        <>
+          {leading}
+          <Stack grow>{words}</Stack>
+        </>
+      )}
       {end}
     </>
   );
@@ -73,7 +85,7 @@ export function Row({
           {content}
         </View>
       )}
-      {!!action && <View style={[styles.frame, stacked && styles.besideFirstLine]}>{action}</View>}
+      {!!action && <View style={[styles.frame, stacked && besideFirstLine]}>{action}</View>}
     </View>
   );
 }
@@ -90,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.md,
     paddingVertical: gap.sm,
   },
-  besideFirstLine: { alignSelf: 'flex-start', marginTop: gap.xs },
+  words: { flexGrow: 1, flexShrink: 1 },
+  atTop: { alignSelf: 'flex-start' },
   beforeAction: { paddingRight: 0 },
 });

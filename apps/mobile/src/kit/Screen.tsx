@@ -1,21 +1,71 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, gap, themed } from '../theme/index.ts';
 import { PullToRefresh } from './PullToRefresh.tsx';
+import { useLargeText } from './TextWindow.tsx';
 
-export function Screen({ children }: { children?: ReactNode }): ReactElement {
+/** The most of the window that may stay put over a list. */
+const PINNED_SHARE = 0.42;
+
+const LooseHead = createContext<ReactNode>(null);
+
+interface ScreenProps {
+  /** A header and its controls. They stay put, but with large text scroll away with the body. */
+  head?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({ head, children }: ScreenProps): ReactElement {
+  const largeText = useLargeText();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={styles.column}>{children}</View>
+      <View style={styles.column}>
+        {!largeText && head}
+        <LooseHead value={largeText ? head : null}>{children}</LooseHead>
+      </View>
     </View>
   );
 }
 
-/** Controls that stay put between the header and a list. */
+/** Where a screen's `head` goes when it scrolls: first in its list. `ScreenScroll` has its own. */
+export function ScrollingHead(): ReactElement | null {
+  const styles = useStyles();
+  const head = useContext(LooseHead);
+  return head ? <View style={styles.loose}>{head}</View> : null;
+}
+
+/** For a head that must stay in sight, over a map or a list that opens midway. */
+export function PinnedHead({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const maxHeight = useWindowDimensions().height * PINNED_SHARE;
+  if (!useLargeText()) return children;
+  return (
+    <ScrollView
+      ref={scroller}
+      onContentSizeChange={() => scroller.current?.flashScrollIndicators()}
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      style={[styles.pinned, { maxHeight }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Controls between the header and a list. */
 export function ScreenControls({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().controls}>{children}</View>;
 }
@@ -31,7 +81,7 @@ export function useListPadding(): ViewStyle {
 }
 
 interface ScreenScrollProps {
-  children: ReactNode;
+  children?: ReactNode;
   refresh?(): Promise<unknown>;
   ref?: Ref<ScrollView>;
 }
@@ -47,6 +97,7 @@ export function ScreenScroll({ children, refresh, ref }: ScreenScrollProps): Rea
       contentContainerStyle={[useStyles().scrolled, useListPadding()]}
       refreshControl={refresh && <PullToRefresh refresh={refresh} />}
     >
+      <ScrollingHead />
       {children}
     </ScrollView>
   );
@@ -55,6 +106,8 @@ export function ScreenScroll({ children, refresh, ref }: ScreenScrollProps): Rea
 const useStyles = themed((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   column: { ...column, flex: 1 },
+  loose: { marginHorizontal: -gap.lg },
+  pinned: { flexGrow: 0, flexShrink: 0 },
   controls: { gap: gap.sm, paddingHorizontal: gap.lg, paddingBottom: gap.sm },
   scrolled: { flexGrow: 1, gap: gap.md },
 }));

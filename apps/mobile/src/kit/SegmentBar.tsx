@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { corner, gap, themed } from '../theme/index.ts';
 import { Text } from './Text.tsx';
+import { useLargeText } from './TextWindow.tsx';
 import { Touchable } from './Touchable.tsx';
 
 interface SegmentBarProps<Value> {
@@ -16,8 +17,10 @@ export function SegmentBar<Value extends string | number>({
   onChange,
 }: SegmentBarProps<Value>): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
+  const fitted = [styles.fitted, options.length > 3 && styles.paired];
   return (
-    <View role="tablist" style={styles.well}>
+    <View role="tablist" style={[styles.well, largeText && styles.wrapping]}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -26,14 +29,13 @@ export function SegmentBar<Value extends string | number>({
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, largeText ? fitted : styles.equal]}
           >
             <View style={[styles.segment, selected && styles.raised]}>
               <Text
                 variant="control"
                 colour={selected ? 'text' : 'muted'}
                 centred
-                maxFontSizeMultiplier={1.4}
                 style={!selected && styles.idle}
               >
                 {option.label}
@@ -48,7 +50,11 @@ export function SegmentBar<Value extends string | number>({
 
 const useStyles = themed((palette) => ({
   well: { flexDirection: 'row', borderRadius: corner.control, backgroundColor: palette.well },
-  target: { flex: 1, padding: 3 },
+  wrapping: { flexWrap: 'wrap' },
+  target: { padding: 3 },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  paired: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -124,7 +124,7 @@ export function Sheet({
           style={[styles.content, { paddingBottom: bottom + gap.lg }]}
         >
           {!hideTitle && (
-            <Text role="heading" variant="time" maxFontSizeMultiplier={1.4}>
+            <Text role="heading" variant="time">
               {title}
             </Text>
           )}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { corner, themed, tones, usePalette, type Tone } from '../theme/index.ts';
+import { corner, themed, tones, typeScale, usePalette, type Tone } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
 import { Text } from './Text.tsx';
+import { useTextScale } from './TextWindow.tsx';
 
 interface TagProps {
   label: string;
@@ -12,10 +13,11 @@ interface TagProps {
 
 export function Tag({ label, tone = 'plain', glyph }: TagProps): ReactElement {
   const { ink, fill } = tones[tone];
+  const size = typeScale.tag.fontSize * useTextScale();
   return (
     <View style={[useStyles().tag, { backgroundColor: usePalette()[fill] }]}>
-      {glyph && <Icon glyph={glyph} size={12} colour={ink} />}
-      <Text variant="tag" colour={ink} maxFontSizeMultiplier={1.5}>
+      {glyph && <Icon glyph={glyph} size={size} colour={ink} />}
+      <Text variant="tag" colour={ink}>
         {label}
       </Text>
     </View>
@@ -27,7 +29,7 @@ export function Plate({ plate }: { plate: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.plate}>
-      <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" numberOfLines={1}>
         {plate}
       </Text>
     </View>
@@ -36,6 +38,7 @@ export function Plate({ plate }: { plate: string }): ReactElement {
 
 const useStyles = themed((palette) => ({
   tag: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

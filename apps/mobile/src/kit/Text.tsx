@@ -1,6 +1,14 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { gap, themed, typeScale, type Colour } from '../theme/index.ts';
+import { useContext, type ReactElement } from 'react';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  gap,
+  MAX_TEXT_SCALE,
+  MAX_TITLE_SCALE,
+  themed,
+  typeScale,
+  type Colour,
+} from '../theme/index.ts';
+import { TypesetterContext } from './typesetter.ts';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -17,10 +25,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const { Text: NativeText } = useContext(TypesetterContext);
   const ink = useInks()[colour];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : MAX_TEXT_SCALE}
       {...props}
       style={[
         styles.base,
@@ -40,7 +49,7 @@ export function Caption(props: TextProps): ReactElement {
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
   return (
-    <Caption role="heading" aria-level={2} bold maxFontSizeMultiplier={1.6} style={styles.section}>
+    <Caption role="heading" aria-level={2} bold style={styles.section}>
       {children}
     </Caption>
   );

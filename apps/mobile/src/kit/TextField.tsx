@@ -1,18 +1,20 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { useContext, useState, type ReactElement, type Ref } from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import { useWords } from '../i18n/useWords.ts';
-import { corner, gap, themed, typeScale, usePalette } from '../theme/index.ts';
+import { corner, gap, MAX_TEXT_SCALE, themed, typeScale, usePalette } from '../theme/index.ts';
 import { Icon, IconButton, type Glyph } from './Icon.tsx';
 import { Inline, Stack } from './Stack.tsx';
 import { Caption } from './Text.tsx';
+import { useNarrowerThan } from './TextWindow.tsx';
+import { TypesetterContext } from './typesetter.ts';
+
+const ROOM_FOR_PROMPT = 320;
 
 // The sheet's own input lifts the sheet above a phone's keyboard.
-const SheetInput = Platform.select({
-  native: BottomSheetTextInput as unknown as typeof TextInput,
-  default: TextInput,
-});
+const SheetInput = Platform.select({ native: BottomSheetTextInput as unknown as typeof TextInput });
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -28,7 +30,8 @@ export function TextField({ label, glyph, error, ...input }: TextFieldProps): Re
   const palette = usePalette();
   const { t } = useWords();
   const [focused, setFocused] = useState(false);
-  const Input = useBottomSheetInternal(true) ? SheetInput : TextInput;
+  const typesetter = useContext(TypesetterContext);
+  const Input = (useBottomSheetInternal(true) && SheetInput) || typesetter.TextInput;
   return (
     <Stack space="xs">
       <Inline style={[styles.field, focused && styles.focused, !!error && styles.wrong]}>
@@ -39,7 +42,7 @@ export function TextField({ label, glyph, error, ...input }: TextFieldProps): Re
           placeholderTextColor={palette.muted}
           selectionColor={palette.brand}
           autoCorrect={false}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           {...input}
           style={styles.input}
           onFocus={(event) => {
@@ -68,6 +71,13 @@ export function TextField({ label, glyph, error, ...input }: TextFieldProps): Re
       )}
     </Stack>
   );
+}
+
+/** A prompt can't wrap, so with large text it is one word. */
+export function SearchField(props: TextFieldProps): ReactElement {
+  const { t } = useWords();
+  const placeholder = useNarrowerThan(ROOM_FOR_PROMPT) ? t('common.tabs.Search') : props.label;
+  return <TextField glyph={Search} placeholder={placeholder} {...props} />;
 }
 
 const useStyles = themed((palette) => ({

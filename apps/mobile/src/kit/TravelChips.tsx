@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useWords } from '../i18n/useWords.ts';
 import { Chip } from './Chip.tsx';
 import type { Glyph } from './Icon.tsx';
-import { useNarrowerThan } from './text-size.ts';
+import { useNarrowerThan } from './TextWindow.tsx';
 
 /** Any narrower, and the chip after these would be out of sight. */
 const ROOM_FOR_GLYPHS = 375;

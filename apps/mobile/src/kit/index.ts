@@ -23,7 +23,7 @@ export * from './Stack.tsx';
 export * from './SwitchRow.tsx';
 export * from './Tag.tsx';
 export * from './Text.tsx';
-export * from './text-size.ts';
+export * from './TextWindow.tsx';
 export * from './text-width.ts';
 export * from './TextField.tsx';
 export * from './Touchable.tsx';

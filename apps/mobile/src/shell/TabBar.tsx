@@ -33,6 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           {state.routes.map((route, index) => {
             const name = route.name as keyof TabParams;
             const selected = index === state.index;
+            const label = t(`common.tabs.${name}`);
             const colour = selected ? 'brand' : 'muted';
             const open = (): void => {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -43,6 +44,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 key={name}
                 role="tab"
                 aria-selected={selected}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
                 onPress={open}
                 style={styles.tab}
               >
@@ -53,10 +56,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   variant="tag"
                   colour={colour}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={1.1}
                   style={[styles.label, !selected && styles.idle]}
                 >
-                  {t(`common.tabs.${name}`)}
+                  {label}
                 </Text>
               </Touchable>
             );

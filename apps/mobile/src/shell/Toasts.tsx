@@ -5,7 +5,7 @@ import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-nat
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords.ts';
-import { Text, toast, Touchable, type ToastMessage } from '../kit/index.ts';
+import { Text, toast, Touchable, useLargeText, type ToastMessage } from '../kit/index.ts';
 import { useStorageStatus } from '../storage/stored.ts';
 import { column, corner, gap, themed } from '../theme/index.ts';
 import { useFootHeight } from './Foot.tsx';
@@ -13,9 +13,14 @@ import { useFootHeight } from './Foot.tsx';
 function Toast(props: MessageComponentProps): ReactElement {
   const styles = useStyles();
   const { message, action } = props.message as ToastMessage;
+  const stacked = useLargeText() && !!action;
   return (
-    <Animated.View role="alert" entering={FadeInDown.duration(180)} style={styles.toast}>
-      <Text colour="background" style={styles.message}>
+    <Animated.View
+      role="alert"
+      entering={FadeInDown.duration(180)}
+      style={[styles.toast, stacked && styles.stacked]}
+    >
+      <Text colour="background" style={stacked ? styles.aboveAction : styles.message}>
         {message}
       </Text>
       {action && (
@@ -72,6 +77,8 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.text,
     boxShadow: `0 4px 12px ${palette.shadow}`,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  aboveAction: { marginTop: gap.sm },
   message: { flex: 1, marginVertical: gap.md },
   action: { textAlign: 'right', textDecorationLine: 'underline' },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Button, EmptyState, Header, Screen } from '../../kit/index.ts';
+import { Button, EmptyState, Header, Screen, ScreenScroll } from '../../kit/index.ts';
 
 /** For a link to a route or stop that this release's data doesn't have. */
 export function GoneScreen({ title, message }: { title: string; message: string }): ReactElement {
@@ -11,12 +11,14 @@ export function GoneScreen({ title, message }: { title: string; message: string 
   return (
     <Screen>
       <Header title={title} />
-      <EmptyState glyph={SearchX} message={message}>
-        <Button
-          label={t('common.tabs.Search')}
-          onPress={() => navigate('Tabs', { screen: 'Search' }, { pop: true })}
-        />
-      </EmptyState>
+      <ScreenScroll>
+        <EmptyState glyph={SearchX} message={message}>
+          <Button
+            label={t('common.tabs.Search')}
+            onPress={() => navigate('Tabs', { screen: 'Search' }, { pop: true })}
+          />
+        </EmptyState>
+      </ScreenScroll>
     </Screen>
   );
 }

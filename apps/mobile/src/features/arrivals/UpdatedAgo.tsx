@@ -22,7 +22,7 @@ export function UpdatedAgo({ etas }: { etas: Eta[] | Map<string, Eta> | undefine
       {seconds !== null && (
         <>
           <Icon glyph={RefreshCw} size={13} colour="muted" />
-          <Caption maxFontSizeMultiplier={1.4}>{wordAge(words, seconds)}</Caption>
+          <Caption>{wordAge(words, seconds)}</Caption>
         </>
       )}
     </Inline>

@@ -39,19 +39,24 @@ export function CoachScreen({ route: { params } }: ScreenProps<'Coach'>): ReactE
   };
 
   return (
-    <Screen>
-      <Header title={t('common.modes.coach')} subtitle={words.day(date)}>
-        <DateChip today={today} date={date} onChange={setDate} />
-        {pair && <PairStar store={coachPairs} pair={pair} />}
-      </Header>
-      <ScreenControls>
-        <PairCard
-          from={from && say(from.name)}
-          to={to && say(to.name)}
-          onPick={setPicking}
-          onSwap={() => setEnds({ from: to, to: from })}
-        />
-      </ScreenControls>
+    <Screen
+      head={
+        <>
+          <Header title={t('common.modes.coach')} subtitle={words.day(date)}>
+            <DateChip today={today} date={date} onChange={setDate} />
+            {pair && <PairStar store={coachPairs} pair={pair} />}
+          </Header>
+          <ScreenControls>
+            <PairCard
+              from={from && say(from.name)}
+              to={to && say(to.name)}
+              onPick={setPicking}
+              onSwap={() => setEnds({ from: to, to: from })}
+            />
+          </ScreenControls>
+        </>
+      }
+    >
       {pair ? (
         <Departures
           key={coachPairs.keyOf(pair)}

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Chip, ChoiceSheet } from '../../kit/index.ts';
+import { ChoiceSheet, HeaderChip } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { wordDay, wordNearDay } from './wording.ts';
 
@@ -22,7 +22,7 @@ export function DateChip({ today, date, onChange }: DateChipProps): ReactElement
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Chip
+      <HeaderChip
         glyph={CalendarDays}
         label={wordNearDay(words, date, now) ?? t('common.weekdays').split(' ')[weekdayOf(date)]!}
         aria-label={words.sentence(t('coach.date'), wordDay(words, date, now))}

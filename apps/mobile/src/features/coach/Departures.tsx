@@ -3,6 +3,7 @@ import type { LocalDate } from '@lailo/transit';
 import type { CoachPair } from '@lailo/transit/coach';
 import type { ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
+import { ScreenScroll } from '../../kit/index.ts';
 import type { PairActions } from './FirstSteps.tsx';
 import { NoDirectCoach } from './NoDirectCoach.tsx';
 import { RideList } from './RideList.tsx';
@@ -13,14 +14,9 @@ interface DeparturesProps extends PairActions {
   onDate(date: LocalDate): void;
 }
 
-export function Departures({
-  pair,
-  date,
-  onDate,
-  ...actions
-}: DeparturesProps): ReactElement | null {
+export function Departures({ pair, date, onDate, ...actions }: DeparturesProps): ReactElement {
   const corridor = useBundled(findCorridor, [pair]);
-  if (!corridor) return null;
+  if (!corridor) return <ScreenScroll />;
   if (corridor.legs.length === 0) return <NoDirectCoach pair={pair} {...actions} />;
   return (
     <RideList

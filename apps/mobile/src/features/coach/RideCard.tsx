@@ -10,11 +10,13 @@ import {
   Card,
   EtaPill,
   Inline,
+  LeaderLine,
   RouteBadge,
   Stack,
   Tag,
   Text,
   Touchable,
+  useLargeText,
 } from '../../kit/index.ts';
 import { gap, themed } from '../../theme/index.ts';
 import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
@@ -32,6 +34,7 @@ export const RideCard = memo(function RideCard(entry: BoardEntry): ReactElement 
   const { t } = words;
   const styles = useStyles();
   const { navigate } = useNavigation();
+  const stacked = useLargeText();
   const arrival = useClock((now) => displayArrival(eta, now));
   const basis = entry.left ? t('coach.left') : wordBasis(words, ride);
   const isLive = arrival.kind !== 'unknown';
@@ -45,6 +48,25 @@ export const RideCard = memo(function RideCard(entry: BoardEntry): ReactElement 
     navigate('Trip', { routeId, trip, date, boardOrder: board.order, alightOrder: alight.order });
   }
 
+  const badge = <RouteBadge route={{ ...route, name: pattern.name }} />;
+  const operators = (
+    <Stack grow={!stacked}>
+      <Inline wrap>
+        <Text>{wordOperators(words, ride.leg)}</Text>
+        {last && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
+        {ride.mayNotRun && (
+          <Tag tone="soon" glyph={TriangleAlert} label={t('timetable.mayNotRun')} />
+        )}
+      </Inline>
+      {!!staleness && <Caption>{staleness}</Caption>}
+    </Stack>
+  );
+  const pill = isLive ? (
+    <EtaPill arrival={arrival} />
+  ) : (
+    <TimetablePill basis={basis} departsAt={ride.departsAt} />
+  );
+
   return (
     <Card testID="ride" style={styles.card}>
       <Touchable
@@ -55,24 +77,18 @@ export const RideCard = memo(function RideCard(entry: BoardEntry): ReactElement 
         )}
         onPress={open}
       >
-        <Inline space="md" style={styles.heading}>
-          <RouteBadge route={{ ...route, name: pattern.name }} />
-          <Stack grow>
-            <Inline wrap>
-              <Text maxFontSizeMultiplier={1.5}>{wordOperators(words, ride.leg)}</Text>
-              {last && <Tag tone="lastBus" label={t('arrivals.lastBus')} />}
-              {ride.mayNotRun && (
-                <Tag tone="soon" glyph={TriangleAlert} label={t('timetable.mayNotRun')} />
-              )}
-            </Inline>
-            {!!staleness && <Caption>{staleness}</Caption>}
+        {stacked ? (
+          <Stack space="xs" style={styles.heading}>
+            <LeaderLine value={pill}>{badge}</LeaderLine>
+            {operators}
           </Stack>
-          {isLive ? (
-            <EtaPill arrival={arrival} />
-          ) : (
-            <TimetablePill basis={basis} departsAt={ride.departsAt} />
-          )}
-        </Inline>
+        ) : (
+          <Inline space="md" style={styles.heading}>
+            {badge}
+            {operators}
+            {pill}
+          </Inline>
+        )}
         <RideTimes {...entry} />
       </Touchable>
       <RideFooter {...entry} />

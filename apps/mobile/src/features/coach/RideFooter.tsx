@@ -31,7 +31,7 @@ export function RideFooter(entry: BoardEntry): ReactElement {
     (leg.route.road && t(`common.roads.${leg.route.road}`));
   return (
     <Inline wrap={largeText} style={styles.footer}>
-      <Inline wrap style={styles.notes}>
+      <Inline wrap style={[styles.notes, !largeText && styles.besideButton]}>
         {fare && (
           <Text variant="control">{t(`timetable.price.${fare.basis}`, { price: fare.price })}</Text>
         )}
@@ -53,9 +53,9 @@ const styles = StyleSheet.create({
   notes: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: '40%',
     minHeight: TOUCH_SIZE,
     alignContent: 'center',
   },
+  besideButton: { flexBasis: '40%' },
   footer: { paddingLeft: gap.md, paddingRight: gap.xs },
 });

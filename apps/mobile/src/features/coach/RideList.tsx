@@ -3,7 +3,14 @@ import type { BoardEntry, CoachPair, Corridor } from '@lailo/transit/coach';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Inline, LiveBanner, PullToRefresh, Stack, useListPadding } from '../../kit/index.ts';
+import {
+  Inline,
+  LiveBanner,
+  PullToRefresh,
+  ScrollingHead,
+  Stack,
+  useListPadding,
+} from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { DepartedFold } from '../pairs/index.ts';
 import { NextDay } from './NextDay.tsx';
@@ -66,6 +73,7 @@ export function RideList({ pair, corridor, header, date, onDate }: RideListProps
       refreshControl={<PullToRefresh refresh={live.refresh} />}
       ListHeaderComponent={
         <Stack space="xs">
+          <ScrollingHead />
           {header}
           <LiveBanner live={live} />
           <OperatorChips corridor={corridor} operatorId={operatorId} onChange={chooseOperator} />

@@ -3,7 +3,7 @@ import { arrivalOf, type BoardEntry } from '@lailo/transit/coach';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Inline, Leader, Stack, Text } from '../../kit/index.ts';
+import { Caption, Inline, Leader, Stack, Text, useLargeText } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { TimesLine } from '../pairs/index.ts';
 import { BoardingTag } from '../timetable/BoardingTag.tsx';
@@ -19,7 +19,7 @@ export function RideTimes({ ride, left }: BoardEntry): ReactElement {
     <Stack space="xs" style={styles.times}>
       {ride.band ? (
         <Inline wrap>
-          <Text variant="time" colour={colour} maxFontSizeMultiplier={1.3}>
+          <Text variant="time" colour={colour}>
             {wordSpell(ride.departsAt, ride.lastDepartsAt)}
           </Text>
           <Leader />
@@ -36,7 +36,7 @@ export function RideTimes({ ride, left }: BoardEntry): ReactElement {
           colour={colour}
         />
       )}
-      <Inline space="md" style={styles.stops}>
+      <Inline space="md" wrap={useLargeText()} style={styles.stops}>
         <Inline wrap space="xs" style={styles.stop}>
           <Caption>{words.say(board.stop.name)}</Caption>
           <BoardingTag call={board} />

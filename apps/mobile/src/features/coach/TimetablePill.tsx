@@ -18,11 +18,11 @@ export function TimetablePill({ basis, departsAt }: TimetablePillProps): ReactEl
   return (
     <View style={[useStyles().pill, { minWidth: useEtaPillWidth() }]}>
       {left >= 0 && left < HOUR && (
-        <Text variant="tag" maxFontSizeMultiplier={1.5}>
+        <Text variant="tag">
           {left > 0 ? t('coach.leavesIn', { minutes: left / MINUTE }) : t('coach.leavesNow')}
         </Text>
       )}
-      <Text variant="tag" colour="muted" maxFontSizeMultiplier={1.5}>
+      <Text variant="tag" colour="muted">
         {basis}
       </Text>
     </View>
@@ -35,7 +35,8 @@ const useStyles = themed((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: gap.sm,
-    borderRadius: corner.round,
+    paddingVertical: 2,
+    borderRadius: corner.pill,
     backgroundColor: palette.well,
   },
 }));

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useWords } from '../../i18n/useWords.ts';
-import { Icon, IconButton, Inline, Tag, Text, Touchable } from '../../kit/index.ts';
+import { Icon, IconButton, Inline, Tag, Text, Touchable, useLargeText } from '../../kit/index.ts';
 import { gap, TOUCH_SIZE } from '../../theme/index.ts';
 import { nameFavourite } from './useFavouriteActions.ts';
 
@@ -28,26 +28,26 @@ export function CardHeading({ favourite, onOpen, onEdit }: CardHeadingProps): Re
         onPress={onOpen}
         style={styles.opener}
       >
-        <Text variant="heading" maxFontSizeMultiplier={1.75}>
-          {say(stop.name)}
-        </Text>
+        <Text variant="heading">{say(stop.name)}</Text>
         <Inline>
           {!!side && <Tag label={side} />}
           {pinnedToWidget && <Icon glyph={Pin} size={16} colour="brand" />}
         </Inline>
       </Touchable>
-      <IconButton
-        glyph={Ellipsis}
-        size={20}
-        colour="muted"
-        label={t('favourites.arrange', { name: nameFavourite(words, favourite) })}
-        onPress={onEdit}
-      />
-      <Sortable.Handle>
-        <View testID="drag-handle" style={styles.handle}>
-          <Icon glyph={GripVertical} colour="muted" />
-        </View>
-      </Sortable.Handle>
+      <View style={!useLargeText() && styles.heading}>
+        <IconButton
+          glyph={Ellipsis}
+          size={20}
+          colour="muted"
+          label={t('favourites.arrange', { name: nameFavourite(words, favourite) })}
+          onPress={onEdit}
+        />
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon glyph={GripVertical} colour="muted" />
+          </View>
+        </Sortable.Handle>
+      </View>
     </View>
   );
 }

@@ -6,7 +6,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Button, Card, Icon, Inline, Sheet, SwitchRow, Text } from '../../kit/index.ts';
+import {
+  Button,
+  Card,
+  Icon,
+  Inline,
+  Sheet,
+  SwitchRow,
+  Text,
+  useLargeText,
+} from '../../kit/index.ts';
 import { RouteChoices } from './RouteChoices.tsx';
 import { useFavourites } from './store.ts';
 import { nameFavourite, useFavouriteActions } from './useFavouriteActions.ts';
@@ -23,6 +32,7 @@ export function FavouriteSheet({ entry, onClose }: FavouriteSheetProps): ReactEl
   const { t } = words;
   const { edit, remove } = useFavouriteActions();
   const favourites = useFavourites((list) => list.items);
+  const largeText = useLargeText();
   const { favourite } = entry;
   const { id } = favourite;
   const index = favourites.findIndex((each) => each.id === id);
@@ -30,11 +40,16 @@ export function FavouriteSheet({ entry, onClose }: FavouriteSheetProps): ReactEl
 
   return (
     <Sheet title={title} hideTitle onClose={onClose}>
-      <Inline style={styles.spread}>
-        <Text role="heading" variant="time" maxFontSizeMultiplier={1.4}>
+      <Inline style={largeText ? styles.doneAbove : styles.spread}>
+        <Text role="heading" variant={largeText ? 'heading' : 'time'}>
           {title}
         </Text>
-        <Button look="quiet" label={t('common.done')} onPress={onClose} />
+        <Button
+          look="quiet"
+          label={t('common.done')}
+          onPress={onClose}
+          style={largeText && styles.atEnd}
+        />
       </Inline>
       <Card>
         {favourite.kind === 'stop' && (
@@ -82,5 +97,7 @@ export function FavouriteSheet({ entry, onClose }: FavouriteSheetProps): ReactEl
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
+  doneAbove: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  atEnd: { alignSelf: 'flex-end' },
   even: { justifyContent: 'space-evenly' },
 });

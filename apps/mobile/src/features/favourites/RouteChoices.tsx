@@ -16,6 +16,7 @@ import {
   Row,
   SectionTitle,
   Stack,
+  useLargeText,
   type RowProps,
 } from '../../kit/index.ts';
 import { wordWay } from '../arrivals/wording.ts';
@@ -24,7 +25,15 @@ import type { BoardEntry } from './useFavouriteBoard.ts';
 
 function Choice({ chosen, ...row }: RowProps & { chosen: boolean }): ReactElement {
   const mark = <Icon glyph={chosen ? SquareCheck : Square} colour={chosen ? 'brand' : 'muted'} />;
-  return <Row {...row} role="checkbox" aria-checked={chosen} trailing={mark} />;
+  return (
+    <Row
+      {...row}
+      role="checkbox"
+      aria-checked={chosen}
+      stacked={useLargeText() && !!row.leading}
+      trailing={mark}
+    />
+  );
 }
 
 /** Narrows a favourite stop to the routes that the rider takes. */

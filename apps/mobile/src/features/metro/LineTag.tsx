@@ -7,7 +7,7 @@ import { corner, inkOn } from '../../theme/index.ts';
 export function LineTag({ code, colour }: { code: string; colour: string }): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: colour }]}>
-      <Text variant="tag" centred maxFontSizeMultiplier={1.3} style={{ color: inkOn(colour) }}>
+      <Text variant="tag" centred style={{ color: inkOn(colour) }}>
         {code}
       </Text>
     </View>

@@ -8,6 +8,7 @@ import {
   Chip,
   ChipBar,
   Header,
+  PinnedHead,
   Screen,
   ScreenControls,
   SegmentBar,
@@ -15,14 +16,16 @@ import {
   useTextScale,
 } from '../../kit/index.ts';
 import { usePreferences } from '../../storage/preferences.ts';
-import { gap } from '../../theme/index.ts';
+import { gap, MAX_TITLE_SCALE } from '../../theme/index.ts';
 import { METRO_VIEWS, SystemView, type MetroView } from './SystemView.tsx';
 
-const TITLE_WIDTH = 108;
+const TITLE_WIDTH = 80;
+const TITLE_MARGINS = 28;
 
 export function MetroScreen(): ReactElement {
   const { t } = useWords();
-  const chipsWidth = useWindowDimensions().width - TITLE_WIDTH * useTextScale(1.4);
+  const titleWidth = TITLE_WIDTH * Math.min(useTextScale(), MAX_TITLE_SCALE);
+  const chipsWidth = useWindowDimensions().width - TITLE_MARGINS - titleWidth;
   const network = useBundled(metroNetwork, []);
   const mapped = useBundled(systemsWithOfficialMap, []);
   const city = usePreferences((preferences) => preferences.city);
@@ -35,36 +38,38 @@ export function MetroScreen(): ReactElement {
   const view = views.includes(chosenView) ? chosenView : 'diagram';
   return (
     <Screen>
-      <Header tab title={t('common.tabs.Metro')}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={[styles.travel, { maxWidth: chipsWidth }]}
-          contentContainerStyle={styles.chips}
-        >
-          <TravelChips />
-        </ScrollView>
-      </Header>
-      <ScreenControls>
-        <ChipBar>
-          {[...new Set([local, ...METRO_SYSTEM_IDS])].map((id) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={t(`metro.systems.${id}`)}
-              selected={id === systemId}
-              onPress={() => chooseSystem(id)}
+      <PinnedHead>
+        <Header tab title={t('common.tabs.Metro')}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={[styles.travel, { maxWidth: chipsWidth }]}
+            contentContainerStyle={styles.chips}
+          >
+            <TravelChips />
+          </ScrollView>
+        </Header>
+        <ScreenControls>
+          <ChipBar>
+            {[...new Set([local, ...METRO_SYSTEM_IDS])].map((id) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={t(`metro.systems.${id}`)}
+                selected={id === systemId}
+                onPress={() => chooseSystem(id)}
+              />
+            ))}
+          </ChipBar>
+          {mapped && (
+            <SegmentBar<MetroView>
+              options={views.map((value) => ({ value, label: t(`metro.views.${value}`) }))}
+              value={view}
+              onChange={chooseView}
             />
-          ))}
-        </ChipBar>
-        {mapped && (
-          <SegmentBar<MetroView>
-            options={views.map((value) => ({ value, label: t(`metro.views.${value}`) }))}
-            value={view}
-            onChange={chooseView}
-          />
-        )}
-      </ScreenControls>
+          )}
+        </ScreenControls>
+      </PinnedHead>
       {network && mapped && (
         <SystemView key={systemId} network={network} systemId={systemId} view={view} />
       )}

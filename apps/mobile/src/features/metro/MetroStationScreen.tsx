@@ -25,13 +25,17 @@ export function MetroStationScreen({ route }: ScreenProps<'MetroStation'>): Reac
 
   const { stop } = station;
   return (
-    <Screen key={stop.id}>
-      <Header
-        title={say(stop.name)}
-        subtitle={dotted(otherName(stop.name, language), district(stop))}
-      >
-        <DirectionsButton to={stop} />
-      </Header>
+    <Screen
+      key={stop.id}
+      head={
+        <Header
+          title={say(stop.name)}
+          subtitle={dotted(otherName(stop.name, language), district(stop))}
+        >
+          <DirectionsButton to={stop} />
+        </Header>
+      }
+    >
       <ScreenScroll>
         <StationTrains station={station} holidays={holidays} />
         <Outside station={stop} />

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Row } from '../../kit/index.ts';
+import { Row, useLargeText } from '../../kit/index.ts';
 import { corner, gap, themed } from '../../theme/index.ts';
 import { PlatformCodes } from './PlatformCodes.tsx';
 
@@ -19,6 +19,8 @@ export function NearestStation({ stop, platforms, position }: NearestStationProp
   const { t, say, dotted, distance } = useWords();
   const { navigate } = useNavigation();
   const styles = useStyles();
+  // The map needs the room more than the codes do.
+  const largeText = useLargeText();
   return (
     <View style={styles.strip}>
       <Row
@@ -26,7 +28,7 @@ export function NearestStation({ stop, platforms, position }: NearestStationProp
         leading={<View style={styles.ring} />}
         title={say(stop.name)}
         caption={dotted(t('metro.nearest'), distance(distanceMetres(position, stop)))}
-        tags={<PlatformCodes platforms={platforms} />}
+        tags={!largeText && <PlatformCodes platforms={platforms} />}
         onPress={() => navigate('MetroStation', { stationId: stop.id })}
       />
     </View>

@@ -2,7 +2,7 @@ import type { NearbyEntry } from '@lailo/transit/nearby';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Inline, Leader, Text } from '../../kit/index.ts';
+import { Caption, Inline, Leader, LeaderLine, Stack, Text, useLargeText } from '../../kit/index.ts';
 import { corner, gap, themed, TOUCH_SIZE } from '../../theme/index.ts';
 
 /** The key of the entry that stands out on the map. */
@@ -18,17 +18,27 @@ export function EntryHeading({ entry, children }: EntryHeadingProps): ReactEleme
   const styles = useStyles();
   const { say, distance } = useWords();
   const selected = useContext(SelectedEntry) === entry.key;
+  const largeText = useLargeText();
+  const name = <Text variant="heading">{say(entry.name)}</Text>;
+  const away = <Caption style={styles.distance}>{distance(entry.metres)}</Caption>;
   return (
     <Inline testID={selected ? 'selected-entry' : undefined} style={styles.heading}>
       {selected && <View style={styles.mark} />}
-      <Inline wrap style={styles.name}>
-        <Text variant="heading">{say(entry.name)}</Text>
-        {children}
-      </Inline>
-      <Leader />
-      <Caption maxFontSizeMultiplier={1.4} style={styles.distance}>
-        {distance(entry.metres)}
-      </Caption>
+      {largeText ? (
+        <Stack grow space="xs">
+          {name}
+          <LeaderLine value={away}>{children}</LeaderLine>
+        </Stack>
+      ) : (
+        <>
+          <Inline wrap style={styles.name}>
+            {name}
+            {children}
+          </Inline>
+          <Leader />
+          {away}
+        </>
+      )}
     </Inline>
   );
 }

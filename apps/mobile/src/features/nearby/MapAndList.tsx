@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
+import { useLargeText } from '../../kit/index.ts';
 import { TOUCH_SIZE } from '../../theme/index.ts';
+import { ListTitle } from './ListTitle.tsx';
 import { CHIPS_HEIGHT, MapControls } from './MapControls.tsx';
 import { NearbyList } from './NearbyList.tsx';
 import { NearbyMap } from './NearbyMap.tsx';
@@ -14,6 +16,7 @@ import { WherePrompt } from './WherePrompt.tsx';
 /** Shows the heading of the selected card. */
 const LOW_HEIGHT = HANDLE_HEIGHT + TOUCH_SIZE + 12;
 const LIST_SHARE = 0.54;
+const LARGE_LIST_SHARE = 0.68;
 const PROMPT_SHARE = 0.74;
 
 export function MapAndList({
@@ -29,7 +32,9 @@ export function MapAndList({
   const nearby = useNearby(centre);
   const selection = useSelection(nearby, pin);
   const [level, setLevel] = useState<SheetLevel>('half');
-  const half = Math.round(height * (obstacle ? PROMPT_SHARE : LIST_SHARE));
+  const largeText = useLargeText();
+  const listShare = largeText ? LARGE_LIST_SHARE : LIST_SHARE;
+  const half = Math.round(height * (obstacle ? PROMPT_SHARE : listShare));
   const heights = useMemo(() => ({ low: LOW_HEIGHT, half, full: height }), [half, height]);
   const covered = Math.min(heights[level], half);
 
@@ -44,6 +49,13 @@ export function MapAndList({
     label: t(bikesOnly ? 'nearby.bikes.notOnly' : 'nearby.bikes.only'),
     onPress: () => nearby.setBikesOnly(!bikesOnly),
   };
+  const title = (
+    <ListTitle
+      caption={caption ?? ''}
+      filter={bikesOnly === undefined ? undefined : bikeFilter}
+      onHandle={!largeText}
+    />
+  );
 
   return (
     <>
@@ -59,13 +71,7 @@ export function MapAndList({
         }}
       />
       <MapControls viewpoint={viewpoint} covered={covered} />
-      <NearbySheet
-        heights={heights}
-        caption={caption ?? ''}
-        filter={bikesOnly === undefined ? undefined : bikeFilter}
-        level={level}
-        onLevel={setLevel}
-      >
+      <NearbySheet heights={heights} title={!largeText && title} level={level} onLevel={setLevel}>
         {obstacle ? (
           <WherePrompt
             obstacle={obstacle}
@@ -76,6 +82,7 @@ export function MapAndList({
           <NearbyList
             nearby={nearby}
             selection={selection}
+            title={largeText && title}
             onWiden={() => {
               nearby.widen();
               viewpoint.reframe();

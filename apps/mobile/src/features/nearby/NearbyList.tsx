@@ -1,9 +1,9 @@
 import type { NearbyEntry } from '@lailo/transit/nearby';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { LiveBanner, PullToRefresh, SkeletonRows } from '../../kit/index.ts';
+import { LiveBanner, PullToRefresh, SkeletonRows, Stack } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { BikeCard } from '../bikes/BikeCard.tsx';
 import { BikesNotice } from '../bikes/BikesNotice.tsx';
@@ -21,12 +21,20 @@ const kindOf = ({ kind }: NearbyEntry): string => kind;
 interface NearbyListProps {
   nearby: Nearby;
   selection: Selection;
+  /** Given where the sheet's handle can't hold it. The notices then scroll too. */
+  title: ReactNode;
   /** Room after the last card, so that it too can be scrolled to the top. */
   tail: number;
   onWiden(): void;
 }
 
-export function NearbyList({ nearby, selection, tail, onWiden }: NearbyListProps): ReactElement {
+export function NearbyList({
+  nearby,
+  selection,
+  title,
+  tail,
+  onWiden,
+}: NearbyListProps): ReactElement {
   const { t } = useWords();
   const { surroundings, entries, times, bikes } = nearby;
   const connected = nearby.status === 'ready' || nearby.status === 'loading';
@@ -47,11 +55,18 @@ export function NearbyList({ nearby, selection, tail, onWiden }: NearbyListProps
     [entries, times],
   );
 
+  const notices = (
+    <>
+      {' '}
+      <LiveBanner live={nearby} />
+      {connected && bikes && <BikesNotice bikes={bikes} />}
+    </>
+  );
+
   return (
     <SelectedEntry value={selection.key}>
       <View role="region" aria-label={t('nearby.list')} style={styles.region}>
-        <LiveBanner live={nearby} />
-        {connected && bikes && <BikesNotice bikes={bikes} />}
+        {!title && notices}
         <FlashList
           ref={selection.list}
           data={entries}
@@ -64,9 +79,17 @@ export function NearbyList({ nearby, selection, tail, onWiden }: NearbyListProps
           onViewableItemsChanged={selection.onCardsShown}
           refreshControl={<PullToRefresh refresh={nearby.refresh} />}
           ListHeaderComponent={
-            surroundings?.entries.length === 0 ? (
-              <NothingNearby metres={surroundings.metres} onWiden={onWiden} />
-            ) : null
+            <>
+              {!!title && (
+                <Stack space="xs" style={styles.head}>
+                  {title}
+                  {notices}
+                </Stack>
+              )}
+              {surroundings?.entries.length === 0 && (
+                <NothingNearby metres={surroundings.metres} onWiden={onWiden} />
+              )}
+            </>
           }
           ListEmptyComponent={surroundings ? null : <SkeletonRows />}
           style={styles.list}
@@ -80,5 +103,6 @@ export function NearbyList({ nearby, selection, tail, onWiden }: NearbyListProps
 const styles = StyleSheet.create({
   region: { flex: 1, gap: gap.sm, paddingHorizontal: gap.lg },
   list: { marginHorizontal: -gap.lg },
+  head: { paddingBottom: gap.xs },
   card: { paddingBottom: gap.sm },
 });

@@ -4,14 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import {
-  Caption,
-  IconButton,
-  SheetBackground,
-  SheetHandle,
-  Touchable,
-  type Action,
-} from '../../kit/index.ts';
+import { IconButton, SheetBackground, SheetHandle } from '../../kit/index.ts';
 import { column, gap, TOUCH_SIZE } from '../../theme/index.ts';
 
 const LEVELS = ['low', 'half', 'full'] as const;
@@ -20,9 +13,7 @@ export type SheetLevel = (typeof LEVELS)[number];
 export const HANDLE_HEIGHT = TOUCH_SIZE;
 
 interface SheetState {
-  caption: string;
-  /** Narrows or widens what is listed. */
-  filter: Action | undefined;
+  title: ReactNode;
   level: SheetLevel;
   onLevel(level: SheetLevel): void;
 }
@@ -32,23 +23,14 @@ const HandleContext = createContext<SheetState | null>(null);
 
 function Handle(): ReactElement {
   const { t } = useWords();
-  const { caption, filter, level, onLevel } = useContext(HandleContext)!;
+  const { title, level, onLevel } = useContext(HandleContext)!;
   const full = level === 'full';
   return (
     <View style={styles.handle}>
       <View style={StyleSheet.absoluteFill}>
         <SheetHandle />
       </View>
-      <Caption bold numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.caption}>
-        {caption}
-      </Caption>
-      {filter && (
-        <Touchable onPress={filter.onPress} style={styles.filter}>
-          <Caption bold colour="brand" maxFontSizeMultiplier={1.3}>
-            {filter.label}
-          </Caption>
-        </Touchable>
-      )}
+      {title}
       <IconButton
         glyph={full ? ChevronDown : ChevronUp}
         size={20}
@@ -93,8 +75,6 @@ export function NearbySheet({ heights, children, ...state }: NearbySheetProps): 
 
 const styles = StyleSheet.create({
   handle: { ...column, flexDirection: 'row', alignItems: 'flex-end', height: HANDLE_HEIGHT },
-  caption: { flex: 1, marginLeft: gap.lg + gap.xs, marginBottom: gap.sm, userSelect: 'none' },
-  filter: { justifyContent: 'flex-end', paddingLeft: gap.xs, paddingBottom: gap.sm },
-  toggle: { marginRight: gap.xs, paddingTop: gap.sm },
+  toggle: { marginLeft: 'auto', marginRight: gap.xs, paddingTop: gap.sm },
   content: { ...column, flex: 1 },
 });

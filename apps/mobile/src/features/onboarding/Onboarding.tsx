@@ -59,12 +59,7 @@ export function Onboarding({ onFinish }: { onFinish(): void }): ReactElement {
             <View aria-hidden style={[styles.scene, short && styles.small]}>
               <Scene />
             </View>
-            <Text
-              role="heading"
-              aria-live="polite"
-              variant={short ? 'time' : 'title'}
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text role="heading" aria-live="polite" variant={short ? 'time' : 'title'}>
               {t(`onboarding.${step}.title`)}
             </Text>
             <Text colour="muted">{t(`onboarding.${step}.body`)}</Text>

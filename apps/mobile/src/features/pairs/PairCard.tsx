@@ -1,7 +1,16 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Card, IconButton, Inline, Text, Touchable } from '../../kit/index.ts';
+import {
+  Caption,
+  Card,
+  IconButton,
+  Inline,
+  Stack,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../kit/index.ts';
 import { widthInDigits } from '../../kit/text-width.ts';
 import { corner, gap, themed } from '../../theme/index.ts';
 
@@ -22,21 +31,23 @@ interface PairCardProps {
 export function PairCard({ onPick, onSwap, ...names }: PairCardProps): ReactElement {
   const { t, sentence } = useWords();
   const styles = useStyles();
+  const stacked = useLargeText();
   const long = [names.from, names.to].some((name) => widthInDigits(name ?? '') > SHORT_WIDTH);
 
   function renderEnd(end: PairEnd): ReactElement {
     const [label, name] = [t(`pairs.${end}`), names[end] ?? t('pairs.choose')];
-    const side = end === 'to' && styles.right;
+    const side = end === 'to' && !stacked && styles.right;
     return (
-      <Touchable aria-label={sentence(label, name)} onPress={() => onPick(end)} style={styles.end}>
-        <Caption maxFontSizeMultiplier={1.4} style={side}>
-          {label}
-        </Caption>
+      <Touchable
+        aria-label={sentence(label, name)}
+        onPress={() => onPick(end)}
+        style={stacked ? styles.stackedEnd : styles.end}
+      >
+        <Caption style={side}>{label}</Caption>
         <Text
-          variant={long ? 'heading' : 'time'}
+          variant={long || stacked ? 'heading' : 'time'}
           colour={names[end] === undefined ? 'brand' : 'text'}
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.4}
+          numberOfLines={stacked ? undefined : 3}
           style={side}
         >
           {name}
@@ -48,7 +59,14 @@ export function PairCard({ onPick, onSwap, ...names }: PairCardProps): ReactElem
   return (
     <Card>
       <Inline space="xs" style={styles.ends}>
-        {renderEnd('from')}
+        {stacked ? (
+          <Stack grow>
+            {renderEnd('from')}
+            {renderEnd('to')}
+          </Stack>
+        ) : (
+          renderEnd('from')
+        )}
         <IconButton
           glyph={ArrowLeftRight}
           size={18}
@@ -56,7 +74,7 @@ export function PairCard({ onPick, onSwap, ...names }: PairCardProps): ReactElem
           onPress={onSwap}
           style={styles.swap}
         />
-        {renderEnd('to')}
+        {!stacked && renderEnd('to')}
       </Inline>
     </Card>
   );
@@ -65,6 +83,7 @@ export function PairCard({ onPick, onSwap, ...names }: PairCardProps): ReactElem
 const useStyles = themed((palette) => ({
   ends: { paddingHorizontal: gap.md },
   end: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-start', paddingVertical: gap.md },
+  stackedEnd: { paddingVertical: gap.xs },
   right: { textAlign: 'right' },
   swap: { borderRadius: corner.round, borderWidth: 1, borderColor: palette.rule },
 }));

@@ -1,10 +1,17 @@
-import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useWords } from '../../i18n/useWords.ts';
-import { IconButton, Inline, Screen, ScreenControls, Text, TextField } from '../../kit/index.ts';
+import {
+  IconButton,
+  Inline,
+  Screen,
+  ScreenControls,
+  SearchField,
+  Text,
+  useLargeText,
+} from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 
 interface PickerFrameProps {
@@ -42,14 +49,13 @@ export function PickerFrame({
       <SafeAreaProvider>
         <Screen>
           <Inline style={styles.heading}>
-            <Text role="heading" variant="time" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Text role="heading" variant={useLargeText() ? 'heading' : 'time'} style={styles.title}>
               {title}
             </Text>
             <IconButton glyph={X} label={t('common.close')} onPress={onClose} />
           </Inline>
           <ScreenControls>
-            <TextField
-              glyph={Search}
+            <SearchField
               label={searchLabel}
               value={query}
               onChangeText={onQuery}
@@ -67,5 +73,5 @@ export function PickerFrame({
 
 const styles = StyleSheet.create({
   heading: { minHeight: 64, paddingLeft: gap.lg, paddingRight: gap.xs },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: gap.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Icon, Row, Text, type Glyph } from '../../kit/index.ts';
+import { Icon, Row, Text, useLargeText, type Glyph } from '../../kit/index.ts';
 import { PairStar, type PairStarProps } from './PairStar.tsx';
 
 interface StarredPairRowProps<Pair> extends PairStarProps<Pair> {
@@ -30,10 +30,11 @@ export function StarredPairRow<Pair>({
     <Row
       {...row}
       strong
+      stacked={useLargeText()}
       title={t('pairs.between', { from, to })}
       leading={<Icon glyph={glyph} colour="brand" />}
       trailing={
-        <Text variant="time" colour={departure ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
+        <Text variant="time" colour={departure ? 'text' : 'muted'}>
           {departure ?? '—'}
         </Text>
       }

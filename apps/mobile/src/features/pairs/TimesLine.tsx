@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Inline, Leader, Text, type TextProps } from '../../kit/index.ts';
+import { Caption, Inline, Leader, Text, useLargeText, type TextProps } from '../../kit/index.ts';
 import type { Colour } from '../../theme/index.ts';
 
 interface TimesLineProps {
@@ -29,17 +29,24 @@ export function TimesLine({
   const time: TextProps = {
     variant: 'time',
     colour,
-    maxFontSizeMultiplier: 1.3,
     style: [styles.time, cancelled && styles.struck],
   };
+  const stacked = useLargeText();
+  const middle = (
+    <Caption centred style={stacked && styles.under}>
+      {between}
+    </Caption>
+  );
   return (
-    <Inline space="xs">
+    <Inline space="xs" wrap={stacked}>
       <Text {...time}>{departure}</Text>
       <Leader />
-      <Caption centred maxFontSizeMultiplier={1.3}>
-        {between}
-      </Caption>
-      <Leader />
+      {!stacked && (
+        <>
+          {middle}
+          <Leader />
+        </>
+      )}
       <View>
         <Text {...time}>{arrival}</Text>
         {nextDay && (
@@ -48,11 +55,13 @@ export function TimesLine({
           </Text>
         )}
       </View>
+      {stacked && middle}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   time: { flexShrink: 0 },
+  under: { width: '100%' },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -21,12 +21,20 @@ export function ItineraryScreen({ route }: ScreenProps<'Itinerary'>): ReactEleme
   const { itinerary, liveLeg } = route.params;
   const day = wordDay(words, dateOf(Date.parse(itinerary.depTime)), today);
   return (
-    <Screen>
-      <Header
-        title={words.duration(itinerary.totalMin)}
-        subtitle={words.dotted(`${day} ${wordSpan(itinerary)}`, wordTransfers(words, itinerary))}
-      />
-      <ItineraryMap legs={itinerary.legs} />
+    <Screen
+      head={
+        <>
+          <Header
+            title={words.duration(itinerary.totalMin)}
+            subtitle={words.dotted(
+              `${day} ${wordSpan(itinerary)}`,
+              wordTransfers(words, itinerary),
+            )}
+          />
+          <ItineraryMap legs={itinerary.legs} />
+        </>
+      }
+    >
       <ScreenScroll>
         <Timeline itinerary={itinerary} liveLeg={liveLeg} />
       </ScreenScroll>

@@ -32,22 +32,27 @@ export function PlanScreen({
   }, [params]);
 
   return (
-    <Screen>
-      <Header tab title={t('plan.title')}>
-        {draft !== BLANK && (
-          <IconButton glyph={X} label={t('plan.startOver')} onPress={() => setDraft(BLANK)} />
-        )}
-      </Header>
-      <ScreenControls>
-        <EndsCard
-          draft={draft}
-          onPick={setPicking}
-          onSwap={() => setDraft({ from: to, to: from })}
-        />
-        <Inline>
-          <DepartureChip leaveAt={leaveAt} onChange={setLeaveAt} />
-        </Inline>
-      </ScreenControls>
+    <Screen
+      head={
+        <>
+          <Header tab title={t('plan.title')}>
+            {draft !== BLANK && (
+              <IconButton glyph={X} label={t('plan.startOver')} onPress={() => setDraft(BLANK)} />
+            )}
+          </Header>
+          <ScreenControls>
+            <EndsCard
+              draft={draft}
+              onPick={setPicking}
+              onSwap={() => setDraft({ from: to, to: from })}
+            />
+            <Inline>
+              <DepartureChip leaveAt={leaveAt} onChange={setLeaveAt} />
+            </Inline>
+          </ScreenControls>
+        </>
+      }
+    >
       {from && to ? (
         <TripResults trip={{ from, to }} leaveAt={leaveAt} onPick={setPicking} />
       ) : (

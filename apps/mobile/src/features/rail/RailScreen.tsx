@@ -6,5 +6,5 @@ import { useStations } from './useStations.ts';
 
 export function RailScreen(screen: ScreenProps<'Rail'>): ReactElement {
   const stations = useStations();
-  return <Screen>{stations && <PairEnquiry screen={screen} stations={stations} />}</Screen>;
+  return stations ? <PairEnquiry screen={screen} stations={stations} /> : <Screen />;
 }

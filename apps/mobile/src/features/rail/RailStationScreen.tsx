@@ -20,17 +20,20 @@ export function RailStationScreen({ route: { params } }: ScreenProps<'RailStatio
     return <GoneScreen title={t('rail.station.title')} message={t('rail.unknownStation')} />;
   }
   return (
-    <Screen>
-      <Header
-        title={say(station.name)}
-        subtitle={dotted(
-          t(`common.modes.${params.kind}`),
-          otherName(station.name, language),
-          places.district(station),
-        )}
-      >
-        <DirectionsButton to={station} />
-      </Header>
+    <Screen
+      head={
+        <Header
+          title={say(station.name)}
+          subtitle={dotted(
+            t(`common.modes.${params.kind}`),
+            otherName(station.name, language),
+            places.district(station),
+          )}
+        >
+          <DirectionsButton to={station} />
+        </Header>
+      }
+    >
       <DepartureBoard kind={params.kind} station={station} />
     </Screen>
   );

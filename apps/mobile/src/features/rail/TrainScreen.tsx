@@ -48,19 +48,22 @@ export function TrainScreen({ route: { params } }: ScreenProps<'Train'>): ReactE
   const detail = live.data;
 
   return (
-    <Screen>
-      <Header
-        title={
-          detail
-            ? wordTrain(words, detail.train)
-            : t('rail.train.title', { trainNo: params.trainNo })
-        }
-        subtitle={words.dotted(
-          detail && t('common.towards', { place: nameOf(params.kind, detail.train.terminus) }),
-          detail?.line && t(`rail.lines.${detail.line}`),
-          words.day(params.date),
-        )}
-      />
+    <Screen
+      head={
+        <Header
+          title={
+            detail
+              ? wordTrain(words, detail.train)
+              : t('rail.train.title', { trainNo: params.trainNo })
+          }
+          subtitle={words.dotted(
+            detail && t('common.towards', { place: nameOf(params.kind, detail.train.terminus) }),
+            detail?.line && t(`rail.lines.${detail.line}`),
+            words.day(params.date),
+          )}
+        />
+      }
+    >
       <ScreenScroll refresh={live.refresh}>
         <RailBanners kind={params.kind} live={live} />
         {detail ? <TrainSections detail={detail} /> : <Unanswered live={live} />}

@@ -26,15 +26,12 @@ export function TrainTime({
       <Text
         {...text}
         colour={colourOfTimes(delay, cancelled || faded)}
-        maxFontSizeMultiplier={1.4}
         style={cancelled && styles.struck}
       >
         {formatClock(expectedAt)}
       </Text>
       {!!delay && (
-        <Caption maxFontSizeMultiplier={1.4} style={styles.struck}>
-          {formatClock(expectedAt - delay * MINUTE)}
-        </Caption>
+        <Caption style={styles.struck}>{formatClock(expectedAt - delay * MINUTE)}</Caption>
       )}
     </View>
   );

@@ -5,15 +5,19 @@ import { View } from 'react-native';
 import { useClock } from '../../hooks/useClock.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import {
+  Badge,
   Caption,
   EtaPill,
   Icon,
   IconButton,
+  LeaderLine,
   Stack,
   Text,
   Touchable,
+  useLargeText,
   useNarrowerThan,
 } from '../../kit/index.ts';
+import { splitRouteName } from '../../kit/route-number.ts';
 import { column, gap, themed } from '../../theme/index.ts';
 import { speakArrival, wordStaleness } from '../arrivals/wording.ts';
 import type { Countdown } from './agent/state.ts';
@@ -23,8 +27,8 @@ import { useAgent } from './useAgent.ts';
 import { useOpenRoute } from './useOpenRoute.ts';
 import { wordApproach, wordSubject } from './wording.ts';
 
-/** The bar stays over every tab, so it can't grow far. */
-const COMPACT = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+/** The bar stays over every tab, so it keeps to few lines. */
+const COMPACT = { numberOfLines: 2 };
 const ROOM_FOR_GLYPH = 360;
 
 function Bar({ countdown }: { countdown: Countdown }): ReactElement {
@@ -34,11 +38,19 @@ function Bar({ countdown }: { countdown: Countdown }): ReactElement {
   const agent = useAgent();
   const openRoute = useOpenRoute();
   const narrow = useNarrowerThan(ROOM_FOR_GLYPH);
+  const largeText = useLargeText();
   const approach = approachOfCountdown(countdown);
   const arrival = useClock((now) => displayApproach(approach, now));
   const title = wordSubject(words, countdown);
   const progress =
     wordApproach(words, approach) || t('common.towards', { place: say(countdown.headsign) });
+  const caption = (
+    <Caption {...COMPACT}>
+      {wordStaleness(words, arrival) ??
+        words.dotted(arrival.lastBus && t('arrivals.lastBus'), progress)}
+    </Caption>
+  );
+  const pill = <EtaPill arrival={arrival} />;
 
   return (
     <View testID="countdown" style={styles.bar}>
@@ -49,16 +61,24 @@ function Bar({ countdown }: { countdown: Countdown }): ReactElement {
           style={styles.summary}
         >
           {!narrow && <Icon glyph={Timer} colour="brand" />}
-          <Stack grow>
-            <Text variant="control" {...COMPACT}>
-              {title}
-            </Text>
-            <Caption {...COMPACT}>
-              {wordStaleness(words, arrival) ??
-                words.dotted(arrival.lastBus && t('arrivals.lastBus'), progress)}
-            </Caption>
-          </Stack>
-          <EtaPill arrival={arrival} />
+          {largeText ? (
+            <Stack grow>
+              <LeaderLine value={pill}>
+                <Badge label={splitRouteName(say(countdown.route)).label} />
+              </LeaderLine>
+              {caption}
+            </Stack>
+          ) : (
+            <>
+              <Stack grow>
+                <Text variant="control" {...COMPACT}>
+                  {title}
+                </Text>
+                {caption}
+              </Stack>
+              {pill}
+            </>
+          )}
         </Touchable>
         <IconButton
           glyph={X}

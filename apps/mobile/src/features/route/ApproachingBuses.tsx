@@ -8,11 +8,10 @@ import {
   ROUTE_LINE_WIDTH,
   Tag,
   useEtaPillWidth,
+  useLargeText,
   VehicleMarker,
 } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
-
-const PLATES_THAT_FIT = 2;
 
 interface ApproachingBusesProps {
   plates: string[];
@@ -28,9 +27,12 @@ export function ApproachingBuses({
   markerOnly,
 }: ApproachingBusesProps): ReactElement {
   const { t } = useWords();
-  const left = gap.md + useEtaPillWidth() + gap.sm;
+  const largeText = useLargeText();
+  const pillWidth = useEtaPillWidth();
+  const left = gap.md + (largeText ? 0 : pillWidth + gap.sm);
+  const platesThatFit = largeText ? 1 : 2;
   const shown =
-    plates.length + Number(lastBus) > PLATES_THAT_FIT
+    plates.length + Number(lastBus) > platesThatFit
       ? [plates[0]!, `+${plates.length - 1}`]
       : plates;
   return (
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -ROUTE_LINE_WIDTH / 2,
     right: gap.md,
+    height: ROUTE_LINE_WIDTH,
     pointerEvents: 'none',
   },
 });

@@ -12,6 +12,8 @@ import {
   Stack,
   Text,
   Touchable,
+  useLargeText,
+  useNarrowerThan,
   useTextScale,
 } from '../../kit/index.ts';
 import { gap, themed, typeScale } from '../../theme/index.ts';
@@ -23,8 +25,8 @@ import { ApproachingBuses } from './ApproachingBuses.tsx';
 import { CallTags } from './CallTags.tsx';
 import type { DiagramRow } from './useRouteDiagram.ts';
 
-/** The pill and the line leave a name less than half of a phone. */
-const CAPPED = { maxFontSizeMultiplier: 1.6 };
+/** Any narrower, and many names fill their rows, which then need air between them. */
+const ROOM_FOR_NAMES = 360;
 
 interface CallRowProps extends DiagramRow {
   onPress(call: Call): void;
@@ -42,8 +44,11 @@ const DrawnRow = memo(function DrawnRow(
   const styles = useStyles();
   const words = useWords();
   const { t, say } = words;
+  const scale = useTextScale();
   // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
-  const roomForAge = typeScale.caption.lineHeight * useTextScale(CAPPED.maxFontSizeMultiplier);
+  const roomForAge = typeScale.caption.lineHeight * scale;
+  const air = useNarrowerThan(ROOM_FOR_NAMES) ? gap.xs * scale : 0;
+  const stacked = useLargeText();
   const armed = useArmedAt(callIdOf(row));
 
   const isMetro = route.mode === 'metro';
@@ -57,7 +62,7 @@ const DrawnRow = memo(function DrawnRow(
   const age = wordStaleness(words, arrival);
   const tagged = arrival.lastBus && row.tagsLastBus;
   // On the bus, the tag travels down the line without changing any row's height.
-  const tagOnBus = tagged && !selected && !age && plates.length > 0;
+  const tagOnBus = tagged && !selected && !age && !stacked && plates.length > 0;
   const lastBus = tagged && !tagOnBus;
   const label = words.sentence(
     say(call.stop.name),
@@ -67,38 +72,36 @@ const DrawnRow = memo(function DrawnRow(
     ...plates.map((plate) => t('route.busApproaching', { plate })),
   );
   const name = (
-    <Text bold={selected} {...CAPPED} style={styles.name}>
+    <Text bold={selected} style={[styles.name, stacked && styles.aboveReading]}>
       {say(call.stop.name)}
     </Text>
+  );
+  const reading = isMetro ? (
+    <Badge label={stationCode(call.stopId)} fill={colour} />
+  ) : (
+    <EtaPill arrival={arrival} loading={row.loading} />
   );
 
   return (
     <Touchable aria-label={label} onPress={() => row.onPress(call)} style={styles.row}>
       {selected && <View testID="rider-stop" style={styles.highlight} />}
-      {isMetro ? (
-        <Badge label={stationCode(call.stopId)} fill={colour} />
-      ) : (
-        <EtaPill arrival={arrival} loading={row.loading} />
-      )}
+      {!stacked && reading}
       <RouteLine
         above={first ? undefined : colour}
         below={last ? undefined : colour}
         selected={selected}
       />
-      <Stack grow style={!age && { paddingVertical: roomForAge / 2 }}>
-        {lastBus || armed ? (
+      <Stack grow style={{ paddingVertical: air + (age ? 0 : roomForAge / 2) }}>
+        {stacked && name}
+        {stacked || lastBus || armed ? (
           <CallTags lastBus={lastBus} armed={armed}>
-            {name}
+            {stacked ? reading : name}
           </CallTags>
         ) : (
           name
         )}
-        {!!caption && <Caption {...CAPPED}>{caption}</Caption>}
-        {!!age && (
-          <Caption {...CAPPED} numberOfLines={1}>
-            {age}
-          </Caption>
-        )}
+        {!!caption && <Caption>{caption}</Caption>}
+        {!!age && <Caption>{age}</Caption>}
       </Stack>
       {plates.length > 0 && (
         <ApproachingBuses plates={plates} lastBus={tagOnBus} markerOnly={!!age} />
@@ -117,4 +120,5 @@ const useStyles = themed((palette) => ({
   },
   highlight: { ...StyleSheet.absoluteFill, backgroundColor: palette.soon, opacity: 0.1 },
   name: { lineHeight: 20 },
+  aboveReading: { marginBottom: gap.xs },
 }));

@@ -8,7 +8,7 @@ import type { Wish } from '../reminders/agent/state.ts';
 interface CallTagsProps {
   lastBus: boolean;
   armed: Wish | undefined;
-  /** The stop's name. */
+  /** The stop's name or, with large text, its ETA. */
   children: ReactNode;
 }
 

@@ -9,6 +9,7 @@ import {
   Inline,
   SegmentBar,
   Text,
+  useLargeText,
   useNarrowerThan,
   widthInDigits,
 } from '../../kit/index.ts';
@@ -30,6 +31,7 @@ export function DirectionPicker({ patterns, shown, onChoose }: DirectionPickerPr
   const towards = ({ headsign }: Pattern): string => t('common.towards', { place: say(headsign) });
   const ways = uniqueBy([shown, ...patterns], (pattern) => pattern.direction);
   const cramped = useNarrowerThan(Math.max(...ways.map(towards).map(windowToFit)));
+  const largeText = useLargeText();
   const back = ways[1];
 
   if (back && !cramped) {
@@ -45,8 +47,8 @@ export function DirectionPicker({ patterns, shown, onChoose }: DirectionPickerPr
   }
   return (
     <Inline style={styles.board}>
-      <Icon glyph={Milestone} size={18} colour="muted" />
-      <Text variant="control" maxFontSizeMultiplier={1.4} style={styles.destination}>
+      {!largeText && <Icon glyph={Milestone} size={18} colour="muted" />}
+      <Text variant="control" style={styles.destination}>
         {towards(shown)}
       </Text>
       {back && (

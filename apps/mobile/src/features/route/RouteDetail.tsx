@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LiveBanner, Screen, ScreenControls } from '../../kit/index.ts';
+import { LiveBanner, PinnedHead, Screen, ScreenControls, useLargeText } from '../../kit/index.ts';
 import { corner, gap, themed } from '../../theme/index.ts';
 import { OutdatedBanner } from '../arrivals/OutdatedBanner.tsx';
 import { UpdatedAgo } from '../arrivals/UpdatedAgo.tsx';
@@ -20,6 +20,7 @@ import { FirstBusBanner } from '../timetable/FirstBusBanner.tsx';
 import { RouteAlerts } from './RouteAlerts.tsx';
 import { RouteHeader } from './RouteHeader.tsx';
 import { RouteMap } from './RouteMap.tsx';
+import { RouteSummary } from './RouteSummary.tsx';
 import { StopList } from './StopList.tsx';
 import { useRouteDiagram } from './useRouteDiagram.ts';
 import { WayPicker } from './WayPicker.tsx';
@@ -46,7 +47,7 @@ export function RouteDetail({
   const diagram = useRouteDiagram(route, patterns, variant, wanted);
   const { id: patternId, direction } = variant.pattern;
   const outdated = diagram.live?.status === 'ready' && !diagram.rows.some(({ eta }) => eta);
-  const Body = onMap ? RouteMap : StopList;
+  const largeText = useLargeText();
 
   const openCall = useCallback(
     ({ stop, stopId, visit }: Call) => {
@@ -56,28 +57,43 @@ export function RouteDetail({
     [direction, navigate, patternId, route],
   );
 
+  const summary = largeText ? (
+    <RouteSummary
+      route={route}
+      patterns={patterns}
+      direction={direction}
+      riderCall={diagram.riderCall}
+    />
+  ) : null;
+
   return (
     <Screen>
-      <RouteHeader
-        route={route}
-        patterns={patterns}
-        shown={variant.pattern}
-        stop={diagram.openingCall.stop}
-        riderCall={diagram.riderCall}
-        onMap={onMap}
-        onShowMap={setOnMap}
-      />
-      <ScreenControls>
-        <WayPicker patterns={patterns} variant={variant} onChoose={onChoose} />
-        {diagram.live && <LiveBanner live={diagram.live} />}
-        {outdated && <OutdatedBanner />}
-        {isOverForToday(diagram.rows[diagram.openingCall.order - 1]?.eta) && (
-          <FirstBusBanner pattern={diagram.pattern} call={diagram.openingCall} />
-        )}
-        {diagram.live && <RouteAlerts routeId={route.id} />}
-      </ScreenControls>
+      <PinnedHead>
+        <RouteHeader
+          route={route}
+          patterns={patterns}
+          shown={variant.pattern}
+          stop={diagram.openingCall.stop}
+          riderCall={diagram.riderCall}
+          onMap={onMap}
+          onShowMap={setOnMap}
+        />
+        <ScreenControls>
+          <WayPicker patterns={patterns} variant={variant} onChoose={onChoose} />
+          {diagram.live && <LiveBanner live={diagram.live} />}
+          {outdated && <OutdatedBanner />}
+          {isOverForToday(diagram.rows[diagram.openingCall.order - 1]?.eta) && (
+            <FirstBusBanner pattern={diagram.pattern} call={diagram.openingCall} />
+          )}
+          {diagram.live && <RouteAlerts routeId={route.id} />}
+        </ScreenControls>
+      </PinnedHead>
       <View style={styles.frame}>
-        <Body key={patternId} diagram={diagram} onCallPress={openCall} />
+        {onMap ? (
+          <RouteMap key={patternId} diagram={diagram} onCallPress={openCall} />
+        ) : (
+          <StopList key={patternId} diagram={diagram} onCallPress={openCall} header={summary} />
+        )}
       </View>
       <View style={{ paddingBottom: bottom }}>
         <UpdatedAgo etas={diagram.live?.data} />

@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { memo, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { Header, IconButton, routeTitle } from '../../kit/index.ts';
+import { Header, IconButton, routeTitle, useLargeText } from '../../kit/index.ts';
 import { FavouriteRouteButton } from '../favourites/FavouriteButtons.tsx';
 import { useRouteSummary } from './useRouteSummary.ts';
 
@@ -31,11 +31,11 @@ export const RouteHeader = memo(function RouteHeader({
 }: RouteHeaderProps): ReactElement {
   const { t, say } = useWords();
   const { navigate } = useNavigation();
+  const { title, detail } = routeTitle(say(route.name));
+  const subtitle = useRouteSummary(route, patterns, direction, riderCall);
+  const largeText = useLargeText();
   return (
-    <Header
-      {...routeTitle(say(route.name))}
-      subtitle={useRouteSummary(route, patterns, direction, riderCall)}
-    >
+    <Header title={title} {...(!largeText && { detail, subtitle })}>
       <IconButton
         glyph={onMap ? List : MapIcon}
         label={t(onMap ? 'route.showList' : 'route.showMap')}

@@ -5,8 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useDevice } from '../../hooks/useDevice.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Plate, Stack, VehicleMarker } from '../../kit/index.ts';
-import { corner, themed } from '../../theme/index.ts';
+import { Plate, SelectedDot, Stack, useTextScale, VehicleMarker } from '../../kit/index.ts';
+import { themed } from '../../theme/index.ts';
 import { CallRow } from './CallRow.tsx';
 import type { DiagramViewProps } from './useRouteDiagram.ts';
 
@@ -14,6 +14,7 @@ import type { DiagramViewProps } from './useRouteDiagram.ts';
 const STOPS_BEFORE = 8;
 const STOPS_AFTER = 3;
 const FEW_BUSES = 3;
+const PLATE_HEIGHT = 18;
 
 export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactElement {
   const styles = useStyles();
@@ -59,12 +60,14 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
   const comingOnTop = [...diagram.vehicles].sort(
     (a, b) => Number(a.plate === coming) - Number(b.plate === coming),
   );
+  // The padding balances the plate, so that the bus itself sits on the road.
+  const paddingTop = PLATE_HEIGHT * useTextScale();
   const markers = comingOnTop.map(({ plate, lat, lon }) => ({
     id: plate,
     lat,
     lon,
     view: (
-      <View testID="bus" style={isPlated(plate) && styles.plated}>
+      <View testID="bus" style={isPlated(plate) && [styles.plated, { paddingTop }]}>
         <VehicleMarker />
         {isPlated(plate) && <Plate plate={plate} />}
       </View>
@@ -80,13 +83,7 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
           camera={camera}
           lines={lines}
           dots={dots}
-          markers={[
-            {
-              ...stops[order - 1]!,
-              view: <View style={[styles.chosenDot, { borderColor: colour }]} />,
-            },
-            ...markers,
-          ]}
+          markers={[{ ...stops[order - 1]!, view: <SelectedDot colour={colour} /> }, ...markers]}
           onDotPress={(id) => setOrder(Number(id))}
         />
       </Stack>
@@ -104,14 +101,6 @@ export function RouteMap({ diagram, onCallPress }: DiagramViewProps): ReactEleme
 }
 
 const useStyles = themed((palette) => ({
-  // The padding balances the plate, so that the bus itself sits on the road.
-  plated: { alignItems: 'center', paddingTop: 18 },
-  chosenDot: {
-    width: 19,
-    height: 19,
-    borderRadius: corner.round,
-    borderWidth: 3,
-    backgroundColor: palette.sign,
-  },
+  plated: { alignItems: 'center' },
   chosenStop: { borderTopWidth: 1, borderColor: palette.rule },
 }));

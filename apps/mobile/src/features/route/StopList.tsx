@@ -8,15 +8,16 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { PullToRefresh } from '../../kit/index.ts';
+import { PullToRefresh, useNarrowerThan, useTextScale } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { CallRow } from './CallRow.tsx';
 import type { DiagramRow, DiagramViewProps } from './useRouteDiagram.ts';
 
 /** The stops before the rider's own show which bus is coming. */
 const STOPS_BEFORE = 4;
+const ROOM_FOR_TWO_ROWS = 180;
 /** A bus lies on its row's top edge. Any more room would show a sliver of the ETA above. */
-const ROOM_FOR_A_BUS = { viewOffset: -10 };
+const ROOM_FOR_A_BUS = 10;
 /** The list would otherwise fill its first screen two rows to a layout pass. */
 const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
 const DRAW_AHEAD = 250;
@@ -28,10 +29,20 @@ function LayeredCell({ index, style, ...cell }: ViewProps & { index: number }): 
   return <View {...cell} style={[style, { zIndex: index }]} />;
 }
 
-export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactElement {
+interface StopListProps extends DiagramViewProps {
+  header: ReactElement | null;
+}
+
+export function StopList({ diagram, onCallPress, header }: StopListProps): ReactElement {
   const list = useRef<FlashListRef<DiagramRow>>(null);
   const dragged = useRef(false);
-  const topIndex = Math.max(0, diagram.openingCall.order - 1 - STOPS_BEFORE);
+  const scale = useTextScale();
+  const viewOffset = -ROOM_FOR_A_BUS * scale;
+  // Large text makes a row taller twice over: its lines are taller, and there are more of them.
+  const stopsBefore = useNarrowerThan(ROOM_FOR_TWO_ROWS)
+    ? 0
+    : Math.floor(STOPS_BEFORE / scale ** 2);
+  const topIndex = Math.max(0, diagram.openingCall.order - 1 - stopsBefore);
   const [openedAt] = useState(topIndex);
   // Rows off screen wait until the first screenful has been painted.
   const [drawDistance, setDrawDistance] = useState(0);
@@ -43,8 +54,8 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
   // The phone's first fix can come after the list has opened.
   useEffect(() => {
     if (topIndex !== openedAt && !dragged.current)
-      void list.current?.scrollToIndex({ index: topIndex, ...ROOM_FOR_A_BUS });
-  }, [openedAt, topIndex]);
+      void list.current?.scrollToIndex({ index: topIndex, viewOffset });
+  }, [openedAt, topIndex, viewOffset]);
 
   return (
     <FlashList
@@ -52,12 +63,13 @@ export function StopList({ diagram, onCallPress }: DiagramViewProps): ReactEleme
       data={diagram.rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
+      ListHeaderComponent={header}
       overrideProps={FIRST_SCREEN_AT_ONCE}
       drawDistance={drawDistance}
       onLoad={() => startTransition(() => setDrawDistance(DRAW_AHEAD))}
       CellRendererComponent={LayeredCell}
       initialScrollIndex={openedAt || undefined}
-      initialScrollIndexParams={ROOM_FOR_A_BUS}
+      initialScrollIndexParams={{ viewOffset }}
       onScrollBeginDrag={() => (dragged.current = true)}
       contentContainerStyle={styles.content}
       refreshControl={diagram.live && <PullToRefresh refresh={diagram.live.refresh} />}

@@ -4,13 +4,20 @@ import Split from 'lucide-react-native/icons/split';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Icon, Leader, Text, Touchable, useNarrowerThan } from '../../kit/index.ts';
+import {
+  Caption,
+  Icon,
+  Leader,
+  Text,
+  Touchable,
+  useLargeText,
+  useNarrowerThan,
+} from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { DirectionPicker } from './DirectionPicker.tsx';
 import { wordVariant } from './variant-wording.ts';
 import { VariantSheet } from './VariantSheet.tsx';
 
-const MAX_FONT_SCALE = 1.4;
 const ROOM_FOR_COUNT = 360;
 
 interface WayPickerProps {
@@ -29,6 +36,8 @@ export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): Reac
   const { title } = wordVariant(words, variant, variants);
   const count = t('route.variantCount', { total: variants.length });
   const narrow = useNarrowerThan(ROOM_FOR_COUNT);
+  // The variant's name would take three lines from the stops, so the sheet gives it.
+  const largeText = useLargeText();
 
   return (
     <>
@@ -40,13 +49,15 @@ export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): Reac
           style={styles.variant}
         >
           <Icon glyph={Split} size={16} colour="brand" />
-          <Text variant="caption" bold maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {title}
+          <Text variant="caption" bold>
+            {largeText ? count : title}{' '}
           </Text>
           <Leader />
-          <Caption bold colour="brand" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.count}>
-            {narrow ? variants.length : count}
-          </Caption>
+          {!largeText && (
+            <Caption bold colour="brand" style={styles.count}>
+              {narrow ? variants.length : count}
+            </Caption>
+          )}
           <Icon glyph={ChevronDown} size={16} colour="brand" />
         </Touchable>
       )}

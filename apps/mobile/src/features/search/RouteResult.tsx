@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePlaceNames } from '../../hooks/usePlaceNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { RouteBadge, Row } from '../../kit/index.ts';
+import { RouteBadge, Row, useLargeText } from '../../kit/index.ts';
 import { splitRouteName } from '../../kit/route-number.ts';
 
 export function RouteResult({ route, onOpen }: { route: Route; onOpen(): void }): ReactElement {
@@ -31,6 +31,7 @@ export function RouteResult({ route, onOpen }: { route: Route; onOpen(): void })
 
   return (
     <Row
+      stacked={useLargeText()}
       leading={<RouteBadge brief route={route} />}
       title={isNamedInBadge ? ends : name}
       caption={dotted(rest, caption)}

@@ -1,5 +1,4 @@
 import Grip from 'lucide-react-native/icons/grip';
-import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { FollowRider } from '../../hooks/usePosition.ts';
@@ -9,8 +8,8 @@ import {
   IconButton,
   Inline,
   Screen,
+  SearchField,
   Stack,
-  TextField,
   TravelChips,
   useListPadding,
 } from '../../kit/index.ts';
@@ -45,10 +44,10 @@ export function SearchScreen(): ReactElement {
       <FollowRider />
       <Inline space="xs" style={styles.bar}>
         <Stack grow>
-          <TextField
+          <SearchField
             ref={field}
             role="searchbox"
-            glyph={Search}
+
             label={t('search.field')}
             value={text}
             onChangeText={(typed) => edit(() => typed)}

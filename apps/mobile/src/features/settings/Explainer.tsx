@@ -9,6 +9,7 @@ import {
   ScreenScroll,
   Stack,
   Text,
+  useLargeText,
   type Glyph,
 } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
@@ -22,18 +23,18 @@ interface ExplainerProps {
 
 /** A page to read: one leading line, then a card of points. */
 export function Explainer({ title, lead, points, children }: ExplainerProps): ReactElement {
+  const largeText = useLargeText();
   return (
-    <Screen>
-      <Header title={title} />
+    <Screen head={<Header title={title} />}>
       <ScreenScroll>
         <Text variant="heading" colour="brand">
           {lead}
         </Text>
         <Card>
           {points.map((point) => (
-            <Inline key={point.title} accessible space="md" style={styles.point}>
+            <Inline key={point.title} accessible space="md" wrap={largeText} style={styles.point}>
               <IconTile glyph={point.glyph} />
-              <Stack grow space="xs">
+              <Stack grow space="xs" style={largeText && styles.underGlyph}>
                 <Text bold>{point.title}</Text>
                 <Text colour="muted">{point.body}</Text>
               </Stack>
@@ -46,4 +47,7 @@ export function Explainer({ title, lead, points, children }: ExplainerProps): Re
   );
 }
 
-const styles = StyleSheet.create({ point: { alignItems: 'flex-start', padding: gap.md } });
+const styles = StyleSheet.create({
+  point: { alignItems: 'flex-start', padding: gap.md },
+  underGlyph: { minWidth: '100%' },
+});

@@ -85,11 +85,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             leading={<IconTile glyph={Database} />}
             title={t('settings.dataVersion')}
             caption={t('settings.dataUpdates')}
-            trailing={
-              <Text colour="muted" maxFontSizeMultiplier={1.4}>
-                {data?.version.replace(/-/g, '/')}
-              </Text>
-            }
+            trailing={<Text colour="muted">{data?.version.replace(/-/g, '/')}</Text>}
           />
           <Row
             leading={<IconTile glyph={Landmark} />}

@@ -3,7 +3,7 @@ import { countRoutes } from '@lailo/transit/nearby';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords, type Words } from '../../i18n/useWords.ts';
-import { Caption, Inline, Leader, Text } from '../../kit/index.ts';
+import { Caption, Inline, Leader, Text, useLargeText } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { FavouriteStopButton } from '../favourites/FavouriteButtons.tsx';
 
@@ -17,11 +17,13 @@ export function SideHeading({ side }: { side: Side }): ReactElement {
   const words = useWords();
   return (
     <Inline style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="control">
-        {wordSide(words, side)}
-      </Text>
-      <Leader />
-      <Caption>{words.t('stop.away', { distance: words.distance(side.metres) })}</Caption>
+      <Inline grow wrap={useLargeText()}>
+        <Text role="heading" aria-level={2} variant="control">
+          {wordSide(words, side)}
+        </Text>
+        <Leader />
+        <Caption>{words.t('stop.away', { distance: words.distance(side.metres) })}</Caption>
+      </Inline>
       <FavouriteStopButton stop={side.stop} subject={wordSide(words, side)} />
     </Inline>
   );

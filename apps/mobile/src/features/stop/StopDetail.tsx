@@ -11,6 +11,7 @@ import {
   PullToRefresh,
   Screen,
   ScreenControls,
+  ScrollingHead,
   useListPadding,
 } from '../../kit/index.ts';
 import { OutdatedBanner } from '../arrivals/OutdatedBanner.tsx';
@@ -62,18 +63,23 @@ export function StopDetail({ tapped, sides }: { tapped: Side; sides: Side[] }): 
   }
 
   return (
-    <Screen>
-      <Header
-        title={words.say(tapped.stop.name)}
-        subtitle={words.dotted(wordSide(words, tapped), places.district(tapped.stop))}
-      >
-        <PinStopButton stop={tapped.stop} />
-        <FavouriteStopButton stop={tapped.stop} />
-      </Header>
-      <ScreenControls>
-        <LiveBanner live={live} />
-        {outdated && <OutdatedBanner />}
-      </ScreenControls>
+    <Screen
+      head={
+        <>
+          <Header
+            title={words.say(tapped.stop.name)}
+            subtitle={words.dotted(wordSide(words, tapped), places.district(tapped.stop))}
+          >
+            <PinStopButton stop={tapped.stop} />
+            <FavouriteStopButton stop={tapped.stop} />
+          </Header>
+          <ScreenControls>
+            <LiveBanner live={live} />
+            {outdated && <OutdatedBanner />}
+          </ScreenControls>
+        </>
+      }
+    >
       <FlashList
         data={items}
         renderItem={renderItem}
@@ -82,6 +88,7 @@ export function StopDetail({ tapped, sides }: { tapped: Side; sides: Side[] }): 
         maintainVisibleContentPosition={STAY_PUT}
         contentContainerStyle={useListPadding()}
         refreshControl={<PullToRefresh refresh={refresh} />}
+        ListHeaderComponent={ScrollingHead}
         ListFooterComponent={<UpdatedAgo etas={live.data} />}
       />
     </Screen>

@@ -4,7 +4,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Chip } from '../../kit/index.ts';
+import { HeaderChip } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { FaresSheet } from './FaresSheet.tsx';
 import { useFareTables } from './useCoachData.ts';
@@ -30,7 +30,7 @@ export function FaresButton({
   if (tables.length === 0 || !ends) return null;
   return (
     <>
-      <Chip
+      <HeaderChip
         glyph={Ticket}
         label={t('timetable.fares')}
         onPress={() => setOpen(true)}

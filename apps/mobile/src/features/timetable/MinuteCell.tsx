@@ -32,7 +32,7 @@ export const MinuteCell = memo(function MinuteCell({
   const styles = useStyles();
   const highlight = isNext ? 'onBrand' : undefined;
   const label = sentence(formatClock(at), spoken, isNext && t('timetable.nextUp'));
-  const scale = useTextScale(2);
+  const scale = useTextScale();
   // Room for a mark on the right, so that minutes line up with or without one.
   const room = { minWidth: 46 * scale, paddingLeft: 13 * scale };
   const face = (

@@ -35,10 +35,13 @@ export function TimetableScreen({ route: { params } }: ScreenProps<'Timetable'>)
   const Times = isMetro ? PlatformTimetable : StopTimetable;
   const towards = !isMetro && t('common.towards', { place: say(pattern.headsign) });
   return (
-    <Screen>
-      <Header {...routeTitle(say(route.name))} subtitle={dotted(t('timetable.title'), towards)}>
-        <FaresButton route={route} pattern={pattern} boardOrder={call.order} />
-      </Header>
+    <Screen
+      head={
+        <Header {...routeTitle(say(route.name))} subtitle={dotted(t('timetable.title'), towards)}>
+          <FaresButton route={route} pattern={pattern} boardOrder={call.order} />
+        </Header>
+      }
+    >
       <ScreenScroll>
         {isMetro || isTimetabled(pattern.direction, patterns, schedule) ? (
           <>

@@ -3,7 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, CardSlice, Leader, RouteLine, Stack, Text, Touchable } from '../../kit/index.ts';
+import {
+  Caption,
+  CardSlice,
+  Inline,
+  Leader,
+  RouteLine,
+  Stack,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../kit/index.ts';
 import { gap, usePalette } from '../../theme/index.ts';
 import type { TripParams } from './TripScreen.tsx';
 import type { Timetabled } from './useTimetabled.ts';
@@ -24,6 +34,7 @@ export function TripCall({
   const { t, say, dotted, sentence } = useWords();
   const { navigate } = useNavigation();
   const { brand, rule } = usePalette();
+  const stacked = useLargeText();
   const { order, stop, boarding } = call;
   const [first, last] = [order === 1, order === pattern.calls.length];
   const isEnd = order === boardOrder || order === alightOrder;
@@ -56,19 +67,21 @@ export function TripCall({
           below={last ? undefined : lineFrom(order)}
           selected={isEnd}
         />
-        <Stack style={styles.name}>
-          <Text bold={isEnd} colour={colour}>
-            {say(stop.name)}
-          </Text>
-          {restriction && <Caption>{restriction}</Caption>}
-        </Stack>
-        <Leader />
-        <Stack style={styles.time}>
-          <Text variant={isEnd ? 'time' : 'heading'} colour={colour} maxFontSizeMultiplier={1.4}>
-            {formatMinutes(minutes)}
-          </Text>
-          {!!note && <Caption>{note}</Caption>}
-        </Stack>
+        <Inline grow wrap={stacked}>
+          <Stack style={stacked ? styles.aboveTime : styles.name}>
+            <Text bold={isEnd} colour={colour}>
+              {say(stop.name)}
+            </Text>
+            {restriction && <Caption>{restriction}</Caption>}
+          </Stack>
+          {!stacked && <Leader />}
+          <Stack style={stacked ? styles.underName : styles.time}>
+            <Text variant={isEnd ? 'time' : 'heading'} colour={colour}>
+              {formatMinutes(minutes)}
+            </Text>
+            {!!note && <Caption>{note}</Caption>}
+          </Stack>
+        </Inline>
       </Touchable>
     </CardSlice>
   );
@@ -83,5 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.md,
   },
   name: { flexShrink: 1, paddingVertical: gap.sm },
+  aboveTime: { width: '100%', paddingTop: gap.md },
+  underName: { paddingBottom: gap.md },
   time: { alignItems: 'flex-end' },
 });

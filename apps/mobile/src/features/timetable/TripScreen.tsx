@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Header, routeTitle, Screen, useListPadding } from '../../kit/index.ts';
+import { Header, PinnedHead, routeTitle, Screen, useListPadding } from '../../kit/index.ts';
 import type { ScreenProps } from '../../navigation.tsx';
 import { gap } from '../../theme/index.ts';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
@@ -39,22 +39,24 @@ export function TripScreen({ route: { params } }: ScreenProps<'Trip'>): ReactEle
   const time = formatMinutes(timeAtCall(trip, pattern.calls, boardOrder).minutes);
   return (
     <Screen>
-      <Header
-        {...routeTitle(say(route.mode === 'coach' ? pattern.name : route.name))}
-        subtitle={dotted(
-          date && day(date),
-          t('timetable.trip', { time }),
-          t('common.towards', { place: say(pattern.headsign) }),
-        )}
-      >
-        <FaresButton
-          route={route}
-          pattern={pattern}
-          boardOrder={boardOrder}
-          alightOrder={alightOrder}
-        />
-      </Header>
-      <TripActions {...params} timetabled={timetabled} />
+      <PinnedHead>
+        <Header
+          {...routeTitle(say(route.mode === 'coach' ? pattern.name : route.name))}
+          subtitle={dotted(
+            date && day(date),
+            t('timetable.trip', { time }),
+            t('common.towards', { place: say(pattern.headsign) }),
+          )}
+        >
+          <FaresButton
+            route={route}
+            pattern={pattern}
+            boardOrder={boardOrder}
+            alightOrder={alightOrder}
+          />
+        </Header>
+        <TripActions {...params} timetabled={timetabled} />
+      </PinnedHead>
       <FlashList
         data={pattern.calls}
         keyExtractor={({ order }) => String(order)}

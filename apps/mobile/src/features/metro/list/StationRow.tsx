@@ -3,7 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Inline, RouteLine, Stack, Tag, Text, Touchable } from '../../../kit/index.ts';
+import {
+  Caption,
+  Inline,
+  RouteLine,
+  Stack,
+  Tag,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { PlatformCodes } from '../PlatformCodes.tsx';
 import { otherName } from '../wording.ts';
@@ -24,6 +33,8 @@ export function StationRow(props: StationRowProps): ReactElement {
   const { stop, line } = platform;
   const others = platforms.filter(({ id }) => id !== platform.id);
   const lines = listed(others.map((other) => say(other.line.name)));
+  const codes = <PlatformCodes platforms={[...others, platform]} />;
+  const stacked = useLargeText();
   return (
     <Touchable
       aria-label={sentence(
@@ -48,8 +59,9 @@ export function StationRow(props: StationRowProps): ReactElement {
           {platform.express && <Tag tone="brand" label={t('metro.express')} />}
           {nearest && <Tag tone="sign" label={t('metro.nearest')} />}
         </Inline>
+        {stacked && codes}
       </Stack>
-      <PlatformCodes platforms={[...others, platform]} />
+      {!stacked && codes}
     </Touchable>
   );
 }

@@ -10,7 +10,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../../hooks/useClock.ts';
 import { useWords, type Words } from '../../../i18n/useWords.ts';
-import { Caption, Inline, Stack, Tag, Text, useTextScale } from '../../../kit/index.ts';
+import {
+  Caption,
+  Inline,
+  Stack,
+  Tag,
+  Text,
+  useLargeText,
+  useTextScale,
+} from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { wordHeadway } from '../../timetable/wording.ts';
 
@@ -36,7 +44,8 @@ interface TrainsRowProps {
 export function TrainsRow({ trains, longerRun, isToday }: TrainsRowProps): ReactElement {
   const words = useWords();
   const { t, say, sentence } = words;
-  const flexBasis = DESTINATION_WIDTH * useTextScale(2);
+  const flexBasis = DESTINATION_WIDTH * useTextScale();
+  const largeText = useLargeText();
   const now = useMinute();
   const outlook = isToday ? trainOutlook(trains, now) : null;
   const running = outlook?.state === 'running' ? outlook : null;
@@ -82,9 +91,9 @@ export function TrainsRow({ trains, longerRun, isToday }: TrainsRowProps): React
           {!!note && <Caption>{note}</Caption>}
         </Inline>
       </Stack>
-      <Inline space="lg">
+      <Inline space={largeText ? 'xxl' : 'lg'}>
         {ends.map(([name, time]) => (
-          <Stack key={name} style={styles.end}>
+          <Stack key={name} style={!largeText && styles.end}>
             <Caption>{name}</Caption>
             <Text variant="heading" colour={covered && !running ? 'muted' : 'text'}>
               {time}

@@ -2,7 +2,15 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Card, Icon, IconButton, Inline, Text, Touchable } from '../../../kit/index.ts';
+import {
+  Card,
+  Icon,
+  IconButton,
+  Inline,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import type { Trip, TripDraft } from '../trip.ts';
 import { wordEnd } from '../wording.ts';
@@ -20,6 +28,7 @@ interface EndsCardProps {
 export function EndsCard({ draft, onPick, onSwap }: EndsCardProps): ReactElement {
   const words = useWords();
   const { t } = words;
+  const largeText = useLargeText();
   return (
     <Card>
       {ENDS.map((end) => {
@@ -37,8 +46,7 @@ export function EndsCard({ draft, onPick, onSwap }: EndsCardProps): ReactElement
                 <Text
                   bold={typeof place === 'object'}
                   colour={place ? 'text' : 'muted'}
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.4}
+                  numberOfLines={largeText ? undefined : 2}
                 >
                   {name}
                 </Text>

@@ -2,7 +2,7 @@ import { isRide, type Leg } from '@lailo/transit/plan';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Inline, Leader, RouteLine, Text } from '../../../kit/index.ts';
+import { Caption, Inline, Leader, RouteLine, Text, useLargeText } from '../../../kit/index.ts';
 import { gap, usePalette } from '../../../theme/index.ts';
 import { clockOf } from '../wording.ts';
 import { colourOfLeg } from './colours.ts';
@@ -17,22 +17,25 @@ export function Junction({
   const [above, below] = [before, after].map((leg) =>
     leg && isRide(leg) ? colourOfLeg(leg, palette) : undefined,
   );
+  const stacked = useLargeText();
   const { name } = after?.from ?? before!.to;
   return (
     <Inline accessible style={styles.row}>
       <RouteLine above={above} below={below} selected={!after} />
-      <Text bold style={styles.name}>
-        {say(name)}
-      </Text>
-      <Leader />
-      {!!above && !!below && (
-        <Caption style={styles.time}>
-          {t('plan.arrives', { time: clockOf(before!.arrTime) })}
-        </Caption>
-      )}
-      <Text bold style={styles.time}>
-        {clockOf(after?.depTime ?? before!.arrTime)}
-      </Text>
+      <Inline grow wrap={stacked}>
+        <Text bold style={[styles.name, stacked && styles.aboveTime]}>
+          {say(name)}
+        </Text>
+        {!stacked && <Leader />}
+        {!!above && !!below && (
+          <Caption style={styles.time}>
+            {t('plan.arrives', { time: clockOf(before!.arrTime) })}
+          </Caption>
+        )}
+        <Text bold style={styles.time}>
+          {clockOf(after?.depTime ?? before!.arrTime)}
+        </Text>
+      </Inline>
     </Inline>
   );
 }
@@ -40,5 +43,6 @@ export function Junction({
 const styles = StyleSheet.create({
   row: { paddingRight: gap.md },
   name: { paddingVertical: gap.xs },
+  aboveTime: { width: '100%' },
   time: { flexShrink: 0 },
 });

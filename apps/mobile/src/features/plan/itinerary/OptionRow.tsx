@@ -7,7 +7,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { EtaPill, IconButton, Inline, RouteBadge, Text, Touchable } from '../../../kit/index.ts';
+import {
+  EtaPill,
+  IconButton,
+  Inline,
+  RouteBadge,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { speakArrival } from '../../arrivals/wording.ts';
 import { openReminderSheet } from '../../reminders/open-sheet.ts';
@@ -59,6 +67,7 @@ export function OptionRow({
   const { routeId, direction, patternId, visit } = option;
   const towards = t('common.towards', { place: say(option.headsign) });
   const isBus = hasLiveFeed(option);
+  const stacked = useLargeText();
 
   return (
     <View style={styles.row}>
@@ -69,8 +78,8 @@ export function OptionRow({
         }
         style={styles.route}
       >
-        <Inline>
-          <Inline grow wrap={!!live}>
+        <Inline wrap={stacked}>
+          <Inline grow wrap={stacked || !!live} style={stacked && styles.abovePill}>
             <RouteBadge route={option} />
             <Text>{words.dotted(!isBus && say(option.name), towards)}</Text>
           </Inline>
@@ -84,5 +93,6 @@ export function OptionRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  abovePill: { minWidth: '100%' },
   route: { flex: 1, paddingVertical: gap.xs },
 });

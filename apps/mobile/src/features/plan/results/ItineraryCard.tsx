@@ -11,7 +11,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Card, Inline, Leader, Tag, Text, Touchable } from '../../../kit/index.ts';
+import {
+  Caption,
+  Card,
+  Inline,
+  Leader,
+  Tag,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../../kit/index.ts';
 import { gap, typeScale } from '../../../theme/index.ts';
 import { speakLeg, wordBoarding, wordLiveBus, wordSpan, wordTransfers } from '../wording.ts';
 import { LegStrip } from './LegStrip.tsx';
@@ -62,7 +71,7 @@ export function ItineraryCard({
   return (
     <Card>
       <Touchable testID="itinerary" aria-label={label} onPress={onPress} style={styles.card}>
-        <Inline style={styles.top}>
+        <Inline wrap={useLargeText()} style={styles.top}>
           <Inline wrap style={styles.total}>
             <Text variant="time">{total}</Text>
             {merit && (
@@ -75,9 +84,7 @@ export function ItineraryCard({
           </Inline>
           <Inline style={styles.span}>
             <Leader />
-            <Text bold maxFontSizeMultiplier={1.4}>
-              {span}
-            </Text>
+            <Text bold>{span}</Text>
           </Inline>
         </Inline>
         <LegStrip legs={legs} />

@@ -11,6 +11,7 @@ import {
   CardSlice,
   EmptyState,
   PullToRefresh,
+  ScrollingHead,
   Stack,
   useListPadding,
 } from '../../../kit/index.ts';
@@ -86,6 +87,7 @@ export function JourneyList({ pair, header }: { pair: RailPair; header: ReactNod
       )}
       ListHeaderComponent={
         <Stack space="xs" style={styles.header}>
+          <ScrollingHead />
           {header}
           <RailBanners kind={pair.kind} live={live} />
           {pair.kind === 'tra' && <FilterChips filters={filters} onChange={setFilters} />}

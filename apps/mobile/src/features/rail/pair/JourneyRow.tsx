@@ -88,11 +88,7 @@ export const JourneyRow = memo(function JourneyRow(journey: Journey): ReactEleme
               cancelled={cancelled}
             />
           </Stack>
-          {!narrow && (
-            <Caption maxFontSizeMultiplier={1.3} style={styles.fare}>
-              {fare}
-            </Caption>
-          )}
+          {!narrow && <Caption style={styles.fare}>{fare}</Caption>}
         </Inline>
         {(!!note || seats.length > 0) && (
           <Inline wrap space="xs">

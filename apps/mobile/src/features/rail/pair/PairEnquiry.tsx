@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   Header,
+  Screen,
   ScreenControls,
   ScreenScroll,
   SegmentBar,
@@ -49,23 +50,28 @@ export function PairEnquiry({ screen, stations }: PairEnquiryProps): ReactElemen
   );
 
   return (
-    <>
-      <Header title={t('rail.title')} subtitle={dotted(t('pairs.today'), day(today))}>
-        {pair && <PairStar store={railPairs} pair={pair} />}
-      </Header>
-      <ScreenControls>
-        <SegmentBar
-          options={RAIL_KINDS.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
-          value={draft.kind}
-          onChange={switchTo}
-        />
-        <PairCard
-          from={nameOf(draft, 'from')}
-          to={nameOf(draft, 'to')}
-          onPick={setPicking}
-          onSwap={() => choose({ kind: draft.kind, from: draft.to, to: draft.from })}
-        />
-      </ScreenControls>
+    <Screen
+      head={
+        <>
+          <Header title={t('rail.title')} subtitle={dotted(t('pairs.today'), day(today))}>
+            {pair && <PairStar store={railPairs} pair={pair} />}
+          </Header>
+          <ScreenControls>
+            <SegmentBar
+              options={RAIL_KINDS.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
+              value={draft.kind}
+              onChange={switchTo}
+            />
+            <PairCard
+              from={nameOf(draft, 'from')}
+              to={nameOf(draft, 'to')}
+              onPick={setPicking}
+              onSwap={() => choose({ kind: draft.kind, from: draft.to, to: draft.from })}
+            />
+          </ScreenControls>
+        </>
+      }
+    >
       {pair && <JourneyList key={pair.kind} pair={pair} header={otherPairs} />}
       {gap && (
         <ScreenScroll>
@@ -92,6 +98,6 @@ export function PairEnquiry({ screen, stations }: PairEnquiryProps): ReactElemen
           }}
         />
       )}
-    </>
+    </Screen>
   );
 }

@@ -16,14 +16,14 @@ interface StationGroupProps {
 export function StationGroup({ title, stations, onPick }: StationGroupProps): ReactElement | null {
   const { say, language } = useWords();
   const styles = useStyles();
-  const minWidth = useLargeText() ? '50%' : CELL_WIDTHS[language];
+  const size = useLargeText() ? styles.wideCell : { minWidth: CELL_WIDTHS[language] };
   if (stations.length === 0) return null;
   return (
     <Stack role="group" aria-label={title} space="sm">
       <SectionTitle>{title}</SectionTitle>
       <Inline wrap style={styles.grid}>
         {stations.map((station) => (
-          <Stack key={station.id} style={[styles.cell, { minWidth }]}>
+          <Stack key={station.id} style={[styles.cell, size]}>
             <Touchable onPress={() => onPick(station)} style={styles.station}>
               <Text centred bold={isMainStation(station)}>
                 {say(station.name)}
@@ -39,6 +39,7 @@ export function StationGroup({ title, stations, onPick }: StationGroupProps): Re
 const useStyles = themed((palette) => ({
   grid: { gap: 0, rowGap: 0, margin: -gap.xs },
   cell: { maxWidth: '100%', padding: gap.xs },
+  wideCell: { minWidth: '50%', flexGrow: 1 },
   station: {
     paddingHorizontal: 2,
     borderRadius: corner.control,

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Inline, Stack, Tag, Text, Touchable } from '../../../kit/index.ts';
+import { Caption, Inline, Stack, Tag, Text, Touchable, useLargeText } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { TrainName } from '../TrainName.tsx';
 import { TrainTime } from '../TrainTime.tsx';
@@ -19,6 +19,7 @@ export const DepartingTrain = memo(function DepartingTrain({
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
+  const stacked = useLargeText();
   const { kind, trainNo, date, cancelled } = train;
 
   const time = formatClock(expectedAt);
@@ -41,9 +42,9 @@ export const DepartingTrain = memo(function DepartingTrain({
       )}
       onPress={() => navigate('Train', { kind, trainNo, date })}
     >
-      <Inline space="md" style={styles.row}>
+      <Inline space="md" wrap={stacked} style={styles.row}>
         <TrainTime variant="time" expectedAt={expectedAt} delay={delay} cancelled={cancelled} />
-        <Stack grow>
+        <Stack grow style={stacked && styles.underTime}>
           <Inline wrap style={styles.spread}>
             <Text bold>{towards}</Text>
             {punctuality && <Tag {...punctuality} />}
@@ -60,5 +61,6 @@ export const DepartingTrain = memo(function DepartingTrain({
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingHorizontal: gap.md, paddingVertical: gap.sm },
+  underTime: { minWidth: '100%' },
   spread: { justifyContent: 'space-between' },
 });

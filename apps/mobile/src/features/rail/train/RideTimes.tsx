@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Inline, Stack, Text } from '../../../kit/index.ts';
+import { Inline, Stack, Text, useLargeText } from '../../../kit/index.ts';
 import { gap } from '../../../theme/index.ts';
 import { TimesLine } from '../../pairs/index.ts';
 import { Marks } from '../Marks.tsx';
@@ -30,9 +30,11 @@ export function RideTimes({ detail, whereabouts }: RideTimesProps): ReactElement
 
   return (
     <Stack space="xs" style={styles.ride}>
-      <Inline style={styles.ends}>
+      <Inline wrap={useLargeText()}>
         <Text bold>{nameOf(train.kind, first.stationId)}</Text>
-        <Text bold>{nameOf(train.kind, last.stationId)}</Text>
+        <Text bold style={styles.farEnd}>
+          {nameOf(train.kind, last.stationId)}
+        </Text>
       </Inline>
       <TimesLine
         departure={formatClock(first.departure)}
@@ -51,6 +53,6 @@ export function RideTimes({ detail, whereabouts }: RideTimesProps): ReactElement
 
 const styles = StyleSheet.create({
   ride: { padding: gap.md },
-  ends: { justifyContent: 'space-between' },
+  farEnd: { marginLeft: 'auto' },
   marks: { rowGap: gap.xs },
 });

@@ -12,6 +12,7 @@ import {
   RouteLine,
   Text,
   Touchable,
+  useLargeText,
   VehicleMarker,
 } from '../../../kit/index.ts';
 import { gap, usePalette } from '../../../theme/index.ts';
@@ -62,19 +63,21 @@ export const TrainCallRow = memo(function TrainCallRow(call: TrainCallRowProps):
       style={styles.row}
     >
       <RouteLine above={lineColours[above]} below={lineColours[below]} selected={!!rider} />
-      <Inline grow wrap>
-        <Text bold={!!rider} colour={ridden ? 'text' : 'muted'}>
-          {station}
-        </Text>
-        <Marks marks={tags} />
+      <Inline grow space="md" wrap={useLargeText()}>
+        <Inline wrap style={styles.station}>
+          <Text bold={!!rider} colour={ridden ? 'text' : 'muted'}>
+            {station}
+          </Text>
+          <Marks marks={tags} />
+        </Inline>
+        <TrainTime
+          bold={ridden}
+          faded={!ridden}
+          expectedAt={time}
+          delay={delay}
+          cancelled={cancelled}
+        />
       </Inline>
-      <TrainTime
-        bold={ridden}
-        faded={!ridden}
-        expectedAt={time}
-        delay={delay}
-        cancelled={cancelled}
-      />
       {train && (
         <View testID="train-position" style={[styles.marker, styles[train]]}>
           <VehicleMarker glyph={TrainFront} />
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingHorizontal: gap.md,
   },
+  station: { flexGrow: 1, flexShrink: 1 },
   marker: { position: 'absolute', left: gap.md, marginTop: -ROUTE_LINE_WIDTH / 2 },
   at: { top: '50%' },
   heading: { top: 0 },

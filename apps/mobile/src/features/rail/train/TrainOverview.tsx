@@ -5,7 +5,15 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactElement } from 'react';
 import { useClock } from '../../../hooks/useClock.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Button, Card, openOutside, Row, Tag, VehicleMarker } from '../../../kit/index.ts';
+import {
+  Button,
+  Card,
+  openOutside,
+  Row,
+  Tag,
+  useLargeText,
+  VehicleMarker,
+} from '../../../kit/index.ts';
 import { useStationNames } from '../useStations.ts';
 import { punctualityMark } from '../wording.ts';
 import { RideTimes } from './RideTimes.tsx';
@@ -35,6 +43,7 @@ export function TrainOverview({ detail }: { detail: TrainDetail }): ReactElement
       <RideTimes detail={detail} whereabouts={whereabouts} />
       <Row
         strong
+        stacked={useLargeText() && stage === 'running'}
         leading={<VehicleMarker glyph={TrainFront} />}
         title={wordWhereabouts(words, whereabouts, names)}
         trailing={stage === 'running' && <Tag {...basis} />}

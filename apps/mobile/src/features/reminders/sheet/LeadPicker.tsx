@@ -1,7 +1,7 @@
 import { LEADS, type Lead } from '@lailo/transit/reminders';
 import type { ReactElement } from 'react';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Inline, Text, Touchable } from '../../../kit/index.ts';
+import { Inline, Text, Touchable, useLargeText } from '../../../kit/index.ts';
 import { corner, themed } from '../../../theme/index.ts';
 
 interface LeadPickerProps {
@@ -15,11 +15,12 @@ interface LeadPickerProps {
 export function LeadPicker({ label, leads, value, onChange }: LeadPickerProps): ReactElement {
   const styles = useStyles();
   const { t } = useWords();
+  const beforeUnit = useLargeText() ? '\n' : ' ';
   return (
     <Inline role="radiogroup" aria-label={label}>
       {LEADS.map((lead) => {
         const [chosen, passed] = [lead === value, !leads.includes(lead)];
-        const text = { colour: chosen ? 'brand' : 'text', maxFontSizeMultiplier: 1.4 } as const;
+        const colour = chosen ? 'brand' : 'text';
         return (
           <Touchable
             key={lead}
@@ -29,9 +30,9 @@ export function LeadPicker({ label, leads, value, onChange }: LeadPickerProps): 
             onPress={() => onChange(lead)}
             style={[styles.tile, chosen && styles.chosen, passed && styles.passed]}
           >
-            <Text variant="title" centred {...text}>
+            <Text variant="title" centred colour={colour}>
               {lead}
-              <Text {...text}>{` ${t('arrivals.minuteUnit')}`}</Text>
+              <Text colour={colour}>{beforeUnit + t('arrivals.minuteUnit')}</Text>
             </Text>
           </Touchable>
         );

@@ -13,9 +13,11 @@ import {
   Caption,
   EtaPill,
   Inline,
+  LeaderLine,
   RouteBadge,
   Stack,
   Text,
+  useLargeText,
   widthInDigits,
 } from '../../../kit/index.ts';
 import { wordStaleness, wordWay } from '../../arrivals/wording.ts';
@@ -42,22 +44,30 @@ export function SheetHeading({ place, eta, departure, loading }: SheetHeadingPro
   const { towards, note } = wordWay(words, place.route, place.pattern.headsign);
   const way = words.dotted(note, towards);
   const fitsBeside = widthInDigits(way) <= WIDEST_BESIDE;
-  const caption = (
-    <Caption maxFontSizeMultiplier={1.4}>
-      {words.dotted(way, wordStaleness(words, arrival))}
-    </Caption>
+  const caption = <Caption>{words.dotted(way, wordStaleness(words, arrival))}</Caption>;
+  const badge = <RouteBadge brief route={place.route} />;
+  const pill = <EtaPill arrival={arrival} loading={loading} />;
+  const name = (
+    <Text role="heading" variant="heading">
+      {words.say(place.call.stop.name)}
+    </Text>
   );
-  return (
+
+  return useLargeText() ? (
+    <Stack space="xs">
+      <LeaderLine value={pill}>{badge}</LeaderLine>
+      {name}
+      {caption}
+    </Stack>
+  ) : (
     <Stack space="xs">
       <Inline space="md">
-        <RouteBadge brief route={place.route} />
+        {badge}
         <Stack grow>
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
-            {words.say(place.call.stop.name)}
-          </Text>
+          {name}
           {fitsBeside && caption}
         </Stack>
-        <EtaPill arrival={arrival} loading={loading} />
+        {pill}
       </Inline>
       {!fitsBeside && caption}
     </Stack>
