@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { treatMouseAsFinger } from './browser/finger.ts';
 import { createBrowserDevice } from './browser/index.ts';
 import { NotificationBanners } from './browser/reminders/NotificationBanners.tsx';
+import { TextSize } from './browser/TextSize.tsx';
 import { Panel } from './panel/Panel.tsx';
 import { showsPanel } from './panel/phone-frame.ts';
 
@@ -11,10 +12,10 @@ async function startApp(): Promise<void> {
   treatMouseAsFinger();
   const device = await createBrowserDevice();
   registerRootComponent(() => (
-    <>
+    <TextSize>
       <App device={device} />
       <NotificationBanners />
-    </>
+    </TextSize>
   ));
 }
 

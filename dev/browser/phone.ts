@@ -11,6 +11,8 @@ export interface Phone {
   /** An `askable` permission is granted when the app asks. */
   locationPermission: Permission;
   notificationPermission: Permission;
+  /** The rider's text size: 2 is 200%. */
+  fontScale: number;
   /** The link of the notification whose tap starts the app. */
   launchedBy?: string | undefined;
 }
@@ -24,6 +26,7 @@ export const usePhone = create<Phone>()(
       position: TAIPEI_MAIN_STATION,
       locationPermission: 'granted',
       notificationPermission: 'granted',
+      fontScale: 1,
     }),
     { name: 'lailo-dev.phone', storage: createJSONStorage(() => sessionStorage) },
   ),

@@ -15,6 +15,7 @@ const CONNECTIONS: [boolean, string][] = [
   [true, 'Online'],
   [false, 'Offline'],
 ];
+const TEXT_SIZES = [1, 1.3, 1.6, 2].map((scale): [number, string] => [scale, `${scale * 100}%`]);
 
 function moveTo(label: string): void {
   const spot = SPOTS.find((candidate) => candidate.label === label);
@@ -50,6 +51,12 @@ export function PhoneCard(): ReactNode {
         value={phone.notificationPermission}
         options={PERMISSIONS}
         onChange={(notificationPermission) => steerPhone({ notificationPermission })}
+      />
+      <Choice
+        label="Text size"
+        value={phone.fontScale}
+        options={TEXT_SIZES}
+        onChange={(fontScale) => steerPhone({ fontScale })}
       />
     </Card>
   );
