@@ -1,6 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '../support/journey.ts';
-import { SCENES, stage } from '../support/scenes.ts';
+import { SCENES, SMALL_PHONE, stage } from '../support/scenes.ts';
+import { textFaults } from '../support/text-faults.ts';
+
+// English is the longer, and has words to break.
+test.use({ locale: 'en-GB' });
 
 for (const [name, scene] of Object.entries(SCENES)) {
   test(`${name} has no serious accessibility fault`, async ({ app, page, locale }) => {
@@ -10,5 +14,10 @@ for (const [name, scene] of Object.entries(SCENES)) {
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
     expect(serious).toEqual([]);
+
+    await page.setViewportSize(SMALL_PHONE);
+    await app.steer({ fontScale: 2 });
+    await app.settled();
+    expect(await textFaults(page), 'with text at 200%').toEqual([]);
   });
 }

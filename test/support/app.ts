@@ -16,8 +16,8 @@ export class App {
   }
 
   /**
-   * Starts the app at a deep link, such as `route/TPE16111?dir=0`. `phone` sets position and
-   * permissions, and `stores` gives stored state by store name.
+   * Starts the app at a deep link, such as `route/TPE16111?dir=0`. `phone` sets position,
+   * permissions and `fontScale`, and `stores` gives stored state by store name.
    */
   async open(link = '', { phone = {}, stores = {} } = {}) {
     await this.page.clock.install();
@@ -57,7 +57,7 @@ export class App {
     }).toPass({ intervals: [80], timeout: 30_000 });
   }
 
-  /** Changes the pretend phone: `online`, `position` or a permission. */
+  /** Changes the pretend phone: `online`, `position`, `fontScale` or a permission. */
   steer(changes) {
     return this.page.evaluate((changes) => window.steerPhone(changes), changes);
   }

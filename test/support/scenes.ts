@@ -14,6 +14,7 @@ const WORDS = {
   'en-GB': load('../../apps/mobile/src/i18n/en/index.ts'),
 };
 export const LOCALES = Object.keys(WORDS);
+export const SMALL_PHONE = { width: 320, height: 568 };
 
 /** Every screen and its states: where it opens, and the taps that lead on from there. */
 export const SCENES = {
