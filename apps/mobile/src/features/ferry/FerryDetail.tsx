@@ -20,12 +20,17 @@ export function FerryDetail({ route, patterns, shown, onChoose }: FerryDetailPro
   const { say } = useWords();
   const places = usePlaceNames();
   return (
-    <Screen>
-      <Header title={say(route.name)} subtitle={places.city(route.region)} />
-      <ScreenControls>
-        <DirectionPicker patterns={patterns} shown={shown} onChoose={onChoose} />
-      </ScreenControls>
-      <CrossingMap pattern={shown} />
+    <Screen
+      head={
+        <>
+          <Header title={say(route.name)} subtitle={places.city(route.region)} />
+          <ScreenControls>
+            <DirectionPicker patterns={patterns} shown={shown} onChoose={onChoose} />
+          </ScreenControls>
+          <CrossingMap pattern={shown} />
+        </>
+      }
+    >
       <ScreenScroll>
         <Card>
           <Stack>

@@ -16,10 +16,13 @@ export function PierDetail({ stop, services }: Side): ReactElement {
   const { district } = usePlaceNames();
   const leaving = services.filter(({ terminates }) => !terminates);
   return (
-    <Screen>
-      <Header title={say(stop.name)} subtitle={district(stop)}>
-        <DirectionsButton to={stop} />
-      </Header>
+    <Screen
+      head={
+        <Header title={say(stop.name)} subtitle={district(stop)}>
+          <DirectionsButton to={stop} />
+        </Header>
+      }
+    >
       <ScreenScroll>
         {leaving.map(({ route, direction, patternId, headsign }) => (
           <Fragment key={patternId}>
