@@ -115,6 +115,60 @@ describe('the itineraries offered', () => {
   });
 });
 
+describe('common sense', () => {
+  test('walks the last half hour rather than wait three for a bus', () => {
+    const near = stopAt('near', 7000);
+    const main = line('main', [A, B], { at: ['08:10'] });
+    const onward = (time) => line('rare', [B, near], { at: [time], hop: 4 });
+    expect(outlines(plan([main, onward('11:30')], A, near))).toEqual(['main walk']);
+    expect(outlines(plan([main, onward('08:45')], A, near))).toEqual(['main rare']);
+  });
+
+  test('changes where two routes meet, and not further on to come back', () => {
+    const village = stopAt('village', 5000, 9000);
+    const lines = [
+      line('in', [A, B, C], { at: ['08:10'] }),
+      line('out', [C, B, village], { at: ['08:45'] }),
+    ];
+    expect(plan(lines, A, village)[0].legs.map((leg) => leg.toStop)).toEqual(['B', 'village']);
+  });
+
+  test('gives no ride a time that its timetable states but no bus can keep', () => {
+    const valley = Array.from({ length: 21 }, (_, index) => stopAt(`v${index}`, index * 1000));
+    const lines = [line('1', valley, { at: ['08:10'], offsets: valley.map((_, at) => at >> 3) })];
+    expect(rideOf(plan(lines, valley[0], valley[20]))).toMatchObject({
+      durationMin: 17,
+      estimated: true,
+    });
+  });
+
+  describe('a ride to the next county and back', () => {
+    const away = stopAt('away', 0, 40_000);
+    const detour = [
+      [A, away],
+      [away, B],
+    ].map((stops, way) => line(`way${way}`, stops, { every: [20, '06:00', '26:00'], hop: 50 }));
+    const marked = (found) => outlines(found).map((each, at) => [each, !!found[at].lastResort]);
+
+    test('is a last resort, after a later bus that goes straight there', () => {
+      expect(marked(plan([...detour, line('direct', [A, B], { at: ['15:00'] })], A, B))).toEqual([
+        ['direct', false],
+        ['way0 way1', true],
+      ]);
+    });
+
+    test('is left out where it gains under an hour', () => {
+      const lines = [...detour, line('direct', [A, B], { at: ['10:40'] })];
+      expect(marked(plan(lines, A, B))).toEqual([['direct', false]]);
+    });
+
+    test('gives way to the morning where it would run past midnight', () => {
+      const lines = [...detour, line('direct', [A, B], { at: ['07:00'] })];
+      expect(marked(plan(lines, A, B, '22:30'))).toEqual([['direct', false]]);
+    });
+  });
+});
+
 describe('a ride', () => {
   test('keeps to boarding rules', () => {
     const boarding = { A: 'boardOnly', B: 'boardOnly', C: 'alightOnly', D: 'alightOnly' };

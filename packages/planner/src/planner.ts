@@ -5,6 +5,7 @@ import { findCandidates } from './journeys/candidates.ts';
 import { chooseJourneys } from './journeys/choice.ts';
 import { toItinerary } from './journeys/itinerary.ts';
 import { journeyBy } from './journeys/journey.ts';
+import { withoutDoublingBack } from './journeys/shortcuts.ts';
 import type { Network } from './network/network.ts';
 import { Raptor } from './search/raptor.ts';
 import { timetableOn, type Timetable } from './timetable/timetable.ts';
@@ -32,8 +33,12 @@ export class Planner {
   /** Best first. After the last service they are the next morning's; with no way there are none. */
   plan(query: TripQuery): Itinerary[] {
     const today = this.planAsAsked(query);
-    if (today.length > 0) return today;
-    return this.planAsAsked({ ...query, departAt: nextMorning(query.departAt) });
+    const morning = nextMorning(query.departAt);
+    const beatsTheMorning = ({ lastResort, arrTime }: Itinerary): boolean =>
+      !lastResort || dateOf(Date.parse(arrTime)) < dateOf(morning);
+    if (today.some(beatsTheMorning)) return today;
+    const tomorrow = this.planAsAsked({ ...query, departAt: morning });
+    return tomorrow.length > 0 ? tomorrow : today;
   }
 
   private planAsAsked({ origin, destination, departAt }: TripQuery): Itinerary[] {
@@ -43,7 +48,7 @@ export class Planner {
     const journeys = chooseJourneys(enquiry, findCandidates(this.raptor, enquiry));
     const walk = journeyBy(enquiry, []);
     return worthOffering(
-      journeys.map((journey) => toItinerary(enquiry, journey)),
+      journeys.map((journey) => toItinerary(enquiry, withoutDoublingBack(enquiry, journey))),
       walk && toItinerary(enquiry, walk),
     );
   }

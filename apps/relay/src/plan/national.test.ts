@@ -12,6 +12,7 @@ import {
   groupBy,
   instantAt,
   parseClock,
+  timeAtCall,
 } from '@lailo/transit';
 import { findWalk, isClear, isRide, reachedAt } from '@lailo/transit/plan';
 import fc from 'fast-check';
@@ -40,6 +41,29 @@ describe.skipIf(!nationalSnapshotDir)('on the whole country', () => {
       );
     };
     return tripsAt(fromOrder, depTime).some((trip) => tripsAt(toOrder, arrTime).includes(trip));
+  }
+
+  /** Its trip is timetabled earlier, and up to there at over 60 km/h from stop to stop. */
+  function isHeldToTopSpeed({ estimated, arrTime, options: [{ patternId, toOrder }] }) {
+    const pattern = patterns.get(patternId);
+    const calls = pattern.calls.slice(0, toOrder);
+    const period = { from: Date.parse(arrTime) - 120 * MINUTE, to: Date.parse(arrTime) + MINUTE };
+    const speeds = ({ trip }) => {
+      let km = 0;
+      const leads = calls.map(({ stop, order }, at) => {
+        km += distanceMetres(calls[at - 1]?.stop ?? stop, stop) / 1000;
+        return km - timeAtCall(trip, pattern.calls, order).minutes;
+      });
+      return leads.some((lead, at) => lead - Math.min(...leads.slice(0, at)) > 3);
+    };
+    const earlier = departuresDuring(
+      period,
+      pattern,
+      toOrder,
+      trips.get(patternId),
+      source.holidays,
+    );
+    return estimated && earlier.some(speeds);
   }
 
   function isInBand({ depTime, options: [{ patternId, fromOrder }] }) {
@@ -75,7 +99,10 @@ describe.skipIf(!nationalSnapshotDir)('on the whole country', () => {
     const [{ patternId }] = leg.options;
     if (!trips.has(patternId) && !bands.has(patternId)) expect(leg.estimated).toBe(true);
     else if (leg.basis !== 'timetable') expect(leg).toSatisfy(isInBand);
-    else expect(leg).toSatisfy((ride) => isOpeningTrain(ride) || isInTimetable(ride));
+    else
+      expect(leg).toSatisfy(
+        (ride) => isOpeningTrain(ride) || isInTimetable(ride) || isHeldToTopSpeed(ride),
+      );
   }
 
   function checkItinerary({ legs }, { origin, destination, departAt }) {

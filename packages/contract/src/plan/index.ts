@@ -69,5 +69,6 @@ export const itinerarySchema = z.object({
   totalMin: z.int(),
   walkMin: z.int(),
   transfers: z.int(),
+  lastResort: z.literal(true).optional(),
 }) satisfies z.ZodType<Itinerary>;
 export const itinerariesSchema = z.array(itinerarySchema);

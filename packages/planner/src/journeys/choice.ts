@@ -2,7 +2,7 @@ import { minBy } from '@lailo/transit';
 import { MAX_ITINERARIES } from '@lailo/transit/plan';
 import { burdenOf } from './burden.ts';
 import { minutesOnFoot, type Enquiry, type Journey } from './journey.ts';
-import { withoutOddities } from './oddities.ts';
+import { isOdd, withoutOddities } from './oddities.ts';
 import { ridesAsGood } from './options.ts';
 import { minutesAboard } from './ride.ts';
 
@@ -46,6 +46,7 @@ export function chooseJourneys(enquiry: Enquiry, candidates: readonly Journey[])
     minBy(bearable, (journey) => journey.arrival)!,
     minBy(bearable, (journey) => Math.max(1, journey.stages.length))!,
     minBy(bearable, minutesOnFoot)!,
+    ranked.find((journey) => !isOdd(enquiry, journey)) ?? best,
   ];
 
   const chosen: { journey: Journey; routeIds: Set<string> }[] = [];

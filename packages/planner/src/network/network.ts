@@ -14,6 +14,7 @@ import { completeTimings } from '../service/timings.ts';
 import { fairRidesOf } from './coach-hops.ts';
 import { packLinks, type Link, type Links } from './links.ts';
 import { profilesAlong, type ProfileOf } from './profiles.ts';
+import { leastHopMinutes } from './top-speed.ts';
 import { walksAmong, type Walks } from './walks.ts';
 
 export interface NetworkSource {
@@ -75,6 +76,7 @@ export function buildNetwork(source: NetworkSource): Network {
 
   function courseOf(route: Route, pattern: Pattern, timing: Timing): Course {
     const { id, direction, headsign, calls } = pattern;
+    const places = calls.map(({ stop }) => stop);
     return {
       route,
       pattern: { id, direction, headsign },
@@ -82,11 +84,11 @@ export function buildNetwork(source: NetworkSource): Network {
       stops: new Int32Array(calls.map((call) => numberOf(call.stop, route))),
       rules: new Uint8Array(calls.map(rulesAt)),
       visits: new Uint8Array(calls.map(({ visit }) => visit)),
-      fairRides: fairRidesOf(
-        route,
-        calls.map(({ stop }) => stop),
+      fairRides: fairRidesOf(route, places),
+      profileOf: profilesAlong(
+        new Int32Array(calls.map(({ runSeconds }) => runSeconds)),
+        route.mode === 'metro' ? undefined : leastHopMinutes(places),
       ),
-      profileOf: profilesAlong(new Int32Array(calls.map(({ runSeconds }) => runSeconds))),
     };
   }
 

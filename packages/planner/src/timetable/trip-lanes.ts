@@ -14,6 +14,7 @@ class TripLane implements Lane {
   /** Every run's time at the first call, then at the second, and so on. */
   private readonly times: Int16Array;
   private readonly offsets: Trip['offsets'][];
+  private readonly profiles: Int16Array[];
   private readonly joinsAt: number;
 
   constructor(runs: readonly Run[]) {
@@ -27,6 +28,7 @@ class TripLane implements Lane {
     this.count = count;
     this.times = times;
     this.offsets = runs.map((run) => run.offsets);
+    this.profiles = runs.map((run) => run.profile);
     this.joinsAt = runs[0]!.joinsAt;
   }
 
@@ -48,7 +50,7 @@ class TripLane implements Lane {
   }
 
   isPublished(run: number, call: number): boolean {
-    return typeof this.offsets[run]![call] === 'number';
+    return this.offsets[run]![call] === this.profiles[run]![call];
   }
 
   headwayOf(): undefined {

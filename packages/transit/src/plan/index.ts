@@ -1,5 +1,6 @@
 export * from './barriers.ts';
 export * from './door-to-door.ts';
+export * from './far-fetched.ts';
 export * from './first-bus.ts';
 export * from './grid.ts';
 export * from './itinerary.ts';

@@ -74,6 +74,8 @@ export interface Itinerary {
   totalMin: number;
   walkMin: number;
   transfers: number;
+  /** It is far-fetched, but nothing sensible gets there as soon. */
+  lastResort?: true | undefined;
 }
 
 export function isRide(leg: Leg): leg is RideLeg {

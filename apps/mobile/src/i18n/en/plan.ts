@@ -37,6 +37,11 @@ export const plan: typeof zhHant = {
     outdated: 'A stop on this trip has changed. Update the app, or choose a place nearby.',
   },
   afterLastService: 'The last service for this trip has gone. These leave in the morning.',
+  lastResort: {
+    only: 'There’s no good way by bus: it’s {{distance}} in a straight line, but would take {{duration}}.',
+    sooner: 'An awkward way of {{duration}} gets there sooner.',
+    show: 'Show it',
+  },
   byRail: { tra: 'Or take a TRA train', thsr: 'Or take high-speed rail' },
   merits: {
     arrivesFirst: 'Arrives first',

@@ -34,6 +34,11 @@ export const plan = {
     outdated: '這段路的站牌有異動。請更新 App，或改選附近的地點。',
   },
   afterLastService: '這段路的末班車已過，以下是早上的走法。',
+  lastResort: {
+    only: '這段路搭公車很不順：直線距離 {{distance}}，卻要花 {{duration}}。',
+    sooner: '另有較早抵達的走法，但很不順，要花 {{duration}}。',
+    show: '仍要查看',
+  },
   byRail: { tra: '也可以搭台鐵', thsr: '也可以搭高鐵' },
   merits: {
     arrivesFirst: '最早到',
