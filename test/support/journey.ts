@@ -10,6 +10,13 @@ export { expect };
 /** Whether the journeys run on the whole country instead of the sample. */
 export const national = !!process.env.SNAPSHOT_DIR;
 
+/** Often the log is all that is kept of a failed run. */
+async function printPage(page, title) {
+  const messages = (await page.consoleMessages()).filter((message) => message.type() === 'error');
+  const shown = await page.locator('body').ariaSnapshot();
+  console.log([`The page after "${title}":`, ...messages.map((m) => m.text()), shown].join('\n'));
+}
+
 /** Each test gets the real relay on PostgreSQL and a simulator of its own. */
 export const test = base.extend({
   now: ['2027-01-07T08:00:00+08:00', { option: true }],
@@ -46,10 +53,11 @@ export const test = base.extend({
 
   control: ({ stack }, use) => use(new Control(stack.simulatorUrl)),
 
-  async app({ page, stack, control }, use) {
+  async app({ page, stack, control }, use, testInfo) {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     await use(new App(page, stack.simulatorUrl, control));
+    if (testInfo.status !== testInfo.expectedStatus) await printPage(page, testInfo.title);
     expect(errors, 'uncaught errors in the page').toEqual([]);
   },
 });
