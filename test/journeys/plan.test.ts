@@ -1,4 +1,5 @@
 import { expect, national, test } from '../support/journey.ts';
+import { SCENES, stage } from '../support/scenes.ts';
 
 const place = (zh, lat, lon) => ({ kind: 'address', name: { zh, en: zh }, lat, lon });
 const FUYUAN_STREET = place('撫遠街', 25.0605, 121.5675);
@@ -153,6 +154,14 @@ for (const [what, to, message] of [
     await expect(app.text(message)).toBeVisible();
   });
 }
+
+test('a far-fetched way is described, and shown only when asked for', async ({ app }) => {
+  await stage(app, SCENES['plan-last-resort'], 'zh-TW');
+  await expect(app.text(/直線距離 23(\.\d)? 公里，卻要花 4 時/)).toBeVisible();
+  await expect(cards(app)).toHaveCount(0);
+  await app.button('仍要查看').click();
+  await expect(cards(app)).toHaveText([/^4 時/]);
+});
 
 test('without location it asks for a start', async ({ app }) => {
   await (await withRecent(app, 'here', ZOO, { locationPermission: 'denied' })).click();

@@ -11,8 +11,8 @@ async function layoutOfNextFrame() {
 
 /** The app in the pretend phone, as a journey handles it. */
 export class App {
-  constructor(page, simulatorUrl, control) {
-    Object.assign(this, { page, simulatorUrl, control });
+  constructor(page, { simulatorUrl, relayUrl }, control) {
+    Object.assign(this, { page, simulatorUrl, relayUrl, control });
   }
 
   /**

@@ -56,7 +56,7 @@ export const test = base.extend({
   async app({ page, stack, control }, use, testInfo) {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
-    await use(new App(page, stack.simulatorUrl, control));
+    await use(new App(page, stack, control));
     if (testInfo.status !== testInfo.expectedStatus) await printPage(page, testInfo.title);
     expect(errors, 'uncaught errors in the page').toEqual([]);
   },

@@ -1,10 +1,9 @@
 import { national } from '../journey.ts';
-import { anyAnswer, goOffline, liveTimes, tap } from './steps.ts';
+import { LATE, answerWith, anyAnswer, goOffline, liveTimes, tap } from './steps.ts';
 
 export const AT_MAIN_STATION = { routeId: 'TPE16111', stopId: 'TPE15250' };
 export const ROUTE = 'route/TPE16111?dir=0&stop=TPE15250';
 const STOP = 'stop/TPE15250';
-const LATE = '2027-01-07T23:50:00+08:00';
 
 const DETOUR = {
   id: '1',
@@ -14,9 +13,6 @@ const DETOUR = {
 };
 
 const openTimetable = (app, { route }) => tap(app, route.timetable);
-
-const announceDetour = (request) =>
-  request.fulfill({ json: [DETOUR], headers: { 'access-control-allow-origin': '*' } });
 
 /** The country's longest names: of a route and its operator, a destination, and a stop. */
 const LONGEST = {
@@ -43,13 +39,19 @@ export const BUS_SCENES = {
   'route-late': { link: ROUTE, now: LATE, steps: anyAnswer },
   'route-alert': {
     link: ROUTE,
-    relay: { alerts: announceDetour },
+    relay: { alerts: answerWith([DETOUR]) },
     steps: (app, { route }) => tap(app, route.readAlerts),
   },
   'route-failed': {
     link: ROUTE,
     relay: { eta: (request) => request.abort() },
     steps: (app, { common }) => app.text(common.liveFailed).waitFor(),
+  },
+  'route-loading': { link: ROUTE, unanswered: ['eta', 'vehicles'] },
+  'route-outdated': {
+    link: ROUTE,
+    relay: { eta: answerWith([]) },
+    steps: (app, { arrivals }) => app.text(arrivals.outdated).waitFor(),
   },
   'route-variants': {
     link: 'route/THB1916',
@@ -59,7 +61,8 @@ export const BUS_SCENES = {
   timetable: { link: 'route/THB1916', steps: openTimetable },
   'timetable-none': { link: 'route/KHH36', steps: openTimetable },
   stop: { link: STOP, steps: liveTimes },
-  'stop-loading': { link: STOP, relay: { eta: () => undefined } },
+  'stop-loading': { link: STOP, unanswered: ['eta'] },
+  'stop-gone': { link: 'stop/TPE0' },
   'stop-late': { link: STOP, now: LATE, steps: anyAnswer },
   'stop-offline': { link: STOP, steps: goOffline },
   ...(national && LONGEST),

@@ -1,3 +1,5 @@
+export const LATE = '2027-01-07T23:50:00+08:00';
+
 export const first = (locator) => locator.filter({ visible: true }).first();
 export const tap = (app, name, role = 'button') =>
   first(app.page.getByRole(role, { name })).click();
@@ -6,6 +8,12 @@ export const liveTimes = (app) =>
   first(app.page.getByTestId('eta').filter({ hasText: /\d/ })).waitFor();
 export const anyAnswer = (app) =>
   first(app.page.getByTestId('eta').filter({ hasText: /./ })).waitFor();
+export const skeleton = (app) => app.page.getByRole('progressbar').waitFor();
+export const search = (app, text) => app.page.getByRole('searchbox').fill(text);
+export const pickDestination = (app, { pairs }) => tap(app, new RegExp(`^${pairs.to}[，,]`));
+
+export const answerWith = (json) => (request) =>
+  request.fulfill({ json, headers: { 'access-control-allow-origin': '*' } });
 
 export async function goOffline(app) {
   await app.steer({ online: false });
