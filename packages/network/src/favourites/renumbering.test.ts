@@ -30,7 +30,7 @@ async function bundleOf(file, snapshotDir) {
 /** Each call, named by its route and its neighbours: a way to tell it that relinking doesn't use. */
 async function callsOf(bundle) {
   const routes = new Map((await allRoutes(bundle)).map((route) => [route.id, route]));
-  const calls = (await patternsWhere(bundle, 'TRUE')).flatMap(
+  const calls = (await patternsWhere(bundle, "routes.mode = 'bus'")).flatMap(
     ({ routeId, direction, headsign, calls }) =>
       calls.map(({ stop }, index) => {
         const route = { ...markRoute(routes.get(routeId), direction), headsign };
