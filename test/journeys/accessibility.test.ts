@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { bareText } from '../support/bare-text.ts';
 import { expect, test } from '../support/journey.ts';
 import { SCENES, SMALL_PHONE, stage } from '../support/scenes.ts';
 import { textFaults } from '../support/text-faults.ts';
@@ -14,6 +15,7 @@ for (const [name, scene] of Object.entries(SCENES)) {
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
     expect(serious).toEqual([]);
+    expect(await bareText(page), 'text outside a Text').toEqual([]);
 
     await page.setViewportSize(SMALL_PHONE);
     await app.steer({ fontScale: 2 });

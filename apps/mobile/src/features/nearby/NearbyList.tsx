@@ -57,7 +57,6 @@ export function NearbyList({
 
   const notices = (
     <>
-      {' '}
       <LiveBanner live={nearby} />
       {connected && bikes && <BikesNotice bikes={bikes} />}
     </>
