@@ -21,6 +21,7 @@ const ROOM_FOR_A_BUS = 10;
 /** The list would otherwise fill its first screen two rows to a layout pass. */
 const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
 const DRAW_AHEAD = 250;
+const SLIDE_IN_MS = 350;
 
 const keyOf = (row: DiagramRow): string => String(row.call.order);
 
@@ -44,12 +45,17 @@ export function StopList({ diagram, onCallPress, header }: StopListProps): React
     : Math.floor(STOPS_BEFORE / scale ** 2);
   const topIndex = Math.max(0, diagram.openingCall.order - 1 - stopsBefore);
   const [openedAt] = useState(topIndex);
-  // Rows off screen wait until the first screenful has been painted.
   const [drawDistance, setDrawDistance] = useState(0);
   const renderRow = useCallback<ListRenderItem<DiagramRow>>(
     ({ item }) => <CallRow {...item} onPress={onCallPress} />,
     [onCallPress],
   );
+
+  // Rows off screen wait until the screen has slid in.
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setDrawDistance(DRAW_AHEAD)), SLIDE_IN_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   // The phone's first fix can come after the list has opened.
   useEffect(() => {
@@ -66,7 +72,6 @@ export function StopList({ diagram, onCallPress, header }: StopListProps): React
       ListHeaderComponent={header}
       overrideProps={FIRST_SCREEN_AT_ONCE}
       drawDistance={drawDistance}
-      onLoad={() => startTransition(() => setDrawDistance(DRAW_AHEAD))}
       CellRendererComponent={LayeredCell}
       initialScrollIndex={openedAt || undefined}
       initialScrollIndexParams={{ viewOffset }}
