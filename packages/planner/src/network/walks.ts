@@ -3,9 +3,9 @@ import { isClear, walkMinutes, type Barriers, type Walk } from '@lailo/transit/p
 import KDBush from 'kdbush';
 import { packLinks, type Link, type Links } from './links.ts';
 
-/** As the crow flies. Riders walk further for a metro. */
-const TRANSFER_METRES = { bus: 400, metro: 600, ferry: 400 };
-const END_METRES = { bus: 900, metro: 1300, ferry: 900 };
+/** As the crow flies. Riders walk further for a metro or a ferry. */
+const TRANSFER_METRES = { bus: 400, metro: 600, ferry: 600 };
+const END_METRES = { bus: 900, metro: 1300, ferry: 1300 };
 
 /** Out through one operator's gates and in at another's, within one station. */
 export const BETWEEN_SYSTEMS: Walk = { minutes: 5, metres: 0 };

@@ -1,7 +1,9 @@
 import { allRoutes, patternsOfRoute, scheduleOfRoute } from '@lailo/network';
 import { surroundingsOf } from '@lailo/network/nearby';
 import { sitesOutside } from '@lailo/network/outside';
+import { readWholeNetwork } from '@lailo/network/plan';
 import { searchNetwork } from '@lailo/network/search';
+import { findWalk } from '@lailo/transit/plan';
 import { expect, test } from 'vitest';
 import { build, busFiles } from '../testing/build.ts';
 import { sequence, stop } from '../testing/records.ts';
@@ -52,4 +54,10 @@ test('a pier is listed once nearby, as a station, and leads to the bus beside it
   const around = async (place) => (await sitesOutside(bundle, place)).map((site) => site.stop.id);
   expect(await around(entries[1].station)).toEqual(['KHH2']);
   expect(await around(entries[0].stop)).toEqual(['FERRY-GUSHAN']);
+});
+
+test('nobody walks across its water, though no bus runs on the far bank', async () => {
+  const { barriers } = await readWholeNetwork(await harbour());
+  expect(findWalk(barriers, QUAY, { lat: 22.6125, lon: 120.2685 })).toBeUndefined();
+  expect(findWalk(barriers, QUAY, { lat: 22.62, lon: 120.2815 })).toMatchObject({ via: undefined });
 });
