@@ -36,15 +36,12 @@ export function Banner({
       wrap={wraps}
       style={[styles.banner, { backgroundColor: usePalette()[fill] }]}
     >
-      <Icon glyph={glyph} size={18} colour={ink} />
-      <Caption
-        bold
-        colour={ink}
-        numberOfLines={lines}
-        style={[styles.message, wraps ? styles.fitted : styles.filling]}
-      >
-        {message}
-      </Caption>
+      <Inline grow={!wraps} style={wraps && styles.fitted}>
+        <Icon glyph={glyph} size={18} colour={ink} />
+        <Caption bold colour={ink} numberOfLines={lines} style={styles.message}>
+          {message}
+        </Caption>
+      </Inline>
       {action && (
         <Touchable onPress={action.onPress} style={styles.atEnd}>
           <Text variant="control" colour={ink} style={styles.action}>
@@ -63,9 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
   },
   message: { marginVertical: gap.sm },
-  filling: { flex: 1 },
-  // It stays beside the glyph, and the action goes under it unless both fit.
-  fitted: { flexGrow: 1, maxWidth: '88%' },
+  fitted: { flexShrink: 1 },
   atEnd: { marginLeft: 'auto' },
   action: { textAlign: 'right', textDecorationLine: 'underline' },
 });

@@ -6,7 +6,7 @@ import { colourOfRoute, corner, inkOn, usePalette } from '../theme/index.ts';
 import { FerryBadge } from './FerryBadge.tsx';
 import { fitsBadge, splitRouteName, splitRouteNumber } from './route-number.ts';
 import { Text } from './Text.tsx';
-import { useTextScale } from './TextWindow.tsx';
+import { useLargeText, useTextScale } from './TextWindow.tsx';
 
 const MAX_WIDTH = 84;
 
@@ -19,7 +19,7 @@ export function Badge({ label, fill }: { label: string; fill?: string | undefine
     borderColor: fill ?? palette.text,
   };
   const [lead, rest] = splitRouteNumber(label);
-  const text = { centred: true, numberOfLines: 3 };
+  const text = { centred: true, numberOfLines: useLargeText() ? undefined : 3 };
   const ink = { color: fill ? inkOn(fill) : palette.text };
   return (
     <View style={[styles.badge, look]}>

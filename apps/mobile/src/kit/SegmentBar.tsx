@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { corner, gap, themed } from '../theme/index.ts';
 import { Text } from './Text.tsx';
-import { useLargeText } from './TextWindow.tsx';
+import { useCramped } from './TextWindow.tsx';
 import { Touchable } from './Touchable.tsx';
 
 interface SegmentBarProps<Value> {
@@ -17,10 +17,10 @@ export function SegmentBar<Value extends string | number>({
   onChange,
 }: SegmentBarProps<Value>): ReactElement {
   const styles = useStyles();
-  const largeText = useLargeText();
+  const cramped = useCramped();
   const fitted = [styles.fitted, options.length > 3 && styles.paired];
   return (
-    <View role="tablist" style={[styles.well, largeText && styles.wrapping]}>
+    <View role="tablist" style={[styles.well, cramped && styles.wrapping]}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -29,7 +29,7 @@ export function SegmentBar<Value extends string | number>({
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, largeText ? fitted : styles.equal]}
+            style={[styles.target, cramped ? fitted : styles.equal]}
           >
             <View style={[styles.segment, selected && styles.raised]}>
               <Text

@@ -8,10 +8,8 @@ import { corner, gap, MAX_TEXT_SCALE, themed, typeScale, usePalette } from '../t
 import { Icon, IconButton, type Glyph } from './Icon.tsx';
 import { Inline, Stack } from './Stack.tsx';
 import { Caption } from './Text.tsx';
-import { useNarrowerThan } from './TextWindow.tsx';
+import { useCramped } from './TextWindow.tsx';
 import { TypesetterContext } from './typesetter.ts';
-
-const ROOM_FOR_PROMPT = 320;
 
 // The sheet's own input lifts the sheet above a phone's keyboard.
 const SheetInput = Platform.select({ native: BottomSheetTextInput as unknown as typeof TextInput });
@@ -76,7 +74,7 @@ export function TextField({ label, glyph, error, ...input }: TextFieldProps): Re
 /** A prompt can't wrap, so with large text it is one word. */
 export function SearchField(props: TextFieldProps): ReactElement {
   const { t } = useWords();
-  const placeholder = useNarrowerThan(ROOM_FOR_PROMPT) ? t('common.tabs.Search') : props.label;
+  const placeholder = useCramped() ? t('common.tabs.Search') : props.label;
   return <TextField glyph={Search} placeholder={placeholder} {...props} />;
 }
 

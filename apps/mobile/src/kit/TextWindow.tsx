@@ -4,6 +4,7 @@ import { MAX_TEXT_SCALE } from '../theme/index.ts';
 import { TypesetterContext } from './typesetter.ts';
 
 const SHORT_WINDOW = 620;
+const SMALLEST_PHONE = 320;
 const NARROW_WINDOW = 280;
 
 const Measures = createContext({ scale: 1, width: Infinity, height: Infinity });
@@ -32,6 +33,11 @@ export function useNarrowerThan(points: number): boolean {
 /** Whether a full-size drawing would push the words and the action out of sight. */
 export function useShortWindow(): boolean {
   return useContext(Measures).height < SHORT_WINDOW;
+}
+
+/** Whether text has less room than the smallest phone gives it at 100%. */
+export function useCramped(): boolean {
+  return useNarrowerThan(SMALLEST_PHONE);
 }
 
 /** Whether text is so large that a row has no room for words at both ends. */

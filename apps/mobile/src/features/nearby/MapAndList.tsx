@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { useLargeText } from '../../kit/index.ts';
+import { useCramped, useLargeText, useTextScale } from '../../kit/index.ts';
 import { TOUCH_SIZE } from '../../theme/index.ts';
 import { ListTitle } from './ListTitle.tsx';
 import { CHIPS_HEIGHT, MapControls } from './MapControls.tsx';
@@ -18,6 +18,8 @@ const LOW_HEIGHT = HANDLE_HEIGHT + TOUCH_SIZE + 12;
 const LIST_SHARE = 0.54;
 const LARGE_LIST_SHARE = 0.68;
 const PROMPT_SHARE = 0.74;
+/** A larger title would reach the sheet's grip. */
+const LARGEST_ON_HANDLE = 1.3;
 
 export function MapAndList({
   viewpoint,
@@ -32,8 +34,9 @@ export function MapAndList({
   const nearby = useNearby(centre);
   const selection = useSelection(nearby, pin);
   const [level, setLevel] = useState<SheetLevel>('half');
-  const largeText = useLargeText();
-  const listShare = largeText ? LARGE_LIST_SHARE : LIST_SHARE;
+  const cramped = useCramped();
+  const onHandle = useTextScale() <= LARGEST_ON_HANDLE && !cramped;
+  const listShare = useLargeText() ? LARGE_LIST_SHARE : LIST_SHARE;
   const half = Math.round(height * (obstacle ? PROMPT_SHARE : listShare));
   const heights = useMemo(() => ({ low: LOW_HEIGHT, half, full: height }), [half, height]);
   const covered = Math.min(heights[level], half);
@@ -53,7 +56,7 @@ export function MapAndList({
     <ListTitle
       caption={caption ?? ''}
       filter={bikesOnly === undefined ? undefined : bikeFilter}
-      onHandle={!largeText}
+      onHandle={onHandle}
     />
   );
 
@@ -71,7 +74,7 @@ export function MapAndList({
         }}
       />
       <MapControls viewpoint={viewpoint} covered={covered} />
-      <NearbySheet heights={heights} title={!largeText && title} level={level} onLevel={setLevel}>
+      <NearbySheet heights={heights} title={onHandle && title} level={level} onLevel={setLevel}>
         {obstacle ? (
           <WherePrompt
             obstacle={obstacle}
@@ -82,7 +85,7 @@ export function MapAndList({
           <NearbyList
             nearby={nearby}
             selection={selection}
-            title={largeText && title}
+            title={!onHandle && title}
             onWiden={() => {
               nearby.widen();
               viewpoint.reframe();

@@ -3,7 +3,7 @@ import type { Station, Stop } from '@lailo/transit';
 import type { ReactElement } from 'react';
 import { useBundled } from '../../hooks/useBundled.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Caption, Card, Icon, Row, SectionTitle, Stack } from '../../kit/index.ts';
+import { Caption, Card, Icon, Row, SectionTitle, Stack, useLargeText } from '../../kit/index.ts';
 import { MODE_GLYPHS } from '../places/mode-glyphs.ts';
 import { useOpenStop } from '../places/useOpenStop.ts';
 import { wordRoutes } from '../places/wording.ts';
@@ -14,6 +14,7 @@ function SiteRow({ stop, metres, routes }: SiteOutside): ReactElement {
   const openStop = useOpenStop();
   return (
     <Row
+      stacked={useLargeText()}
       leading={<Icon glyph={MODE_GLYPHS[stop.kind]} colour="brand" />}
       title={say(stop.name)}
       caption={dotted(

@@ -9,7 +9,7 @@ import {
   Stack,
   Text,
   Touchable,
-  useLargeText,
+  useCramped,
 } from '../../kit/index.ts';
 import { widthInDigits } from '../../kit/text-width.ts';
 import { corner, gap, themed } from '../../theme/index.ts';
@@ -31,7 +31,7 @@ interface PairCardProps {
 export function PairCard({ onPick, onSwap, ...names }: PairCardProps): ReactElement {
   const { t, sentence } = useWords();
   const styles = useStyles();
-  const stacked = useLargeText();
+  const stacked = useCramped();
   const long = [names.from, names.to].some((name) => widthInDigits(name ?? '') > SHORT_WIDTH);
 
   function renderEnd(end: PairEnd): ReactElement {

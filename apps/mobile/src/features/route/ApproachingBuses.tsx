@@ -7,6 +7,7 @@ import {
   Plate,
   ROUTE_LINE_WIDTH,
   Tag,
+  useCramped,
   useEtaPillWidth,
   useLargeText,
   VehicleMarker,
@@ -30,9 +31,9 @@ export function ApproachingBuses({
   const largeText = useLargeText();
   const pillWidth = useEtaPillWidth();
   const left = gap.md + (largeText ? 0 : pillWidth + gap.sm);
-  const platesThatFit = largeText ? 1 : 2;
+  const platesThatFit = useCramped() ? 1 : 2;
   const shown =
-    plates.length + Number(lastBus) > platesThatFit
+    plates.length > 1 && plates.length + Number(lastBus) > platesThatFit
       ? [plates[0]!, `+${plates.length - 1}`]
       : plates;
   return (

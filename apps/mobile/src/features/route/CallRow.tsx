@@ -12,6 +12,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useCramped,
   useLargeText,
   useNarrowerThan,
   useTextScale,
@@ -48,6 +49,7 @@ const DrawnRow = memo(function DrawnRow(
   // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
   const roomForAge = typeScale.caption.lineHeight * scale;
   const air = useNarrowerThan(ROOM_FOR_NAMES) ? gap.xs * scale : 0;
+  const cramped = useCramped();
   const stacked = useLargeText();
   const armed = useArmedAt(callIdOf(row));
 
@@ -62,7 +64,7 @@ const DrawnRow = memo(function DrawnRow(
   const age = wordStaleness(words, arrival);
   const tagged = arrival.lastBus && row.tagsLastBus;
   // On the bus, the tag travels down the line without changing any row's height.
-  const tagOnBus = tagged && !selected && !age && !stacked && plates.length > 0;
+  const tagOnBus = tagged && !selected && !age && !cramped && plates.length > 0;
   const lastBus = tagged && !tagOnBus;
   const label = words.sentence(
     say(call.stop.name),

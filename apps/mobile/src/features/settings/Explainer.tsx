@@ -34,7 +34,7 @@ export function Explainer({ title, lead, points, children }: ExplainerProps): Re
           {points.map((point) => (
             <Inline key={point.title} accessible space="md" wrap={largeText} style={styles.point}>
               <IconTile glyph={point.glyph} />
-              <Stack grow space="xs" style={largeText && styles.underGlyph}>
+              <Stack grow={!largeText} space="xs" style={largeText && styles.underGlyph}>
                 <Text bold>{point.title}</Text>
                 <Text colour="muted">{point.body}</Text>
               </Stack>
@@ -49,5 +49,5 @@ export function Explainer({ title, lead, points, children }: ExplainerProps): Re
 
 const styles = StyleSheet.create({
   point: { alignItems: 'flex-start', padding: gap.md },
-  underGlyph: { minWidth: '100%' },
+  underGlyph: { width: '100%' },
 });

@@ -79,7 +79,7 @@ export function OptionRow({
         style={styles.route}
       >
         <Inline wrap={stacked}>
-          <Inline grow wrap={stacked || !!live} style={stacked && styles.abovePill}>
+          <Inline grow={!stacked} wrap={stacked || !!live} style={stacked && styles.abovePill}>
             <RouteBadge route={option} />
             <Text>{words.dotted(!isBus && say(option.name), towards)}</Text>
           </Inline>
@@ -93,6 +93,6 @@ export function OptionRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  abovePill: { minWidth: '100%' },
+  abovePill: { width: '100%' },
   route: { flex: 1, paddingVertical: gap.xs },
 });

@@ -4,7 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Caption, Icon, Inline, RouteBadge } from '../../../kit/index.ts';
+import { Caption, Icon, Inline, RouteBadge, useLargeText } from '../../../kit/index.ts';
 
 function Routes({ ride }: { ride: RideLeg }): ReactElement {
   const { t } = useWords();
@@ -21,10 +21,11 @@ function Routes({ ride }: { ride: RideLeg }): ReactElement {
 
 /** An itinerary at a glance: the minutes of each walk and the badges of each ride. */
 export function LegStrip({ legs }: { legs: readonly Leg[] }): ReactElement {
+  const largeText = useLargeText();
   return (
     <Inline wrap space="xs" style={styles.strip}>
       {legs.map((leg, index) => (
-        <Inline key={index} space="xs">
+        <Inline key={index} space="xs" wrap={largeText} style={largeText && styles.leg}>
           {isRide(leg) ? (
             <Routes ride={leg} />
           ) : (
@@ -40,4 +41,8 @@ export function LegStrip({ legs }: { legs: readonly Leg[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ strip: { rowGap: 6 }, walk: { gap: 1 } });
+const styles = StyleSheet.create({
+  strip: { rowGap: 6 },
+  leg: { flexShrink: 1 },
+  walk: { gap: 1 },
+});

@@ -44,7 +44,7 @@ export const DepartingTrain = memo(function DepartingTrain({
     >
       <Inline space="md" wrap={stacked} style={styles.row}>
         <TrainTime variant="time" expectedAt={expectedAt} delay={delay} cancelled={cancelled} />
-        <Stack grow style={stacked && styles.underTime}>
+        <Stack grow={!stacked} style={stacked && styles.underTime}>
           <Inline wrap style={styles.spread}>
             <Text bold>{towards}</Text>
             {punctuality && <Tag {...punctuality} />}
@@ -61,6 +61,6 @@ export const DepartingTrain = memo(function DepartingTrain({
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingHorizontal: gap.md, paddingVertical: gap.sm },
-  underTime: { minWidth: '100%' },
+  underTime: { width: '100%' },
   spread: { justifyContent: 'space-between' },
 });

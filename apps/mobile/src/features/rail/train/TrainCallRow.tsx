@@ -63,7 +63,7 @@ export const TrainCallRow = memo(function TrainCallRow(call: TrainCallRowProps):
       style={styles.row}
     >
       <RouteLine above={lineColours[above]} below={lineColours[below]} selected={!!rider} />
-      <Inline grow space="md" wrap={useLargeText()}>
+      <Inline grow space="md" wrap={useLargeText()} style={styles.call}>
         <Inline wrap style={styles.station}>
           <Text bold={!!rider} colour={ridden ? 'text' : 'muted'}>
             {station}
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingHorizontal: gap.md,
   },
+  call: { justifyContent: 'flex-end' },
   station: { flexGrow: 1, flexShrink: 1 },
   marker: { position: 'absolute', left: gap.md, marginTop: -ROUTE_LINE_WIDTH / 2 },
   at: { top: '50%' },
