@@ -1,4 +1,5 @@
 import { expect, test } from '../support/journey.ts';
+import { SCENES, SMALL_PHONE, stage } from '../support/scenes.ts';
 import { textFaults } from '../support/text-faults.ts';
 
 test("text follows the phone's setting, up to its cap", async ({ app, page }) => {
@@ -12,6 +13,35 @@ test("text follows the phone's setting, up to its cap", async ({ app, page }) =>
   await app.steer({ fontScale: 1 });
   await expect(chip).toHaveCSS('font-size', '15px');
   await expect(page.getByRole('searchbox')).toHaveCSS('font-size', '17px');
+});
+
+test.describe('on a small phone at 200%', () => {
+  test.use({ locale: 'en-GB', viewport: SMALL_PHONE });
+  const phone = { fontScale: 2 };
+
+  test("a route opens at the rider's stop, under its direction", async ({ app, page, locale }) => {
+    await stage(app, { ...SCENES.route, phone }, locale);
+    await expect(page.getByTestId('rider-stop')).toBeInViewport({ ratio: 0.8 });
+    await expect(app.text('To Fuyuan St.')).toBeInViewport();
+  });
+
+  test('the coaches that have left unfold at the latest, and the head scrolls away', async ({
+    app,
+    page,
+    locale,
+  }) => {
+    await stage(app, { ...SCENES.coach, phone }, locale);
+    await app.text(/earlier departures/).click();
+    const leftLately = page.getByTestId('ride').filter({ hasText: /^[^:]*07:[45]\d/ });
+    await expect
+      .poll(() =>
+        leftLately.evaluateAll((cards) =>
+          cards.some((card) => Math.abs(card.getBoundingClientRect().y) < 50),
+        ),
+      )
+      .toBe(true);
+    await expect(page.getByRole('heading', { name: 'Coach' })).not.toBeInViewport();
+  });
 });
 
 test('the check of large text finds each kind of fault', async ({ page }) => {

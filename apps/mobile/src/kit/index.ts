@@ -28,4 +28,5 @@ export * from './text-width.ts';
 export * from './TextField.tsx';
 export * from './Touchable.tsx';
 export * from './TravelChips.tsx';
+export * from './useOpeningRow.ts';
 export * from './Wordmark.tsx';

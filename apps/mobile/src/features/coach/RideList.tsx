@@ -10,6 +10,7 @@ import {
   ScrollingHead,
   Stack,
   useListPadding,
+  useOpeningRow,
 } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { DepartedFold } from '../pairs/index.ts';
@@ -40,6 +41,7 @@ export function RideList({ pair, corridor, header, date, onDate }: RideListProps
   const earlier = entries.filter(({ left }) => left);
   const remaining = entries.filter(({ left }) => !left);
   const items: Item[] = [...(unfolded ? earlier : []), NOW, ...remaining];
+  const opening = useOpeningRow<Item>(unfolded ? earlier.length - 2 : 0);
 
   function chooseOperator(id: string | undefined): void {
     setOperatorId(id);
@@ -64,7 +66,7 @@ export function RideList({ pair, corridor, header, date, onDate }: RideListProps
     <FlashList
       // Unfolding starts at the latest to have left, as the rider may be on one of them.
       key={String(unfolded)}
-      initialScrollIndex={unfolded ? Math.max(0, earlier.length - 2) : undefined}
+      {...opening}
       data={items}
       keyExtractor={(item) => (item === NOW ? NOW : item.ride.id)}
       getItemType={(item) => (item === NOW ? NOW : 'ride')}

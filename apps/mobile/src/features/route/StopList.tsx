@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import {
   startTransition,
   useCallback,
@@ -8,7 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { PullToRefresh, useNarrowerThan, useTextScale } from '../../kit/index.ts';
+import { PullToRefresh, useNarrowerThan, useOpeningRow, useTextScale } from '../../kit/index.ts';
 import { gap } from '../../theme/index.ts';
 import { CallRow } from './CallRow.tsx';
 import type { DiagramRow, DiagramViewProps } from './useRouteDiagram.ts';
@@ -35,7 +35,6 @@ interface StopListProps extends DiagramViewProps {
 }
 
 export function StopList({ diagram, onCallPress, header }: StopListProps): ReactElement {
-  const list = useRef<FlashListRef<DiagramRow>>(null);
   const dragged = useRef(false);
   const scale = useTextScale();
   const viewOffset = -ROOM_FOR_A_BUS * scale;
@@ -45,6 +44,8 @@ export function StopList({ diagram, onCallPress, header }: StopListProps): React
     : Math.floor(STOPS_BEFORE / scale ** 2);
   const topIndex = Math.max(0, diagram.openingCall.order - 1 - stopsBefore);
   const [openedAt] = useState(topIndex);
+  const opening = useOpeningRow<DiagramRow>(openedAt, viewOffset);
+  const list = opening.ref;
   const [drawDistance, setDrawDistance] = useState(0);
   const renderRow = useCallback<ListRenderItem<DiagramRow>>(
     ({ item }) => <CallRow {...item} onPress={onCallPress} />,
@@ -57,15 +58,15 @@ export function StopList({ diagram, onCallPress, header }: StopListProps): React
     return () => clearTimeout(timer);
   }, []);
 
-  // The phone's first fix can come after the list has opened.
+  // The phone's first fix can come after the list has opened. A glide would miss uneven rows.
   useEffect(() => {
     if (topIndex !== openedAt && !dragged.current)
-      void list.current?.scrollToIndex({ index: topIndex, viewOffset });
-  }, [openedAt, topIndex, viewOffset]);
+      void list.current?.scrollToIndex({ index: topIndex, viewOffset, animated: scale === 1 });
+  }, [list, openedAt, scale, topIndex, viewOffset]);
 
   return (
     <FlashList
-      ref={list}
+      {...opening}
       data={diagram.rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
@@ -73,8 +74,6 @@ export function StopList({ diagram, onCallPress, header }: StopListProps): React
       overrideProps={FIRST_SCREEN_AT_ONCE}
       drawDistance={drawDistance}
       CellRendererComponent={LayeredCell}
-      initialScrollIndex={openedAt || undefined}
-      initialScrollIndexParams={{ viewOffset }}
       onScrollBeginDrag={() => (dragged.current = true)}
       contentContainerStyle={styles.content}
       refreshControl={diagram.live && <PullToRefresh refresh={diagram.live.refresh} />}

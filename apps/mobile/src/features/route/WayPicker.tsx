@@ -50,7 +50,7 @@ export function WayPicker({ patterns, variant, onChoose }: WayPickerProps): Reac
         >
           <Icon glyph={Split} size={16} colour="brand" />
           <Text variant="caption" bold>
-            {largeText ? count : title}{' '}
+            {largeText ? count : title}
           </Text>
           <Leader />
           {!largeText && (

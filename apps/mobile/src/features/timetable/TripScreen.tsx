@@ -1,9 +1,17 @@
-import { formatMinutes, timeAtCall, type LocalDate, type Trip } from '@lailo/transit';
+import { formatMinutes, timeAtCall, type Call, type LocalDate, type Trip } from '@lailo/transit';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
-import { Header, PinnedHead, routeTitle, Screen, useListPadding } from '../../kit/index.ts';
+import {
+  Header,
+  PinnedHead,
+  routeTitle,
+  Screen,
+  useLargeText,
+  useListPadding,
+  useOpeningRow,
+} from '../../kit/index.ts';
 import type { ScreenProps } from '../../navigation.tsx';
 import { gap } from '../../theme/index.ts';
 import { GoneScreen } from '../arrivals/GoneScreen.tsx';
@@ -32,6 +40,8 @@ export function TripScreen({ route: { params } }: ScreenProps<'Trip'>): ReactEle
   const padding = useListPadding();
   const { routeId, trip, date, boardOrder, alightOrder } = params;
   const timetabled = useTimetabled(routeId, trip.patternId);
+  const withOneBefore = boardOrder > CALLS_IN_VIEW ? boardOrder - 2 : 0;
+  const opening = useOpeningRow<Call>(useLargeText() ? boardOrder - 1 : withOneBefore);
   if (timetabled === undefined) return <Screen />;
   if (!timetabled) return <GoneScreen title={t('timetable.title')} message={t('route.gone')} />;
 
@@ -60,7 +70,7 @@ export function TripScreen({ route: { params } }: ScreenProps<'Trip'>): ReactEle
       <FlashList
         data={pattern.calls}
         keyExtractor={({ order }) => String(order)}
-        initialScrollIndex={boardOrder > CALLS_IN_VIEW ? boardOrder - 2 : undefined}
+        {...opening}
         contentContainerStyle={padding}
         renderItem={({ item }) => <TripCall {...params} timetabled={timetabled} call={item} />}
         ListFooterComponent={<OperatorContacts operators={route.operators} />}
