@@ -12,7 +12,6 @@ import {
   Stack,
   Text,
   Touchable,
-  useCramped,
   useLargeText,
   useNarrowerThan,
   useTextScale,
@@ -26,8 +25,7 @@ import { ApproachingBuses } from './ApproachingBuses.tsx';
 import { CallTags } from './CallTags.tsx';
 import type { DiagramRow } from './useRouteDiagram.ts';
 
-/** Any narrower, and many names fill their rows, which then need air between them. */
-const ROOM_FOR_NAMES = 360;
+const ROOM_FOR_TAG_AND_PLATE = 350;
 
 interface CallRowProps extends DiagramRow {
   onPress(call: Call): void;
@@ -48,8 +46,8 @@ const DrawnRow = memo(function DrawnRow(
   const scale = useTextScale();
   // A stale ETA's age takes this room, so that the row doesn't grow under a thumb.
   const roomForAge = typeScale.caption.lineHeight * scale;
-  const air = useNarrowerThan(ROOM_FOR_NAMES) ? gap.xs * scale : 0;
-  const cramped = useCramped();
+  const air = gap.xs * scale;
+  const cramped = useNarrowerThan(ROOM_FOR_TAG_AND_PLATE);
   const stacked = useLargeText();
   const armed = useArmedAt(callIdOf(row));
 
