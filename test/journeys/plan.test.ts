@@ -157,7 +157,7 @@ for (const [what, to, message] of [
 
 test('a far-fetched way is described, and shown only when asked for', async ({ app }) => {
   await stage(app, SCENES['plan-last-resort'], 'zh-TW');
-  await expect(app.text(/直線距離 23(\.\d)? 公里，卻要花 4 時/)).toBeVisible();
+  await expect(app.text(/直線距離 23\s公里，卻要花 4\s時/)).toBeVisible();
   await expect(cards(app)).toHaveCount(0);
   await app.button('仍要查看').click();
   await expect(cards(app)).toHaveText([/^4 時/]);

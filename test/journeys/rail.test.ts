@@ -100,7 +100,7 @@ test('offers a change to a branch line with its fare, and opens the second train
   await openPair(app, { kind: 'tra', from: '1000', to: '7332' });
   await expect(rows(page).first()).toContainText(/轉乘 1 次.*\$\d+/);
   await app
-    .button(/^在.+轉 \d\d:\d\d 的區間 \d+ 次・等 \d+ 分$/)
+    .button(/^在.+轉 \d\d:\d\d 的區間 \d+ 次・等 \d+\s分$/)
     .first()
     .click();
   await expect(app.button(/^十分，\d\d:\d\d 到，.*下車/)).toBeVisible();

@@ -27,6 +27,11 @@ export interface Words {
   day(date: LocalDate): string;
 }
 
+/** Keeps a number with its unit where a sentence wraps. */
+export function unbroken(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 function createWords(language: Language): Words {
   const t = i18n.getFixedT(language);
   const [dot, comma] = [t('common.dot'), t('common.comma')];

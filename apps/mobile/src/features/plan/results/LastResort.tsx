@@ -2,7 +2,7 @@ import { distanceMetres } from '@lailo/transit';
 import type { Itinerary } from '@lailo/transit/plan';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
-import { useWords } from '../../../i18n/useWords.ts';
+import { unbroken, useWords } from '../../../i18n/useWords.ts';
 import { Banner, Button, EmptyState } from '../../../kit/index.ts';
 
 interface LastResortProps {
@@ -17,8 +17,8 @@ export function LastResort({ itinerary, alone, onShow }: LastResortProps): React
   const { t, distance, duration } = useWords();
   const { legs, totalMin } = itinerary;
   const facts = {
-    distance: distance(distanceMetres(legs[0]!.from, legs[legs.length - 1]!.to)),
-    duration: duration(totalMin),
+    distance: unbroken(distance(distanceMetres(legs[0]!.from, legs[legs.length - 1]!.to))),
+    duration: unbroken(duration(totalMin)),
   };
   const show = { label: t('plan.lastResort.show'), onPress: onShow };
   return alone ? (

@@ -1,6 +1,6 @@
 import { formatClock } from '@lailo/transit';
 import type { Journey } from '@lailo/transit/rail';
-import type { Words } from '../../../i18n/useWords.ts';
+import { unbroken, type Words } from '../../../i18n/useWords.ts';
 import { marks, punctualityMark, wordTrain, type Mark } from '../wording.ts';
 
 interface Moment {
@@ -47,6 +47,6 @@ export function wordChange(
   const { t } = words;
   return words.dotted(
     t('rail.changeAt', { station, time: train.dep, train: wordTrain(words, train) }),
-    waitMinutes > 0 && t('rail.wait', { duration: words.duration(waitMinutes) }),
+    waitMinutes > 0 && t('rail.wait', { duration: unbroken(words.duration(waitMinutes)) }),
   );
 }
