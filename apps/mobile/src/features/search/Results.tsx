@@ -13,14 +13,16 @@ export function Results({ text, onClear }: { text: string; onClear(): void }): R
   const places = useAddressSearch(isRouteNumber(text) ? '' : text);
   const showsPlaces =
     places.status === 'ready' ? places.matches.length > 0 : places.status !== 'idle';
+  const unreachable = places.status === 'unreachable';
+  const message = unreachable ? t('search.nothingOffline') : t('search.nothingFound', { text });
   const nothingFound = (
-    <EmptyState glyph={SearchX} message={t('search.nothingFound', { text })}>
+    <EmptyState glyph={SearchX} message={message}>
       <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
     </EmptyState>
   );
   return (
     <>
-      <NetworkResults text={text} whenEmpty={!showsPlaces && nothingFound} />
+      <NetworkResults text={text} whenEmpty={(!showsPlaces || unreachable) && nothingFound} />
       {showsPlaces && <PlaceResults text={text} search={places} />}
     </>
   );

@@ -14,6 +14,7 @@ export const search: typeof zhHant = {
   circular: '{{place}} loop',
   invitation: 'Find any route, stop or station in Taiwan, even offline.',
   nothingFound: 'No route, stop or place matches “{{text}}”. Try a shorter search.',
+  nothingOffline: 'No route or stop matches. Addresses can be found only online.',
   startOver: 'Start over',
   recent: 'Recent',
   clearRecent: 'Clear history',

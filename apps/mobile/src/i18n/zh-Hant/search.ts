@@ -1,5 +1,5 @@
 export const search = {
-  field: '搜尋路線、站牌、車站或地址',
+  field: '路線、站牌、車站或地址',
   groups: { routes: '路線', stops: '站牌', stations: '車站', places: '地點' },
   stationsAndPiers: '車站與碼頭',
   more: { routes: '更多路線', stops: '更多站牌', stations: '更多車站', places: '更多地點' },
@@ -7,6 +7,7 @@ export const search = {
   circular: '{{place}} 循環',
   invitation: '全臺路線、站牌與車站都找得到，\n離線也能查。',
   nothingFound: '找不到「{{text}}」的路線、站牌或地點，試試少打幾個字。',
+  nothingOffline: '沒有符合的路線或站牌。地址要連上網路才查得到。',
   startOver: '重新輸入',
   recent: '最近搜尋',
   clearRecent: '清除紀錄',

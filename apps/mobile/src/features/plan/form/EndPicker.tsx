@@ -27,7 +27,7 @@ export function EndPicker({ end, onChoose, onClose }: EndPickerProps): ReactElem
     >
       <ScreenScroll>
         {text ? (
-          <MatchingEnds text={text} onChoose={onChoose} />
+          <MatchingEnds text={text} onChoose={onChoose} onClear={() => setQuery('')} />
         ) : (
           <KnownEnds onChoose={onChoose} />
         )}

@@ -6,7 +6,7 @@ import { useAddressSearch } from '../../../hooks/useAddressSearch.ts';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { usePlaceNames } from '../../../hooks/usePlaceNames.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Banner, EmptyState, SkeletonRows } from '../../../kit/index.ts';
+import { Banner, Button, EmptyState, SkeletonRows } from '../../../kit/index.ts';
 import { usePreferences } from '../../../storage/preferences.ts';
 import { placeOfAddress } from '../trip.ts';
 import { EndList, type Choosing } from './EndList.tsx';
@@ -15,8 +15,13 @@ import { EndList, type Choosing } from './EndList.tsx';
 const MOST_STOPS = 4;
 const MOST_ADDRESSES = 20;
 
+interface MatchingEndsProps extends Choosing {
+  text: string;
+  onClear(): void;
+}
+
 /** Stations and stops come from the bundle at once, and addresses follow under them. */
-export function MatchingEnds({ text, onChoose }: Choosing & { text: string }): ReactElement {
+export function MatchingEnds({ text, onChoose, onClear }: MatchingEndsProps): ReactElement {
   const { t, dotted } = useWords();
   const { district } = usePlaceNames();
   const city = usePreferences((preferences) => preferences.city);
@@ -34,7 +39,11 @@ export function MatchingEnds({ text, onChoose }: Choosing & { text: string }): R
   const isSettled = !!found && (status === 'ready' || status === 'idle');
 
   if (isSettled && stops.length + addresses.length === 0) {
-    return <EmptyState glyph={SearchX} message={t('plan.nothingFound', { text })} />;
+    return (
+      <EmptyState glyph={SearchX} message={t('plan.nothingFound', { text })}>
+        <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
+      </EmptyState>
+    );
   }
   return (
     <>

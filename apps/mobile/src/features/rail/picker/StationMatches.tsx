@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { usePlaceNames } from '../../../hooks/usePlaceNames.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Card, EmptyState, Row } from '../../../kit/index.ts';
+import { Button, Card, EmptyState, Row } from '../../../kit/index.ts';
 
 const MAX_MATCHES = 40;
 
@@ -14,14 +14,24 @@ interface StationMatchesProps {
   query: string;
   stations: Station[];
   onPick(station: Station): void;
+  onClear(): void;
 }
 
-export function StationMatches({ query, stations, onPick }: StationMatchesProps): ReactElement {
+export function StationMatches({
+  query,
+  stations,
+  onPick,
+  onClear,
+}: StationMatchesProps): ReactElement {
   const { t, say } = useWords();
   const places = usePlaceNames();
   const matches = matchStations(stations, useBundled(allCities, []) ?? [], query);
   if (matches.length === 0) {
-    return <EmptyState glyph={SearchX} message={t('rail.picker.nothing', { query })} />;
+    return (
+      <EmptyState glyph={SearchX} message={t('rail.picker.nothing', { query })}>
+        <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
+      </EmptyState>
+    );
   }
   return (
     <Card>

@@ -43,7 +43,12 @@ export function StationPicker({
     <PickerFrame {...frame} searchLabel={t('rail.picker.search')} query={query} onQuery={setQuery}>
       {query.trim() ? (
         <ScreenScroll key="matches">
-          <StationMatches query={query.trim()} stations={all} onPick={onPick} />
+          <StationMatches
+            query={query.trim()}
+            stations={all}
+            onPick={onPick}
+            onClear={() => setQuery('')}
+          />
         </ScreenScroll>
       ) : (
         <ScreenScroll>
