@@ -62,6 +62,14 @@ export const PLAN_SCENES = {
       await app.text(words.plan.addresses).waitFor();
     },
   },
+  'plan-picker-nothing': {
+    link: 'plan',
+    async steps(app, words) {
+      await pickDestination(app, words);
+      await app.page.getByRole('textbox').fill('zzzz');
+      await app.button(words.search.startOver).waitFor();
+    },
+  },
   'plan-departure': { link: 'plan', steps: (app, { plan }) => tap(app, plan.leaveNow) },
   'plan-results': { link: 'plan', steps: planRecentTrip },
   'plan-itinerary': { link: 'plan', steps: openItinerary },

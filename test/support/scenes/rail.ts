@@ -1,9 +1,7 @@
 import { LATE, first, goOffline, pickDestination, row, search, skeleton, tap } from './steps.ts';
 
-const fromTaipeiTo = (to) => ({
-  link: 'rail',
-  stores: { 'rail-pairs': { starred: [], recent: [{ kind: 'tra', from: '1000', to }] } },
-});
+const TO_SHIFEN = { starred: [], recent: [{ kind: 'tra', from: '1000', to: '7332' }] };
+
 const trains = (app) => row(app, 'journey').waitFor();
 
 async function openStation(app, words) {
@@ -13,6 +11,9 @@ async function openStation(app, words) {
 }
 
 async function disrupt(app) {
+  const { now } = await app.control.readClock();
+  // Long enough ago for the relay to fetch the timetable again.
+  await app.control.setClock(now - 20 * 60_000);
   const answer = await fetch(`${app.relayUrl}/rail?kind=tra&from=1000&to=3300`);
   const [late, cancelled] = (await answer.json()).trains.filter(({ dep }) => dep >= '08:06');
   await app.control.send('rail/delay', { trainNo: late.trainNo, minutes: 25 });
@@ -22,6 +23,7 @@ async function disrupt(app) {
     title: '號誌故障',
     description: '單線雙向行車',
   });
+  await app.control.setClock(now);
 }
 
 export const RAIL_SCENES = {
@@ -54,9 +56,20 @@ export const RAIL_SCENES = {
   },
   'rail-train': { link: 'rail', steps: (app) => row(app, 'journey').click() },
   'rail-loading': { link: 'rail', unanswered: ['rail'], steps: skeleton },
-  'rail-disrupted': { link: 'rail', prepare: disrupt, steps: trains },
-  'rail-change': { ...fromTaipeiTo('7332'), steps: trains },
-  'rail-same-station': fromTaipeiTo('1000'),
+  'rail-disrupted': {
+    link: 'rail',
+    prepare: disrupt,
+    steps: (app, { rail }) => first(app.text(rail.cancelled)).waitFor(),
+  },
+  'rail-change': { link: 'rail', stores: { 'rail-pairs': TO_SHIFEN }, steps: trains },
+  'rail-same-station': {
+    link: 'rail',
+    async steps(app, words) {
+      await pickDestination(app, words);
+      await app.sheet.getByRole('button', { name: words.rail.picker.nearest }).click();
+      await app.text(words.rail.sameStation).waitFor();
+    },
+  },
   'rail-picker-nothing': {
     link: 'rail',
     async steps(app, words) {
