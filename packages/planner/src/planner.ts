@@ -3,9 +3,9 @@ import { nextMorning, worthOffering, type Itinerary } from '@lailo/transit/plan'
 import { LRUCache } from 'lru-cache';
 import { findCandidates } from './journeys/candidates.ts';
 import { chooseJourneys } from './journeys/choice.ts';
+import { withoutDoublingBack } from './journeys/doubling-back.ts';
 import { toItinerary } from './journeys/itinerary.ts';
 import { journeyBy } from './journeys/journey.ts';
-import { withoutDoublingBack } from './journeys/shortcuts.ts';
 import type { Network } from './network/network.ts';
 import { Raptor } from './search/raptor.ts';
 import { timetableOn, type Timetable } from './timetable/timetable.ts';

@@ -6,9 +6,9 @@ import { MAX_RIDES } from '../search/trail.ts';
 import type { Minute } from '../timetable/lane.ts';
 import { burdenOf } from './burden.ts';
 import { journeyBy, waitsOutTheNight, type Enquiry, type Journey } from './journey.ts';
+import { withoutNeedlessRides } from './needless-rides.ts';
 import { isOdd } from './oddities.ts';
 import { minutesAboard } from './ride.ts';
-import { withoutNeedlessRides } from './shortcuts.ts';
 
 const FINDINGS_PER_ROUND = 6;
 /** With more, each search for variety would take in the whole country. */
