@@ -17,7 +17,7 @@ async function printPage(page, title) {
   console.log([`The page after "${title}":`, ...messages.map((m) => m.text()), shown].join('\n'));
 }
 
-/** Each test gets the real relay on PostgreSQL and a simulator of its own. */
+/** Each test has its own relay, simulator and database, so it inherits no armed reminders. */
 export const test = base.extend({
   now: ['2027-01-07T08:00:00+08:00', { option: true }],
 

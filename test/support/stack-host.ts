@@ -1,19 +1,14 @@
 // Runs stacks for one Playwright worker, whose own compiler can't load the relay's decorators.
-import { createDatabase, nationalSnapshotDir, startStack } from '@lailo/dev/stack/index.ts';
+import { nationalSnapshotDir, startStack } from '@lailo/dev/stack/index.ts';
 import { getEachMessage, sendMessage } from 'execa';
 
-const database = await createDatabase();
 let stack;
 
 const commands = {
   async start(now) {
-    stack = await startStack({
-      snapshotDir: nationalSnapshotDir,
-      now,
-      settings: { DATABASE_URL: database.url },
-    });
-    const { relayUrl, simulatorUrl, databaseUrl, bundlePath } = stack;
-    return { relayUrl, simulatorUrl, databaseUrl, bundlePath };
+    stack = await startStack({ snapshotDir: nationalSnapshotDir, now });
+    const { relayUrl, simulatorUrl, bundlePath } = stack;
+    return { relayUrl, simulatorUrl, bundlePath };
   },
   stopRelay: () => stack.stopRelay(),
   stop: () => stack.stop(),
@@ -25,5 +20,4 @@ try {
   }
 } finally {
   await stack?.stop();
-  await database.drop();
 }
