@@ -47,7 +47,6 @@ export function SearchScreen(): ReactElement {
           <SearchField
             ref={field}
             role="searchbox"
-
             label={t('search.field')}
             value={text}
             onChangeText={(typed) => edit(() => typed)}
