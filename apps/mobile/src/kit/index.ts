@@ -11,6 +11,7 @@ export * from './Icon.tsx';
 export * from './Leader.tsx';
 export * from './LiveBanner.tsx';
 export * from './MapFrame.tsx';
+export * from './NoMatches.tsx';
 export * from './PullToRefresh.tsx';
 export * from './RouteBadge.tsx';
 export * from './RouteLine.tsx';

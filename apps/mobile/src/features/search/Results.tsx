@@ -1,9 +1,8 @@
 import { isRouteNumber } from '@lailo/network/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useAddressSearch } from '../../hooks/useAddressSearch.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { Button, EmptyState } from '../../kit/index.ts';
+import { NoMatches } from '../../kit/index.ts';
 import { NetworkResults } from './NetworkResults.tsx';
 import { PlaceResults } from './PlaceResults.tsx';
 
@@ -15,11 +14,7 @@ export function Results({ text, onClear }: { text: string; onClear(): void }): R
     places.status === 'ready' ? places.matches.length > 0 : places.status !== 'idle';
   const unreachable = places.status === 'unreachable';
   const message = unreachable ? t('search.nothingOffline') : t('search.nothingFound', { text });
-  const nothingFound = (
-    <EmptyState glyph={SearchX} message={message}>
-      <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
-    </EmptyState>
-  );
+  const nothingFound = <NoMatches message={message} onClear={onClear} />;
   return (
     <>
       <NetworkResults text={text} whenEmpty={(!showsPlaces || unreachable) && nothingFound} />

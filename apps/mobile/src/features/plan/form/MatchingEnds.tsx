@@ -1,12 +1,11 @@
 import { searchNetwork } from '@lailo/network/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useAddressSearch } from '../../../hooks/useAddressSearch.ts';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { usePlaceNames } from '../../../hooks/usePlaceNames.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Banner, Button, EmptyState, SkeletonRows } from '../../../kit/index.ts';
+import { Banner, NoMatches, SkeletonRows } from '../../../kit/index.ts';
 import { usePreferences } from '../../../storage/preferences.ts';
 import { placeOfAddress } from '../trip.ts';
 import { EndList, type Choosing } from './EndList.tsx';
@@ -39,11 +38,7 @@ export function MatchingEnds({ text, onChoose, onClear }: MatchingEndsProps): Re
   const isSettled = !!found && (status === 'ready' || status === 'idle');
 
   if (isSettled && stops.length + addresses.length === 0) {
-    return (
-      <EmptyState glyph={SearchX} message={t('plan.nothingFound', { text })}>
-        <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
-      </EmptyState>
-    );
+    return <NoMatches message={t('plan.nothingFound', { text })} onClear={onClear} />;
   }
   return (
     <>

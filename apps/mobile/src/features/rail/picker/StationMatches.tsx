@@ -1,12 +1,11 @@
 import { allCities } from '@lailo/network';
 import type { Station } from '@lailo/transit';
 import { matchStations } from '@lailo/transit/rail';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useBundled } from '../../../hooks/useBundled.ts';
 import { usePlaceNames } from '../../../hooks/usePlaceNames.ts';
 import { useWords } from '../../../i18n/useWords.ts';
-import { Button, Card, EmptyState, Row } from '../../../kit/index.ts';
+import { Card, NoMatches, Row } from '../../../kit/index.ts';
 
 const MAX_MATCHES = 40;
 
@@ -27,11 +26,7 @@ export function StationMatches({
   const places = usePlaceNames();
   const matches = matchStations(stations, useBundled(allCities, []) ?? [], query);
   if (matches.length === 0) {
-    return (
-      <EmptyState glyph={SearchX} message={t('rail.picker.nothing', { query })}>
-        <Button look="secondary" label={t('search.startOver')} onPress={onClear} />
-      </EmptyState>
-    );
+    return <NoMatches message={t('rail.picker.nothing', { query })} onClear={onClear} />;
   }
   return (
     <Card>
