@@ -1,5 +1,5 @@
 import { national } from '../journey.ts';
-import { LATE, first, goOffline, pickDestination, row, tap } from './steps.ts';
+import { LATE, first, goOffline, pickDestination, row, searchPicker, tap } from './steps.ts';
 
 const terminal = (city, zh, en, lat, lon) => ({
   kind: 'terminal',
@@ -40,10 +40,7 @@ export const COACH_SCENES = {
   'coach-offline': { link: 'coach', steps: goOffline },
   'coach-picker-nothing': {
     link: 'coach',
-    async steps(app, words) {
-      await pickDestination(app, words);
-      await app.sheet.getByRole('textbox').fill('zzzz');
-    },
+    steps: (app, { pairs }) => searchPicker(app, pairs.to, 'zzzz'),
   },
   'coach-date': { link: 'coach', steps: (app, { coach }) => tap(app, coach.date) },
   'coach-all-gone': {

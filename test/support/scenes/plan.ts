@@ -1,7 +1,7 @@
 import { MINUTE, toTaipeiIso } from '@lailo/transit';
 import { expect } from '@playwright/test';
 import { livedIn } from '../lived-in.ts';
-import { answerWith, first, goOffline, row, skeleton, tap } from './steps.ts';
+import { answerWith, first, goOffline, row, searchPicker, skeleton, tap } from './steps.ts';
 
 export const place = (zh, en, lat, lon) => ({ kind: 'address', name: { zh, en }, lat, lon });
 const ZUOYING = place('高鐵左營站', 'Zuoying HSR Station', 22.6875, 120.3075);
@@ -50,23 +50,19 @@ const withLongWait = (alsoMuchLater) => async (request) => {
 const planLastResort = (app, words) =>
   planRecentTrip(app, words, app.button(words.plan.lastResort.show));
 
-const pickDestination = (app, { plan }) => tap(app, new RegExp(`^${plan.ends.to}[，,]`));
-
 export const PLAN_SCENES = {
   plan: { link: 'plan' },
   'plan-picker': {
     link: 'plan',
     async steps(app, words) {
-      await pickDestination(app, words);
-      await app.page.getByRole('textbox').fill('Taipei 101');
+      await searchPicker(app, words.plan.ends.to, 'Taipei 101');
       await app.text(words.plan.addresses).waitFor();
     },
   },
   'plan-picker-nothing': {
     link: 'plan',
     async steps(app, words) {
-      await pickDestination(app, words);
-      await app.page.getByRole('textbox').fill('zzzz');
+      await searchPicker(app, words.plan.ends.to, 'zzzz');
       await app.button(words.search.startOver).waitFor();
     },
   },

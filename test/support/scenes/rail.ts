@@ -1,4 +1,14 @@
-import { LATE, first, goOffline, pickDestination, row, search, skeleton, tap } from './steps.ts';
+import {
+  LATE,
+  first,
+  goOffline,
+  pickDestination,
+  row,
+  search,
+  searchPicker,
+  skeleton,
+  tap,
+} from './steps.ts';
 
 const TO_SHIFEN = { starred: [], recent: [{ kind: 'tra', from: '1000', to: '7332' }] };
 
@@ -72,10 +82,7 @@ export const RAIL_SCENES = {
   },
   'rail-picker-nothing': {
     link: 'rail',
-    async steps(app, words) {
-      await pickDestination(app, words);
-      await app.sheet.getByRole('textbox').fill('zzzz');
-    },
+    steps: (app, { pairs }) => searchPicker(app, pairs.to, 'zzzz'),
   },
   'rail-station': { link: 'search', steps: openStation },
   'rail-station-late': { link: 'search', now: '2027-01-07T23:58:00+08:00', steps: openStation },

@@ -10,7 +10,13 @@ export const anyAnswer = (app) =>
   first(app.page.getByTestId('eta').filter({ hasText: /./ })).waitFor();
 export const skeleton = (app) => app.page.getByRole('progressbar').waitFor();
 export const search = (app, text) => app.page.getByRole('searchbox').fill(text);
-export const pickDestination = (app, { pairs }) => tap(app, new RegExp(`^${pairs.to}[，,]`));
+const openPicker = (app, end) => tap(app, new RegExp(`^${end}[，,]`));
+export const pickDestination = (app, { pairs }) => openPicker(app, pairs.to);
+
+export async function searchPicker(app, end, text) {
+  await openPicker(app, end);
+  await app.sheet.getByRole('textbox').fill(text);
+}
 
 export const answerWith = (json) => (request) =>
   request.fulfill({ json, headers: { 'access-control-allow-origin': '*' } });
